@@ -1,0 +1,3 @@
+export * from './auth-api';
+export * from './company';
+export * from './member';

@@ -1,0 +1,4 @@
+export * from './amount';
+export * from './money';
+export * from './text';
+export * from './time';
