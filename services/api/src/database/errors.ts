@@ -1,0 +1,35 @@
+interface DatabaseError {
+  code?: string;
+  message?: string;
+  meta?: { code?: string; driverAdapterError?: DatabaseError };
+  cause?: DatabaseError & { originalCode?: string };
+}
+
+/** Prisma's, PostgreSQL's and the socket's codes, wherever the layers have put them. */
+function hasCode(error: unknown, pattern: RegExp): boolean {
+  if (!error || typeof error !== 'object') return false;
+  const { code, meta, cause } = error as DatabaseError;
+  return (
+    [code, meta?.code, cause?.originalCode].some((each) => each && pattern.test(each)) ||
+    [meta?.driverAdapterError, cause].some((inner) => hasCode(inner, pattern))
+  );
+}
+
+export const isUniqueViolation = (error: unknown): boolean => hasCode(error, /^(P2002|23505)$/);
+
+/** A NUL byte or half a surrogate pair. */
+export const isUnstorableText = (error: unknown): boolean => hasCode(error, /^(22021|22P05)$/);
+
+/** A row that is missing, or is another company's: the composite foreign keys refuse both alike. */
+export const isUnknownReference = (error: unknown): boolean => hasCode(error, /^(P2003|P2025|23503)$/);
+
+export const isRetryable = (error: unknown): boolean => hasCode(error, /^(P2034|40001|40P01)$/);
+
+export function isOutage(error: unknown): boolean {
+  // node-postgres gives its own connection errors no code.
+  const lost = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+  return (
+    hasCode(error, /^(P100\d|P1017|P2028|P2037|08...|53300|57P0.|ECONNREFUSED|ECONNRESET|EPIPE)$/) ||
+    lost.test((error as DatabaseError | null)?.message ?? '')
+  );
+}

@@ -1,0 +1,30 @@
+import { Logger, runMigrations } from 'graphile-worker';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+import { OperatorError } from '../config/operator-error';
+import { MIGRATIONS_DIR } from '../paths';
+
+const silent = (): void => undefined;
+
+export async function migrate(databaseUrl: string): Promise<void> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`The database at DATABASE_URL cannot be used: ${error.message || error.code}.`);
+  });
+  try {
+    // Servers that start together take turns; the lock ends with the connection.
+    await client.query(`SELECT pg_advisory_lock(hashtext('hiring migrations'))`);
+    await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIR,
+      migrationsTable: 'migrations',
+      direction: 'up',
+      singleTransaction: true,
+      noLock: true,
+      logger: { info: silent, warn: silent, error: silent },
+    });
+    await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => silent) });
+  } finally {
+    await client.end();
+  }
+}

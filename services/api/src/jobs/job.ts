@@ -1,0 +1,36 @@
+import type { UnscopedDb } from '../database/database';
+import type { Db } from '../database/scope';
+
+/** A kind of background work. Payloads hold ids, never personal data, and handlers must be safe to repeat. */
+export interface Job<Payload> {
+  name: string;
+  maxAttempts: number;
+  /** Never set; it carries the payload's type. */
+  payload?: Payload;
+}
+
+/** Retries wait e^attempt seconds, up to six hours, so 25 attempts span about four days. */
+export function defineJob<Payload extends object>(name: string, maxAttempts = 25): Job<Payload> {
+  return { name, maxAttempts };
+}
+
+interface Timing {
+  runAt?: Date;
+  /** Replaces a waiting job of the same kind and key. */
+  key?: string;
+}
+
+/** Queues a job in the caller's transaction: it runs if and only if the change is saved. */
+export async function enqueue<Payload extends object>(
+  db: Db | UnscopedDb,
+  job: Job<Payload>,
+  payload: Payload,
+  { runAt, key }: Timing = {},
+): Promise<void> {
+  await (db as UnscopedDb).$executeRaw`
+    SELECT graphile_worker.add_job(
+      ${job.name}::text, ${JSON.stringify(payload)}::json,
+      run_at => ${runAt ?? null}::timestamptz,
+      max_attempts => ${job.maxAttempts}::int,
+      job_key => ${key ? `${job.name}:${key}` : null}::text)`;
+}

@@ -1,0 +1,78 @@
+import { EventEmitter } from 'node:events';
+import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type CronItem,
+  type Runner,
+  type TaskList,
+  type WorkerEvents,
+} from 'graphile-worker';
+import type pg from 'pg';
+import { Config } from '../config/config';
+import { openPool } from '../database/database';
+import { log } from '../logging/log';
+import { Heartbeat } from './heartbeat';
+import type { Job } from './job';
+
+const CONCURRENCY = 6;
+
+export interface Attempt {
+  isLast: boolean;
+}
+
+/** Runs queued and timed work. Services register their handlers when they are constructed. */
+@Injectable()
+export class Jobs implements BeforeApplicationShutdown {
+  private readonly tasks: TaskList = {};
+  private readonly schedules: CronItem[] = [];
+  private running?: { runner: Runner; pool: pg.Pool; heartbeat: Heartbeat };
+
+  constructor(private readonly config: Config) {}
+
+  handle<Payload>(
+    job: Job<Payload>,
+    handler: (payload: Payload, attempt: Attempt) => Promise<unknown>,
+  ): void {
+    this.tasks[job.name] = async (payload, { job: { id, attempts, max_attempts } }) => {
+      try {
+        await handler(payload as Payload, { isLast: attempts >= max_attempts });
+      } catch (err) {
+        log.warn({ err, job: job.name, id, attempts }, 'a job failed');
+        // The queue stores the message, and the original may quote personal data.
+        throw new Error('See the log', { cause: err });
+      }
+    };
+  }
+
+  /** Runs on one of the servers each time that a cron pattern, in UTC, matches. */
+  every(match: string, name: string, handler: () => Promise<unknown>): void {
+    this.handle({ name, maxAttempts: 1 }, handler);
+    this.schedules.push({ task: name, match, options: { backfillPeriod: 0, maxAttempts: 1, jobKey: name } });
+  }
+
+  async start(): Promise<void> {
+    const pool = openPool(this.config, 4);
+    const heartbeat = new Heartbeat(pool);
+    const events = new EventEmitter() as WorkerEvents;
+    events.on('pool:create', ({ workerPool }) => heartbeat.start(workerPool.id));
+    const runner = await run({
+      pgPool: pool,
+      concurrency: CONCURRENCY,
+      taskList: this.tasks,
+      parsedCronItems: parseCronItems(this.schedules),
+      noHandleSignals: true,
+      logger: new Logger(() => () => undefined),
+      events,
+    });
+    runner.promise.catch((err: unknown) => log.error({ err }, 'the job runner stopped'));
+    this.running = { runner, pool, heartbeat };
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.running?.runner.stop().catch(() => undefined);
+    this.running?.heartbeat.stop();
+    await this.running?.pool.end();
+  }
+}

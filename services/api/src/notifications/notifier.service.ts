@@ -1,0 +1,73 @@
+import { channelsFor, type Preferences, type Topic } from '@hiring/shared/notifications';
+import { Injectable } from '@nestjs/common';
+import { Config } from '../config/config';
+import type { Db } from '../database/scope';
+import { Events } from '../events/events';
+import { Mail } from '../mail/mail';
+import type { Message } from '../mail/message';
+
+export interface Notice extends Pick<Message, 'quote' | 'facts' | 'candidateId'> {
+  topic: Topic;
+  /** Member ids. Repeats, gaps and deactivated members are passed over. */
+  to: (string | null | undefined)[];
+  /** Whoever caused it, and needs no telling. */
+  except?: string | null;
+  title: string;
+  body: string;
+  /** The screen of the staff app that it leads to, such as `/requisitions/ID`. */
+  path: string;
+}
+
+/** Tells members of an event in their inbox and by email, as each has chosen. */
+@Injectable()
+export class NotifierService {
+  constructor(
+    private readonly config: Config,
+    private readonly mail: Mail,
+    events: Events,
+  ) {
+    events.on('candidatesMerged', (db, { fromId, intoId }) =>
+      db.notification.updateMany({ where: { candidateId: fromId }, data: { candidateId: intoId } }),
+    );
+    events.on('candidateErased', (db, { candidateId }) =>
+      db.notification.deleteMany({ where: { candidateId } }),
+    );
+    events.on('memberErased', (db, { memberId }) => db.notification.deleteMany({ where: { memberId } }));
+  }
+
+  async notify(
+    db: Db,
+    { topic, to, except, title, body, path, quote, facts, candidateId }: Notice,
+  ): Promise<void> {
+    const ids = to.filter((id) => typeof id === 'string').filter((id) => id !== except);
+    if (ids.length === 0) return;
+    const members = await db.member.findMany({ where: { id: { in: ids }, active: true } });
+    const wanting = (channel: 'inbox' | 'email'): typeof members =>
+      members.filter((member) => channelsFor(member.notifications as Preferences, topic)[channel]);
+
+    await db.notification.createMany({
+      data: wanting('inbox').map(({ id, companyId }) => ({
+        companyId,
+        memberId: id,
+        topic,
+        title,
+        body,
+        path,
+        candidateId,
+      })),
+    });
+    for (const { name, email } of wanting('email')) {
+      await this.mail.queue(db, {
+        to: { name, email },
+        subject: title,
+        heading: title,
+        paragraphs: [body],
+        quote,
+        facts,
+        action: { label: 'Open in Hiring', url: this.config.appLink(path) },
+        footnote: 'Choose which emails you get under Settings, Notifications.',
+        candidateId,
+      });
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import fs from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+import type { AddressInfo } from 'node:net';
+import { OperatorError } from '../config/operator-error';
+import type { Settings } from '../config/settings';
+
+const DRAIN_MS = 5000;
+
+const starting: http.RequestListener = (_, response) => {
+  response.writeHead(503, { 'Content-Type': 'application/json', 'Retry-After': '1' });
+  response.end(JSON.stringify({ code: 'starting', message: 'The server is starting. Try again shortly.' }));
+};
+
+function createServer({ TLS_CERT, TLS_KEY }: Pick<Settings, 'TLS_CERT' | 'TLS_KEY'>): http.Server {
+  if (!TLS_CERT || !TLS_KEY) return http.createServer();
+  try {
+    return https.createServer({ cert: fs.readFileSync(TLS_CERT), key: fs.readFileSync(TLS_KEY) });
+  } catch (error) {
+    throw new OperatorError(`TLS_CERT and TLS_KEY cannot be used: ${(error as Error).message}.`);
+  }
+}
+
+/** The port. It is taken first, so that a clash is reported before anything else starts, and answers 503 until ready. */
+export class Listener {
+  handler = starting;
+
+  private constructor(private readonly server: http.Server) {
+    server.on('request', (request, response) => this.handler(request, response));
+    // Longer than a proxy's usual 60 s, so that the proxy is the one to close an idle connection.
+    server.keepAliveTimeout = 65_000;
+  }
+
+  static async open(settings: Pick<Settings, 'HOST' | 'PORT' | 'TLS_CERT' | 'TLS_KEY'>): Promise<Listener> {
+    const { HOST, PORT } = settings;
+    const listener = new Listener(createServer(settings));
+    await once(listener.server.listen(PORT, HOST), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+      throw new OperatorError(
+        code === 'EADDRINUSE'
+          ? `Port ${PORT} is in use. Stop the other program, or set PORT.`
+          : `Cannot listen on ${HOST} port ${PORT} (${code}). Check HOST and PORT.`,
+      );
+    });
+    return listener;
+  }
+
+  get port(): number {
+    return (this.server.address() as AddressInfo).port;
+  }
+
+  /** Lets calls under way finish, for a few seconds. */
+  async close(): Promise<void> {
+    const idle = setInterval(() => this.server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => this.server.closeAllConnections(), DRAIN_MS);
+    await once(this.server.close(), 'close');
+    clearInterval(idle);
+    clearTimeout(deadline);
+  }
+}
