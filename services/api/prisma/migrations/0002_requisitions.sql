@@ -104,7 +104,7 @@ CREATE TABLE "RequisitionEvent" (
   "toStatus" "RequisitionStatus" NOT NULL,
   "actorId" uuid,
   note text,
-  changes jsonb NOT NULL DEFAULT '[]',
+  changes jsonb,
   version int NOT NULL,
   at timestamptz(3) NOT NULL DEFAULT now(),
   FOREIGN KEY ("companyId", "requisitionId") REFERENCES "Requisition" ("companyId", id) ON DELETE CASCADE,

@@ -147,7 +147,7 @@ model RequisitionEvent {
   toStatus      RequisitionStatus
   actorId       String?            @db.Uuid
   note          String?
-  changes       Json               @default("[]")
+  changes       Json?
   version       Int
   at            DateTime           @default(now()) @db.Timestamptz(3)
 
