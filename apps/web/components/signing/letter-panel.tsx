@@ -1,0 +1,54 @@
+import type { SigningPage } from '@hiring/shared/offers';
+import { useCallback, useState, type ReactElement } from 'react';
+import { buttonStyle } from '../ui/controls';
+import { Callout, Panel } from '../ui/shell';
+import { PdfPages } from './pdf-pages';
+
+const VIEWS = { pdf: 'PDF', text: 'Text' } as const;
+type View = keyof typeof VIEWS;
+
+const TABLES =
+  '[&_h1]:text-title [&_h1]:mb-2 [&_h1]:text-xl [&_h1]:font-bold [&_table]:my-4 [&_table]:w-full [&_tr]:border-line [&_tr]:border-b [&_th]:text-quiet [&_th]:py-2 [&_th]:pe-4 [&_th]:text-start [&_th]:align-top [&_th]:font-normal [&_td]:text-title [&_td]:py-2 [&_td]:font-semibold';
+
+export function LetterPanel({ letter }: { letter: NonNullable<SigningPage['letter']> }): ReactElement {
+  const [chosen, setChosen] = useState<View>('pdf');
+  const [hasFailed, setHasFailed] = useState(false);
+  const fail = useCallback(() => setHasFailed(true), []);
+  const view = hasFailed ? 'text' : chosen;
+
+  return (
+    <Panel>
+      <div className="flex items-center justify-between gap-3">
+        <h2 className="text-title text-lg font-bold">The letter</h2>
+        {!hasFailed && (
+          <div role="group" aria-label="Show the letter as" className="bg-field flex rounded-full">
+            {(Object.keys(VIEWS) as View[]).map((name) => (
+              <button
+                key={name}
+                type="button"
+                aria-pressed={view === name}
+                onClick={() => setChosen(name)}
+                className="aria-pressed:bg-action aria-pressed:text-on-action min-h-11 cursor-pointer rounded-full px-4 text-sm font-bold active:opacity-80"
+              >
+                {VIEWS[name]}
+              </button>
+            ))}
+          </div>
+        )}
+      </div>
+      {hasFailed && <Callout tone="waiting">The PDF cannot be shown here. This is its text.</Callout>}
+      <div hidden={view !== 'pdf'} className="-mx-3">
+        <PdfPages url={letter.pdfPath} onFail={fail} />
+      </div>
+      {/* The server escapes every value in this text, and cleans the rest against its allow-list. */}
+      <article
+        hidden={view !== 'text'}
+        className={`rich-text ${TABLES}`}
+        dangerouslySetInnerHTML={{ __html: letter.html }}
+      />
+      <a href={letter.pdfPath} download className={buttonStyle(letter.signedAt ? 'main' : 'plain')}>
+        {letter.signedAt ? 'Download the signed PDF' : 'Download the PDF'}
+      </a>
+    </Panel>
+  );
+}
