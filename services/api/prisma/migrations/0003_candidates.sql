@@ -21,6 +21,9 @@ CREATE TABLE "Candidate" (
   skills text[] NOT NULL DEFAULT '{}',
   "yearsExperience" double precision,
   "educationLevel" "EducationLevel",
+  "statedFacts" text[] NOT NULL DEFAULT '{}',
+  "removedSkills" text[] NOT NULL DEFAULT '{}',
+  "bestScore" int NOT NULL DEFAULT -1,
   "createdAt" timestamptz(3) NOT NULL DEFAULT now(),
   "deletedAt" timestamptz(3),
   UNIQUE ("companyId", id),
@@ -38,6 +41,9 @@ CREATE TABLE "Application" (
   "stageId" uuid NOT NULL,
   source "Source" NOT NULL,
   score int CHECK (score BETWEEN 0 AND 100),
+  "scoreBreakdown" jsonb,
+  "scoredOn" jsonb,
+  "matchedSkills" text[] NOT NULL DEFAULT '{}',
   "appliedAt" timestamptz(3) NOT NULL DEFAULT now(),
   "hiredAt" timestamptz(3),
   UNIQUE ("companyId", id),
@@ -52,12 +58,12 @@ CREATE TABLE "StageMove" (
   "companyId" uuid NOT NULL,
   "applicationId" uuid NOT NULL,
   "fromStageId" uuid,
-  "toStageId" uuid NOT NULL,
+  "toStageId" uuid,
   "memberId" uuid,
   at timestamptz(3) NOT NULL DEFAULT now(),
   FOREIGN KEY ("companyId", "applicationId") REFERENCES "Application" ("companyId", id),
-  FOREIGN KEY ("companyId", "fromStageId") REFERENCES "Stage" ("companyId", id),
-  FOREIGN KEY ("companyId", "toStageId") REFERENCES "Stage" ("companyId", id),
+  FOREIGN KEY ("companyId", "fromStageId") REFERENCES "Stage" ("companyId", id) ON DELETE SET NULL ("fromStageId"),
+  FOREIGN KEY ("companyId", "toStageId") REFERENCES "Stage" ("companyId", id) ON DELETE SET NULL ("toStageId"),
   FOREIGN KEY ("companyId", "memberId") REFERENCES "Member" ("companyId", id)
 );
 CREATE INDEX ON "StageMove" ("applicationId");
@@ -79,3 +85,5 @@ CREATE TABLE "TimelineEntry" (
   FOREIGN KEY ("companyId", "emailId") REFERENCES "Email" ("companyId", id) ON DELETE SET NULL ("emailId")
 );
 CREATE INDEX ON "TimelineEntry" ("candidateId", at);
+CREATE INDEX ON "TimelineEntry" ("applicationId");
+CREATE INDEX ON "TimelineEntry" ("emailId") WHERE "emailId" IS NOT NULL;

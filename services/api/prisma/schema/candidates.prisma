@@ -41,6 +41,12 @@ model Candidate {
   skills          String[]        @default([])
   yearsExperience Float?
   educationLevel  EducationLevel?
+  /// The fields that staff entered. They outrank what a CV says.
+  statedFacts     String[]        @default([])
+  /// Keys of the skills that staff took off the record, which no CV brings back.
+  removedSkills   String[]        @default([])
+  /// The highest score of their applications, or -1, for the list's index.
+  bestScore       Int             @default(-1)
   createdAt       DateTime        @default(now()) @db.Timestamptz(3)
   deletedAt       DateTime?       @db.Timestamptz(3)
   applications    Application[]
@@ -57,6 +63,10 @@ model Application {
   stageId       String      @db.Uuid
   source        Source
   score         Int?
+  scoreBreakdown Json?
+  /// The years and education that the score rests on.
+  scoredOn      Json?
+  matchedSkills String[]    @default([])
   appliedAt     DateTime    @default(now()) @db.Timestamptz(3)
   hiredAt       DateTime?   @db.Timestamptz(3)
   candidate     Candidate   @relation(fields: [companyId, candidateId], references: [companyId, id])
@@ -74,7 +84,8 @@ model StageMove {
   companyId     String   @db.Uuid
   applicationId String   @db.Uuid
   fromStageId   String?  @db.Uuid
-  toStageId     String   @db.Uuid
+  /// Empty once that stage has been removed.
+  toStageId     String?  @db.Uuid
   memberId      String?  @db.Uuid
   at            DateTime @default(now()) @db.Timestamptz(3)
 
@@ -95,4 +106,5 @@ model TimelineEntry {
   at            DateTime     @default(now()) @db.Timestamptz(3)
 
   @@index([candidateId, at])
+  @@index([applicationId])
 }

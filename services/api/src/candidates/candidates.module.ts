@@ -1,4 +1,31 @@
 import { Module } from '@nestjs/common';
+import { ApplicationsController } from '../applications/applications.controller';
+import { IntakeService } from '../applications/intake.service';
+import { StageMovesService } from '../applications/stage-moves.service';
+import { SeatsModule } from '../requisitions/seats.module';
+import { StagesController } from '../stages/stages.controller';
+import { StagesService } from '../stages/stages.service';
+import { TimelineController } from '../timeline/timeline.controller';
+import { TimelineService } from '../timeline/timeline.service';
+import { CandidatesController } from './candidates.controller';
+import { CandidatesService } from './candidates.service';
+import { MergeService } from './merge.service';
+import { ProfileService } from './profile.service';
+import { SearchService } from './search/search.service';
 
-@Module({})
+@Module({
+  imports: [SeatsModule],
+  controllers: [StagesController, CandidatesController, ApplicationsController, TimelineController],
+  providers: [
+    StagesService,
+    CandidatesService,
+    ProfileService,
+    MergeService,
+    SearchService,
+    IntakeService,
+    StageMovesService,
+    TimelineService,
+  ],
+  exports: [IntakeService, StageMovesService, ProfileService],
+})
 export class CandidatesModule {}

@@ -1,0 +1,173 @@
+import { found, invalid, notFound } from '@hiring/shared/api';
+import { fillRejection, type Move } from '@hiring/shared/candidates';
+import { Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
+import { refuseErased } from '../candidates/access';
+import { COMPANY, type Db } from '../database/scope';
+import { Events } from '../events/events';
+import type { Stage } from '../generated/client';
+import { Mail } from '../mail/mail';
+import { SeatsService } from '../requisitions/seats.service';
+import { firstStage } from '../stages/pipeline';
+import { addToTimeline } from '../timeline/add-to-timeline';
+
+interface Standing {
+  id: string;
+  candidateId: string;
+  requisitionId: string;
+  stageId: string;
+  name: string;
+  email: string;
+  deletedAt: Date | null;
+  job: string;
+}
+
+type Moving = Standing & { from: Stage };
+
+/** Locks requisitions, then candidates, then applications, as every other change does. */
+async function lockApplications(db: Db, ids: string[]): Promise<Standing[]> {
+  await db.sql`
+    SELECT 1 FROM "Requisition" WHERE "companyId" = ${COMPANY}
+      AND id IN (SELECT "requisitionId" FROM "Application" WHERE id = ANY(${ids}::uuid[]))
+    ORDER BY id FOR NO KEY UPDATE`;
+  return db.sql<Standing>`
+    SELECT a.id, a."candidateId", a."requisitionId", a."stageId", c.name, c.email, c."deletedAt",
+      (SELECT title FROM "Requisition" WHERE id = a."requisitionId") AS job
+    FROM "Candidate" c JOIN "Application" a ON a."candidateId" = c.id
+    WHERE a."companyId" = ${COMPANY} AND a.id = ANY(${ids}::uuid[])
+    ORDER BY c.id, a.id FOR NO KEY UPDATE OF c, a`;
+}
+
+/** The new stage, the move as data and its timeline entry, in one statement however many there are. */
+async function saveMoves(
+  db: Db,
+  actorId: string,
+  moving: Moving[],
+  to: Stage,
+  reason?: string,
+): Promise<void> {
+  const rows = moving.map(({ id, candidateId, deletedAt, from }) => ({
+    id,
+    candidateId,
+    moveId: newId(),
+    fromId: from.id,
+    body: deletedAt ? null : `Moved from ${from.name} to ${to.name}.${reason ? `\nReason: ${reason}` : ''}`,
+  }));
+  const now = new Date();
+  await db.sql`
+    WITH moving AS (
+      SELECT * FROM jsonb_to_recordset(${JSON.stringify(rows)}::jsonb)
+        AS m(id uuid, "candidateId" uuid, "moveId" uuid, "fromId" uuid, body text)
+    ), moves AS (
+      INSERT INTO "StageMove" (id, "companyId", "applicationId", "fromStageId", "toStageId", "memberId", at)
+      SELECT "moveId", ${COMPANY}::uuid, id, "fromId", ${to.id}::uuid, ${actorId}::uuid, ${now}::timestamptz FROM moving
+    ), entries AS (
+      INSERT INTO "TimelineEntry" (id, "companyId", "candidateId", "applicationId", type, body, "authorId", at)
+      SELECT "moveId", ${COMPANY}::uuid, "candidateId", id, 'stage_change', body, ${actorId}::uuid, ${now}::timestamptz
+      FROM moving WHERE body IS NOT NULL
+    )
+    UPDATE "Application" SET "stageId" = ${to.id}::uuid,
+      "hiredAt" = CASE WHEN ${to.kind === 'hired'}::boolean THEN coalesce("hiredAt", ${now}::timestamptz) END
+    WHERE "companyId" = ${COMPANY} AND id = ANY(${rows.map(({ id }) => id)}::uuid[])`;
+}
+
+@Injectable()
+export class StageMovesService {
+  constructor(
+    private readonly seats: SeatsService,
+    private readonly events: Events,
+    private readonly mail: Mail,
+  ) {
+    events.on('requisitionClosed', async (db, { requisitionId, openApplications, actorId }) => {
+      if (openApplications === 'reject') await this.rejectOpen(db, actorId, requisitionId);
+    });
+  }
+
+  move(db: Db, actorId: string, applicationId: string, move: Move): Promise<number> {
+    return this.moveMany(db, actorId, [applicationId], move);
+  }
+
+  /** Returns how many moved. One that is already in the stage is left as it is. */
+  async moveMany(db: Db, actorId: string, ids: string[], move: Move): Promise<number> {
+    const applications = await lockApplications(db, ids);
+    if (applications.length < new Set(ids).size) throw notFound('application');
+    applications.forEach(refuseErased);
+    return this.apply(db, actorId, applications, move);
+  }
+
+  private async rejectOpen(db: Db, actorId: string, requisitionId: string): Promise<void> {
+    const open = await db.application.findMany({
+      where: { requisitionId, stage: { kind: 'active' } },
+      select: { id: true },
+    });
+    const applications = await lockApplications(
+      db,
+      open.map(({ id }) => id),
+    );
+    const { id: stageId } = await firstStage(db, 'rejected');
+    await this.apply(db, actorId, applications, { stageId, reason: 'The requisition was closed.' });
+  }
+
+  private async apply(db: Db, actorId: string, applications: Standing[], move: Move): Promise<number> {
+    const stages = await db.stage.findMany();
+    const stageOf = (id: string): Stage =>
+      found(
+        stages.find((stage) => stage.id === id),
+        'stage',
+      );
+    const to = stageOf(move.stageId);
+    if (move.email && to.kind !== 'rejected') throw invalid({ email: 'Only a rejection sends an email.' });
+    const moving = applications
+      .filter(({ stageId }) => stageId !== to.id)
+      .map((application) => ({ ...application, from: stageOf(application.stageId) }));
+    if (moving.length === 0) return 0;
+
+    const changesKind = ({ from }: Moving): boolean => from.kind !== to.kind;
+    // Each hire is saved before the next is tried, so that its offer no longer counts as holding a seat.
+    for (const group of to.kind === 'hired' ? moving.map((one) => [one]) : [moving]) {
+      for (const { id: applicationId, requisitionId, from } of group.filter(changesKind)) {
+        if (to.kind === 'hired') await this.seats.recordHire(db, { requisitionId, applicationId, actorId });
+        if (from.kind === 'hired') await this.seats.undoHire(db, { requisitionId, applicationId, actorId });
+      }
+      await saveMoves(db, actorId, group, to, move.reason);
+    }
+    const crossing = moving.filter(changesKind);
+    if (to.kind === 'rejected' && crossing.length > 0) {
+      await this.events.emit(db, 'applicationsRejected', {
+        applicationIds: crossing.map(({ id }) => id),
+        actorId,
+      });
+    }
+    if (move.email) await this.sendRejections(db, actorId, moving, move.email);
+    return moving.length;
+  }
+
+  private async sendRejections(
+    db: Db,
+    actorId: string,
+    rejected: Standing[],
+    template: NonNullable<Move['email']>,
+  ): Promise<void> {
+    const company = await db.company.findFirstOrThrow({ select: { name: true } });
+    for (const { id: applicationId, candidateId, name, email, job } of rejected) {
+      const subject = fillRejection(template.subject, { name, job });
+      const body = fillRejection(template.body, { name, job });
+      const { id: emailId } = await this.mail.queue(db, {
+        to: { name, email },
+        from: company.name,
+        subject,
+        paragraphs: body.split(/\n\s*\n/),
+        candidateId,
+      });
+      await addToTimeline(db, {
+        candidateId,
+        applicationId,
+        type: 'email_out',
+        subject,
+        body,
+        emailId,
+        authorId: actorId,
+      });
+    }
+  }
+}
