@@ -1,0 +1,5 @@
+export * from './approval';
+export * from './approval-api';
+export * from './cover';
+export * from './policy';
+export * from './routing';

@@ -1,0 +1,4 @@
+export * from './budget';
+export * from './department';
+export * from './headcount-api';
+export * from './headcount-csv';

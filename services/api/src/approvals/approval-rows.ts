@@ -1,0 +1,78 @@
+import { can } from '@hiring/shared/access';
+import { conflict, found } from '@hiring/shared/api';
+import type { Request, Step, Subject } from '@hiring/shared/approvals';
+import { COMPANY, type Db } from '../database/scope';
+import type { Approval, Prisma } from '../generated/client';
+import type { Caller } from '../http/caller';
+import { readableRequisitions } from '../requisitions/visibility';
+
+declare module '../events/domain-events' {
+  interface DomainEvents {
+    /** Other members are asked, without a decision: cover, reassignment or a deactivation. */
+    approvalRerouted: {
+      subject: Subject;
+      requisitionId: string;
+      askedIds: string[];
+      note: string;
+      actorId: string | null;
+    };
+  }
+}
+
+const SUBJECT_COLUMNS = { requisition: 'requisitionId', change: 'changeId', offer: 'offerId' } as const;
+
+/** The columns that name a subject, for a `where` or for `data`. */
+export function ofSubject({ kind, id }: Subject): Pick<Approval, 'kind'> {
+  return { kind, [SUBJECT_COLUMNS[kind]]: id };
+}
+
+export function subjectOf(row: Approval): Subject {
+  return { kind: row.kind, id: row[SUBJECT_COLUMNS[row.kind]] as string };
+}
+
+export function requestOf({ steps, authorIds }: Approval): Request {
+  return { steps: steps as unknown as Step[], authorIds };
+}
+
+export const asJson = (steps: Step[]): Prisma.InputJsonValue => steps as unknown as Prisma.InputJsonValue;
+
+/** The columns that change when other members are asked. */
+export function asking(row: Approval, askedIds: string[]): Pick<Approval, 'askedIds' | 'everAskedIds'> {
+  return { askedIds, everAskedIds: [...new Set([...row.everAskedIds, ...askedIds])] };
+}
+
+export const noLongerPending = (): Error =>
+  conflict('not_pending', 'This is no longer waiting for a decision.');
+
+async function lockedPending(db: Db, id: string): Promise<Approval | null> {
+  await db.sql`SELECT id FROM "Approval" WHERE "companyId" = ${COMPANY} AND id = ${id}::uuid FOR NO KEY UPDATE`;
+  return db.approval.findFirst({ where: { id, status: 'pending' } });
+}
+
+export async function lockPendingOf(db: Db, subject: Subject): Promise<Approval | null> {
+  const [row] = await db.sql<{ id: string }>`
+    SELECT id FROM "Approval"
+    WHERE "companyId" = ${COMPANY} AND status = 'pending'
+      AND coalesce("offerId", "changeId", "requisitionId") = ${subject.id}::uuid
+    FOR NO KEY UPDATE`;
+  return row ? db.approval.findUnique({ where: row }) : null;
+}
+
+/** For changes that start from the approval. Its requisition is locked first, as a decision does. */
+export async function lockWithRequisition(db: Db, { id, requisitionId }: Approval): Promise<Approval | null> {
+  await db.sql`
+    SELECT id FROM "Requisition" WHERE "companyId" = ${COMPANY} AND id = ${requisitionId}::uuid FOR NO KEY UPDATE`;
+  return lockedPending(db, id);
+}
+
+/** An approval whose subject the caller may read, or a 404. */
+export async function visibleApproval(db: Db, caller: Caller, id: string): Promise<Approval> {
+  const row = found(await db.approval.findUnique({ where: { id } }), 'approval');
+  if (can(caller, 'recruit') || row.everAskedIds.includes(caller.id)) return row;
+  const readable = row.kind === 'offer' ? { hiringManagerId: caller.id } : readableRequisitions(caller);
+  const requisition = await db.requisition.findFirst({
+    where: { AND: [{ id: row.requisitionId }, readable] },
+    select: { id: true },
+  });
+  return found(requisition && row, 'approval');
+}
