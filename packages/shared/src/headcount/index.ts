@@ -1,4 +1,3 @@
 export * from './budget';
 export * from './department';
 export * from './headcount-api';
-export * from './headcount-csv';

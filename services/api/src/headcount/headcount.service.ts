@@ -1,11 +1,12 @@
 import type { Page } from '@hiring/shared/api';
 import { dayIn, fold } from '@hiring/shared/format';
-import { headcountCsv, planYearAt, type HeadcountRow } from '@hiring/shared/headcount';
+import { planYearAt, type HeadcountRow } from '@hiring/shared/headcount';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import type { Caller } from '../http/caller';
 import { Files } from '../storage/files';
 import { BudgetService } from './budget.service';
+import { headcountCsv } from './headcount-csv';
 
 @Injectable()
 export class HeadcountService {
