@@ -2,7 +2,7 @@ import { conflict } from '@hiring/shared/api';
 import { candidateActions } from '@hiring/shared/candidates';
 import type { CandidateFields, candidateSchema, NewCandidate } from '@hiring/shared/candidates';
 import { listed } from '@hiring/shared/format';
-import { skillKey } from './skills';
+import { skillKey } from '@hiring/shared/skills';
 import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
 import { holderOf, holdJob, IntakeService } from '../applications/intake.service';

@@ -1,7 +1,7 @@
 // Two accounts of one person, made into one without losing anything.
 import { SOURCE_LABELS, type CandidateFields } from '@hiring/shared/candidates';
 import { counted } from '@hiring/shared/format';
-import { skillKey } from './skills';
+import { skillKey } from '@hiring/shared/skills';
 import { EDUCATION_LABELS } from '@hiring/shared/terms';
 import type { Candidate } from '../generated/client';
 import { distinctSkills, withGapsFilled, type Details } from './facts';

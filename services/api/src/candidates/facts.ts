@@ -1,7 +1,7 @@
 // What is known of a candidate, from staff and from their CVs.
 import { MAX_SKILLS } from '@hiring/shared/candidates';
 import type { Qualifications } from '@hiring/shared/score';
-import { matchSkills, skillKey } from './skills';
+import { matchSkills, skillKey } from '@hiring/shared/skills';
 import type { EducationLevel } from '@hiring/shared/terms';
 import type { Db } from '../database/scope';
 import type { Candidate } from '../generated/client';

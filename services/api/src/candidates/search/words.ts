@@ -1,6 +1,6 @@
 // Turns text into the terms of the search index, and a search into a query over them.
 import { fold } from '@hiring/shared/format';
-import { skillKey } from '../skills';
+import { skillKey } from '@hiring/shared/skills';
 
 /** Scripts that put no spaces between words. They are indexed by single characters and by pairs. */
 const UNSPACED =
