@@ -1,0 +1,131 @@
+// Dates are counted in months since year 0, and read from folded text.
+import { either } from './patterns';
+
+export interface Period {
+  from: number;
+  /** The first month that is not part of it; null while it goes on. */
+  to: number | null;
+}
+
+const MONTHS = [
+  'jan(?:uary?|ner|vier|v|eiro)? ene(?:ro)? winter hiver invierno inverno q1',
+  'feb(?:ruary?|rero|r)? fev(?:rier|r|ereiro)?',
+  'mar(?:ch|z|s|zo|co)? maerz mrz',
+  'apr(?:il)? avr(?:il)? abr(?:il)? spring fruhjahr printemps primavera q2',
+  'mayo? maio?',
+  'jun(?:e|io?|ho)? juin summer sommer ete verano verao',
+  'jul(?:y|io?|ho)? juil(?:let|l)? q3',
+  'aug(?:ust)? aout? ago(?:sto)?',
+  'sep(?:t|tember|tembre|tiembre)? set(?:embro|iembre)? fall autumn herbst automne otono outono',
+  'o[ck]t(?:ober|obre|ubre)? out(?:ubro)? q4',
+  'nov(?:ember|embre|iembre|embro)?',
+  'de[cz](?:ember|embre|embro)? dic(?:iembre)?',
+].map(either);
+const MONTH_NAMES = MONTHS.map((names) => new RegExp(`(?<![a-z])${names}(?![a-z])`));
+
+const NAME = `(?:${MONTHS.join('|')})(?![a-z])\\.?`;
+const YEAR = '(?:19[5-9]\\d|20\\d\\d)';
+const MM = '(?:1[0-2]|0?[1-9])';
+const DD = '(?:3[01]|[12]\\d|0?[1-9])';
+const NTH = `${DD}(?:st|nd|rd|th|er|\\.)?`;
+const DATE = `(?:${[
+  `(?:${NTH}[ -](?:de |of )?)?${NAME}(?: ${NTH},)?[ ,/-]{0,3}(?:del? |of )?${YEAR}`,
+  `${NAME}[ /-]?['’‘]?\\d\\d`,
+  `${DD}[./-]${DD}[./-]${YEAR}`,
+  `${MM}(?: ?[./] ?|-)${YEAR}`,
+  `${YEAR} ?年(?: ?${MM} ?月)?`,
+  `${YEAR}[./-]${MM}(?:[./-]${DD})?(?![\\d/]|\\.\\d)`,
+  `${YEAR} ${NAME}(?! ?\\d)`,
+  `(?:${DD}[./])?(?:1[0-2]|0[1-9])[./]\\d\\d`,
+  YEAR,
+].join('|')})(?!\\d)`;
+const NOW = `${either(`
+  present[e]? current(?:ly)? now today (?:to_|till_)?date ongoing continuing heute jetzt aktuell dato laufend gegenwart derzeit
+  aujourd.?hui ce_jour actuel(?:lement)? en_cours maintenant (?:la_)?actualidad actual(?:mente)? hoy la_fecha ahora
+  atual(?:mente|idade)? (?:o_)?momento hoje (?:os_)?dias_atuais 至?今 现在`)}(?![a-z])`;
+const DASH = '[-‐‑‒–—―−~→>]{1,3}';
+const UNTIL = `\\s*(?:${DASH}\\s*(?:bis |to |a )?|(?:to|till?|until|through|thru|bis(?: zum)?|au?|al|ao|jusqu.(?:a|en|au)|hasta(?: el)?|ate(?: o)?) |至)\\s*`;
+const SINCE = either('since seit ab depuis(?:_le)? desde a_partir_de');
+const START = '(?<![a-z\\d]|\\d[./])';
+
+const PERIOD = new RegExp(
+  START +
+    `(?:(?:${SINCE} )?(?<from>${DATE})(?:${UNTIL}(?:(?<to>${DATE})|${NOW}|(?<short>\\d\\d)(?![\\d./%a-z]))| ${NOW}| ?${DASH} ?(?=$|\\t|\\))| onwards?)` +
+    `|(?<month>${NAME}|${MM})${UNTIL}(?<end>(?:${NAME} ?(?:de )?|${MM}[./])${YEAR})` +
+    `|${SINCE} (?<since>${DATE}))`,
+  'g',
+);
+const ANY_DATE = new RegExp(START + DATE, 'g');
+const DANGLING = new RegExp(`${START}${DATE}${UNTIL.replace(/\\s\*$/, '')}? ?(?=$|\\t)`);
+const CONTINUATION = new RegExp(`(?<=^|\\t)(?:${DASH} ?)?(?:${DATE}|${NOW})(?=$|\\t)`);
+
+export const monthOf = (date: Date): number => date.getUTCFullYear() * 12 + date.getUTCMonth();
+
+function namedMonth(text: string): number | undefined {
+  const at = MONTH_NAMES.findIndex((names) => names.test(text));
+  return at < 0 ? undefined : at;
+}
+
+/** A year alone stands for its middle. */
+function readDate(text: string, isMonthFirst = false): number {
+  const numbers = (text.replace(/q\d/, '').match(/\d+/g) ?? []).map(Number);
+  const yearAt = numbers.some((number) => number > 1900)
+    ? numbers.findIndex((number) => number > 1900)
+    : numbers.length - 1;
+  const [written = 0] = numbers.splice(yearAt, 1);
+  const year = written > 1900 ? written : written + (written < 50 ? 2000 : 1900);
+  const [first = 7, second] = numbers;
+  const dayComesFirst = second !== undefined && yearAt > 0 && second <= 12 && (first > 12 || !isMonthFirst);
+  return year * 12 + (namedMonth(text) ?? Math.min(dayComesFirst ? second : first, 12) - 1);
+}
+
+function readPeriod(match: RegExpMatchArray): Period {
+  const { from, to, short, month, end, since } = match.groups ?? {};
+  if (month && end) {
+    const last = readDate(end);
+    const months = (last - (namedMonth(month) ?? Number(month) - 1)) % 12;
+    return { from: last - months, to: last };
+  }
+  const isMonthFirst = /\b\d\d?\/(?:1[3-9]|[23]\d)\/\d/.test(match[0]);
+  const start = readDate(from ?? since ?? '', isMonthFirst);
+  const ending = to ?? short;
+  if (!ending) return { from: start, to: null };
+  const last = readDate(ending, isMonthFirst);
+  // A job until December lasts to the end of that year.
+  return { from: start, to: last % 12 === 11 ? last + 1 : last };
+}
+
+export function periodsIn(folded: string): Period[] {
+  if (!/\d\d/.test(folded)) return [];
+  return Array.from(folded.matchAll(PERIOD), readPeriod).filter(({ from, to }) => to === null || to >= from);
+}
+
+export function datesIn(folded: string): number[] {
+  return (folded.match(ANY_DATE) ?? []).filter((date) => /\d{4}/.test(date)).map((date) => readDate(date));
+}
+
+/** A narrow column breaks "March 2020 – May 2022" over two lines, with other text beside each. */
+export function joinBrokenPeriods(lines: string[]): string[] {
+  const joined = [...lines];
+  joined.forEach((line, at) => {
+    const start =
+      /\d\d/.test(line) && periodsIn(line).every(({ to }) => to === null) ? DANGLING.exec(line) : null;
+    if (!start || new RegExp(NOW).test(line)) return;
+    const hasDash = /[^\w.]\s*$|to $|bis $/.test(start[0]);
+    for (const next of [at + 1, at + 2]) {
+      const end =
+        CONTINUATION.exec(joined[next] ?? '') ??
+        (hasDash && next === at + 1
+          ? new RegExp(`^(?:${DATE}|${NOW})(?!${UNTIL})`).exec(joined[next] ?? '')
+          : null);
+      if (!end || !(hasDash || /^\W/.test(end[0]))) continue;
+      joined[at] = line.replace(
+        start[0],
+        `${start[0]} ${end[0]}`.replace(new RegExp(`(${DASH}) +${DASH}`), '$1'),
+      );
+      joined[next] = (joined[next] ?? '').replace(end[0], '');
+      return;
+    }
+  });
+  return joined;
+}

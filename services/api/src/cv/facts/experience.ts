@@ -1,0 +1,70 @@
+import { joinBrokenPeriods, periodsIn, type Period } from './dates';
+import { degreeIn } from './degrees';
+import { anyOf, either, JOB_WORDS, SCHOOL_WORDS } from './patterns';
+import type { SectionLine } from './sections';
+
+const NOT_WORK = anyOf(`
+  career_(?:break|gap) sabbatical (?:parental|maternity|paternity)_leave gap_year unemployed elternzeit arbeits?suchend
+  arbeitslos conge_(?:parental|maternite|sabbatique) excedencia desemplead[oa] licenca.maternidade born geboren valid`);
+
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const YEARS = either("years?['’]? yrs? jahren? ans annees anos");
+const STATED = new RegExp(
+  `(?<![\\d.,a-z])(\\d{1,2}(?:[.,]\\d)?|${NUMBER_WORDS.join('|')})\\+? ?${YEARS}(?: [\\w-]+){0,4}? (?:d.)?(?:experi[ea]nc|\\w*erfahrung)` +
+    `|(?:experienc\\w+|erfahrung)(?::|\\t| of| de| von)\\s*(\\d{1,2}(?:[.,]\\d)?)\\+? ?${YEARS}`,
+);
+
+/** Months that two jobs share count once. */
+export function monthsCovered(periods: Period[], now: number): number {
+  let [months, reached] = [0, 0];
+  for (const { from, to } of periods.toSorted((one, other) => one.from - other.from)) {
+    const end = Math.min(to ?? now, now);
+    months += Math.max(0, end - Math.max(from, reached));
+    reached = Math.max(reached, end);
+  }
+  return months;
+}
+
+function statedYears(lines: SectionLine[]): number {
+  const [, before, after] = STATED.exec(lines.map(({ folded }) => folded).join(' ')) ?? [];
+  const stated = before ?? after ?? '0';
+  return Math.min(NUMBER_WORDS.indexOf(stated) + 1 || Number(stated.replace(',', '.')), 60);
+}
+
+function jobPeriods(lines: SectionLine[], isWork: (line: SectionLine, at: number) => boolean): Period[] {
+  const texts = joinBrokenPeriods(lines.map(({ folded }) => folded));
+  return lines.flatMap((line, at) => {
+    const text = texts[at] ?? '';
+    const periods = periodsIn(text);
+    // A sentence such as "grew sales from 2015 to 2019" describes a job; it does not date one.
+    const isProse =
+      /^[•*-]/.test(text) &&
+      /\b(?:from|between|since|in|for|the) (?:19|20)\d\d/.test(text) &&
+      text.length > 60;
+    return periods.length > 0 && !isProse && !NOT_WORK.test(text) && isWork(line, at) ? periods : [];
+  });
+}
+
+function isStudy(lines: SectionLine[], at: number): boolean {
+  const says = (line: SectionLine | undefined): boolean | undefined => {
+    if (!line || line.isHeading) return undefined;
+    if (degreeIn(line, true) && !JOB_WORDS.test(line.folded)) return true;
+    return JOB_WORDS.test(line.folded) ? false : SCHOOL_WORDS.test(line.folded) || undefined;
+  };
+  return says(lines[at]) ?? says(lines[at - 1]) ?? says(lines[at + 1]) ?? false;
+}
+
+/** The union of the jobs' periods, or else what the CV says of itself. */
+export function yearsOfExperience(lines: SectionLine[], now: number): number {
+  let periods = jobPeriods(
+    lines,
+    (line) => line.section === 'experience' && !(degreeIn(line, false) && !JOB_WORDS.test(line.folded)),
+  );
+  if (periods.length === 0) {
+    periods = jobPeriods(
+      lines,
+      ({ section }, at) => ['none', 'profile', 'skills'].includes(section) && !isStudy(lines, at),
+    );
+  }
+  return periods.length > 0 ? Math.round(monthsCovered(periods, now) / 1.2) / 10 : statedYears(lines);
+}
