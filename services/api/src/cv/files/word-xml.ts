@@ -6,9 +6,10 @@ import { tidy, type Line } from '../line';
 type Element = ReturnType<typeof DomUtils.getElementsByTagName>[number];
 type StyleSizes = (style: string | undefined) => number;
 
+const isTag = (node: Element['children'][number]): node is Element => 'attribs' in node;
 const parse = (xml: string): Element[] =>
-  parseDocument(xml, { xmlMode: true }).children.filter(DomUtils.isTag);
-const inside = (element: Element): Element[] => element.children.filter(DomUtils.isTag);
+  parseDocument(xml, { xmlMode: true }).children.filter(isTag);
+const inside = (element: Element): Element[] => element.children.filter(isTag);
 
 function child(element: Element | undefined, ...path: string[]): Element | undefined {
   return path.reduce((at, name) => at && inside(at).find((each) => each.name === name), element);
