@@ -1,4 +1,8 @@
 import { Module } from '@nestjs/common';
+import { CompanyTextService } from './company-text.service';
+import { DraftingController } from './drafting.controller';
+import { DraftsService } from './drafts.service';
+import { ModelService } from './model.service';
 
-@Module({})
+@Module({ controllers: [DraftingController], providers: [CompanyTextService, DraftsService, ModelService] })
 export class DraftingModule {}

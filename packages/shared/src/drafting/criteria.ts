@@ -1,0 +1,51 @@
+import { readBlocks } from '../rich-text';
+import { findSkills, skillKey, uniqueSkills } from '../skills';
+import { EDUCATION_LEVELS, type EducationLevel } from '../terms';
+import type { JobFacts } from './facts';
+import { PHRASES } from './phrases';
+import { degreesAsked, isOptional, yearsAsked } from './review/requirements';
+import { sentencesOf } from './review/sentences';
+
+export interface Criteria {
+  requiredSkills: string[];
+  minYears: number;
+  educationLevel: EducationLevel;
+}
+
+const NOT_ABOUT_THE_APPLICANT = new Set(
+  Object.values(PHRASES).flatMap(({ headings }) => [
+    headings.role,
+    headings.terms,
+    headings.benefits,
+    headings.about,
+    headings.equal,
+  ]),
+);
+
+/** The scoring criteria that a description asks for and its request does not have yet. */
+export function newCriteria(html: string, facts: JobFacts): Partial<Criteria> {
+  const sentences = sentencesOf(readBlocks(html)).filter(
+    (sentence) => !NOT_ABOUT_THE_APPLICANT.has(sentence.heading) && !isOptional(sentence),
+  );
+  const held = new Set(facts.requiredSkills?.map(skillKey));
+  const skills = findSkills(sentences.map(({ text }) => text).join('\n')).filter(
+    (skill) => !held.has(skillKey(skill)),
+  );
+  const years = Math.max(0, ...yearsAsked(sentences).map((mention) => mention.years));
+  const levels = degreesAsked(sentences).map(({ level }) => level);
+  const level = EDUCATION_LEVELS.find((candidate) => candidate !== 'none' && levels.includes(candidate));
+  return {
+    ...(skills.length > 0 && { requiredSkills: skills }),
+    ...(years > 0 && years !== facts.minYears && { minYears: years }),
+    ...(level && level !== facts.educationLevel && { educationLevel: level }),
+  };
+}
+
+/** The request's criteria with those added. No skill is dropped. */
+export function withCriteria(facts: JobFacts, added: Partial<Criteria>): Criteria {
+  return {
+    requiredSkills: uniqueSkills([...(facts.requiredSkills ?? []), ...(added.requiredSkills ?? [])]),
+    minYears: added.minYears ?? facts.minYears ?? 0,
+    educationLevel: added.educationLevel ?? facts.educationLevel ?? 'none',
+  };
+}
