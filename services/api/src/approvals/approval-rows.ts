@@ -1,9 +1,11 @@
 import { can } from '@hiring/shared/access';
 import { conflict, found } from '@hiring/shared/api';
 import type { Request, Step, Subject } from '@hiring/shared/approvals';
+import type { Database } from '../database/database';
 import { COMPANY, type Db } from '../database/scope';
 import type { Approval, Prisma } from '../generated/client';
 import type { Caller } from '../http/caller';
+import { log } from '../logging/log';
 import { readableRequisitions } from '../requisitions/visibility';
 
 declare module '../events/domain-events' {
@@ -75,4 +77,19 @@ export async function visibleApproval(db: Db, caller: Caller, id: string): Promi
     select: { id: true },
   });
   return found(requisition && row, 'approval');
+}
+
+/** Runs timed work for each active company that has something pending. One that fails holds up no other. */
+export async function inEachWaitingCompany(
+  database: Database,
+  work: (db: Db) => Promise<void>,
+): Promise<void> {
+  const companies = await database.unscoped.$queryRaw<{ companyId: string }[]>`
+    SELECT id AS "companyId" FROM "Company" c
+    WHERE status = 'active' AND EXISTS (SELECT FROM "Approval" WHERE "companyId" = c.id AND status = 'pending')`;
+  for (const company of companies) {
+    await database
+      .transaction(company, work)
+      .catch((err: unknown) => log.error({ err, ...company }, 'timed work on approvals failed'));
+  }
 }
