@@ -74,7 +74,7 @@ test('the figures agree with a plain recomputation, through moves, merges and a 
   for (const at of [0, 2, 4, 6]) {
     await recruiter.post(`/candidates/${people[at]}/merge`, { duplicateId: people[at + 1] });
   }
-  await admin.delete(`/stages/${stages[1].id}?moveToId=${stages[2].id}`);
+  await admin.delete(`/stages/${stages[1].id}?moveTo=${stages[2].id}`);
 
   const day = fc.option(
     fc.nat(160).map((days) => shiftDay('2025-11-25', days)),
