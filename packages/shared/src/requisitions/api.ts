@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint, field, out, pageOf, pageQuery } from '../api';
+import { MAX_STEPS } from '../approvals';
 import { historyEntrySchema } from './history';
 import { REQUISITION_STATUSES } from './moves';
 import { requisitionSchema, requisitionSummarySchema } from './requisition';
@@ -9,6 +10,9 @@ export const noteSchema = field.prose(2000).min(1, 'This is required.');
 const remark = field.prose(2000).optional();
 const version = field.whole(1, 2 ** 31 - 1);
 const shortfall = field.whole(1, 1_000_000);
+
+/** What the approver saw. `step` counts from 0. */
+const decision = { version, step: field.whole(0, MAX_STEPS).optional() };
 
 /** For admins. `shortfall` is the one they saw: the call is refused if it has grown since. */
 const overriding = z.object({ overrideNote: remark, shortfall: shortfall.optional() });
@@ -97,12 +101,12 @@ export const requisitionApi = {
   }),
   approve: endpoint('POST', '/requisitions/:id/approve', {
     summary: 'Approve the current step of a request, or of its change request',
-    body: overriding.extend({ version }),
+    body: overriding.extend(decision),
     reply,
   }),
   reject: endpoint('POST', '/requisitions/:id/reject', {
     summary: 'Reject a request, or its change request',
-    body: z.object({ version, reason: noteSchema }),
+    body: z.object({ ...decision, reason: noteSchema }),
     reply,
   }),
   revise: endpoint('POST', '/requisitions/:id/revise', {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatDay, formatMoney, listed } from '../format';
+import { plainText } from '../rich-text';
 import { EDUCATION_LABELS, EMPLOYMENT_LABELS, PAY_PERIOD_LABELS, WORKPLACE_LABELS } from '../terms';
 import { changedTerms } from './edits';
 import { HIRING_REASON_LABELS, pickTerms, TERMS, type Term, type Terms } from './terms';
@@ -46,8 +47,6 @@ type Side = Partial<Terms> & Pick<Terms, 'currency'>;
 
 /** Ids stay ids until they are read, so that an erased member's name is not left behind in a history. */
 export type TermChanges = Record<'before' | 'after', Side> & { terms: Term[] };
-
-const plainText = (html: string): string => html.replace(/<[^<>]*>/g, ' ');
 
 const CONTEXT_WORDS = 4;
 const EXCERPT_WORDS = 60;

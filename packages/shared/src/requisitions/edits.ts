@@ -1,3 +1,4 @@
+import { isInForce, type RequisitionStatus } from './moves';
 import { pickTerms, TERMS, type Term, type Terms } from './terms';
 
 export function changedTerms(before: Terms, after: Terms): Term[] {
@@ -33,6 +34,19 @@ export function splitEdit(
     ),
     proposed: pickTerms(wanted, payWaits ? [...new Set([...guarded, ...PAY])] : guarded),
   };
+}
+
+type Seats = Pick<Terms, 'departmentId' | 'headcount'>;
+
+/** The seats that `wanted` adds to its department's use. A job that moves takes `countedHires` with it. */
+export function seatsWanted(
+  now: Seats & { status: RequisitionStatus; filled: number },
+  wanted: Seats,
+  countedHires = now.filled,
+): number {
+  const unfilled = wanted.headcount - now.filled;
+  if (wanted.departmentId !== now.departmentId) return unfilled + countedHires;
+  return Math.max(0, isInForce(now.status) ? wanted.headcount - now.headcount : unfilled);
 }
 
 /** Joins two edits of the same `base`. Where both changed a term in different ways, it keeps `mine` and says so. */

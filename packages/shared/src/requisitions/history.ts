@@ -11,7 +11,7 @@ export const HISTORY_LABELS = {
   override: 'Budget overridden',
   withdraw: 'Withdrawn',
   approve_step: 'Approval given',
-  step_in: 'Approval given in place of the approver',
+  reroute: 'Approver changed',
   approve: 'Approved',
   reject: 'Rejected',
   revise: 'Taken back to revise',

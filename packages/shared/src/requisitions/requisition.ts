@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { out } from '../api';
+import { approvalSchema } from '../approvals';
+import { budgetEffectSchema, seatHoldersSchema } from '../headcount';
 import { EDUCATION_LEVELS, EMPLOYMENT_TYPES, PAY_PERIODS, WORKPLACES } from '../terms';
 import { REQUISITION_ACTIONS } from './actions';
 import { differenceSchema } from './differences';
@@ -57,6 +59,16 @@ export type RequisitionSummary = z.output<typeof requisitionSummarySchema>;
 export const overrideSchema = z.object({ note: z.string(), shortfall: z.int(), adminId: out.id });
 export type Override = z.output<typeof overrideSchema>;
 
+/** The details of an `over_budget` refusal. */
+export const overBudgetSchema = z.object({
+  shortfall: z.int(),
+  budget: budgetEffectSchema,
+  usedBy: seatHoldersSchema.shape.items,
+  /** Seats on requisitions that are not listed. */
+  usedElsewhere: z.int(),
+});
+export type OverBudget = z.output<typeof overBudgetSchema>;
+
 export const requisitionSchema = requisitionSummarySchema.extend({
   descriptionHtml: z.string(),
   reason: z.enum(HIRING_REASONS),
@@ -66,6 +78,10 @@ export const requisitionSchema = requisitionSummarySchema.extend({
   requesterName: z.string().nullable(),
   team: z.array(z.object({ id: out.id, name: z.string().nullable(), part: z.string() })),
   closeReason: z.string().nullable(),
+  /** While it is a draft, or something waits for a decision. */
+  budget: budgetEffectSchema.nullable(),
+  /** Of the waiting change request, or else of the latest submission. */
+  approval: approvalSchema.nullable(),
   override: overrideSchema.extend({ adminName: z.string().nullable() }).nullable(),
   overrideAskedAt: out.instant.nullable(),
   /** The change request that waits for a decision. The terms above stay in force meanwhile. */

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { field } from '../api';
+import { yearlyPay } from '../approvals';
 import { fold } from '../format';
-import { EDUCATION_LEVELS, EMPLOYMENT_TYPES, PAY_PERIODS, WORKPLACES, type PayPeriod } from '../terms';
+import { isBlank } from '../rich-text';
+import { EDUCATION_LEVELS, EMPLOYMENT_TYPES, PAY_PERIODS, WORKPLACES } from '../terms';
 
 export const HIRING_REASONS = ['new_role', 'backfill'] as const;
 export type HiringReason = (typeof HIRING_REASONS)[number];
@@ -116,20 +118,17 @@ const NEEDED_TO_SUBMIT: TermProblems = {
   descriptionHtml: 'Write a job description, or draft one with AI.',
 };
 
-function isBlank(name: Term, terms: Terms): boolean {
-  if (name === 'descriptionHtml') return !/\S/.test(terms[name].replace(/<[^<>]*>|&nbsp;/g, ''));
+function isMissing(name: Term, terms: Terms): boolean {
+  if (name === 'descriptionHtml') return isBlank(terms[name]);
   return terms[name] === null || terms[name] === '';
 }
 
 /** What a draft may lack, and a submitted requisition may not. */
 export function gaps(terms: Terms): TermProblems {
   return Object.fromEntries(
-    Object.entries(NEEDED_TO_SUBMIT).filter(([name]) => isBlank(name as Term, terms)),
+    Object.entries(NEEDED_TO_SUBMIT).filter(([name]) => isMissing(name as Term, terms)),
   );
 }
-
-/** An hourly rate is costed at 40 hours a week. */
-const PERIODS_A_YEAR: Record<PayPeriod, number> = { year: 1, month: 12, hour: 2080 };
 
 /** The pay for all seats over a year, before employer's costs. */
 export function yearlyCost({
@@ -139,6 +138,6 @@ export function yearlyCost({
   headcount,
 }: Pick<Terms, 'salaryMin' | 'salaryMax' | 'payPeriod' | 'headcount'>): { min: number; max: number } | null {
   if (salaryMin === null || salaryMax === null) return null;
-  const total = (pay: number): number => Math.round(pay * PERIODS_A_YEAR[payPeriod] * headcount);
+  const total = (pay: number): number => Math.round(yearlyPay(pay, payPeriod) * headcount);
   return { min: total(salaryMin), max: total(salaryMax) };
 }

@@ -1,6 +1,7 @@
 import { conflict } from '@hiring/shared/api';
 import { termChanges, type Overriding, type Terms } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
+import { ApprovalsService } from '../approvals/approvals.service';
 import type { Db } from '../database/scope';
 import type { Requisition, RequisitionChange } from '../generated/client';
 import type { Caller } from '../http/caller';
@@ -23,6 +24,7 @@ export class ChangesService {
   constructor(
     private readonly budget: BudgetCheckService,
     private readonly routing: RoutingService,
+    private readonly approvals: ApprovalsService,
     private readonly seats: SeatsService,
   ) {}
 
@@ -35,7 +37,7 @@ export class ChangesService {
     }
     const { proposed, note } = request;
     const terms = { ...termsOf(row), ...proposed };
-    const { override, seats } = await this.budget.require(db, caller, row, terms, null, request);
+    const { override, seats } = await this.budget.require(db, caller, row, terms, request);
     const change = await db.requisitionChange.create({
       data: {
         companyId: row.companyId,
@@ -48,21 +50,39 @@ export class ChangesService {
         override: override ?? undefined,
       },
     });
-    const asked = await this.routing.start(db, caller, { ...row, change }, request.approverId);
+    const asked = await this.routing.start(
+      db,
+      caller,
+      { ...row, change },
+      request.approverId ?? (await this.approvals.finalApproverId(db, row.id)),
+    );
     const changes = termChanges(termsOf(row), terms);
     const entry: Entry = { kind: 'request_change', actorId: caller.id, note, changes };
     return record(db, row, entry, { ...asked, ...NEXT_VERSION, overrideAskedAt: null });
   }
 
-  async apply(db: Db, caller: Caller, before: Requisition, change: RequisitionChange): Promise<Requisition> {
+  async apply(
+    db: Db,
+    caller: Caller,
+    before: Requisition,
+    change: RequisitionChange,
+    note: string | null,
+  ): Promise<Requisition> {
     await db.requisitionChange.update({ where: { id: change.id }, data: { status: 'approved' } });
     const terms = termsAfter(before, change);
     const changes = termChanges(termsOf(before), terms);
     const row = await record(
       db,
       before,
-      { kind: 'approve_change', actorId: caller.id, changes },
-      { ...columnsOf(terms), ...NOBODY_ASKED, ...NEXT_VERSION, approverId: caller.id, editedAt: new Date() },
+      { kind: 'approve_change', actorId: caller.id, note, changes },
+      {
+        ...columnsOf(terms),
+        ...NOBODY_ASKED,
+        ...NEXT_VERSION,
+        approverId: caller.id,
+        editedAt: new Date(),
+        overrideAskedAt: null,
+      },
     );
     // The last approved seat may have been filled while more were being asked for.
     return this.seats.reopenIfFreed(db, row);
@@ -78,6 +98,12 @@ export class ChangesService {
     const status = entry.kind === 'reject_change' ? 'rejected' : 'withdrawn';
     await db.requisitionChange.update({ where: { id: change.id }, data: { status } });
     const changes = termChanges(termsOf(row), termsAfter(row, change));
-    return record(db, row, { ...entry, changes }, { ...NOBODY_ASKED, ...NEXT_VERSION });
+    const approverId = await this.approvals.finalApproverId(db, row.id);
+    return record(
+      db,
+      row,
+      { ...entry, changes },
+      { ...NOBODY_ASKED, ...NEXT_VERSION, approverId, overrideAskedAt: null },
+    );
   }
 }

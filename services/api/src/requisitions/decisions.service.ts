@@ -1,18 +1,21 @@
-import { requestersOf, type Overriding } from '@hiring/shared/requisitions';
+import type { ParsedInputOf } from '@hiring/shared/api';
+import { requestersOf, type Overriding, type requisitionApi } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
 import type { Db } from '../database/scope';
 import type { Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
-import { BudgetCheckService, keepOverride, overrideOf } from './budget-check.service';
+import { BudgetCheckService, keepOverride } from './budget-check.service';
 import { ChangesService } from './changes.service';
 import type { Detail } from './detail.service';
 import { requireAction, requireVersion, type Standing } from './guards';
 import { NoticesService, peopleOf } from './notices.service';
-import { NEXT_VERSION, record, recordMove } from './record';
-import { NOBODY_ASKED, RoutingService } from './routing.service';
+import { record, recordMove } from './record';
+import { asking, NOBODY_ASKED, RoutingService } from './routing.service';
 import { termsAfter } from './rows';
 import { noteSighting } from './sightings';
 import { WorkbenchService } from './workbench.service';
+
+type Body<Name extends 'approve' | 'reject'> = ParsedInputOf<(typeof requisitionApi)[Name]>['body'];
 
 @Injectable()
 export class DecisionsService {
@@ -24,34 +27,29 @@ export class DecisionsService {
     private readonly notices: NoticesService,
   ) {}
 
-  approve(caller: Caller, id: string, body: Overriding & { version: number }): Promise<Detail> {
+  approve(caller: Caller, id: string, body: Body<'approve'>): Promise<Detail> {
     return this.workbench.act(caller, { id }, async (db, row) => {
       requireAction(caller, row, 'approve');
       requireVersion(row, body.version);
+      const result = await this.routing.decide(db, caller, row, { verdict: 'approved', step: body.step });
+      const note = result.steppedIn ? `Stepped in as an admin for ${result.stepName}` : null;
+      if (result.status === 'approved') return this.approveFinally(db, caller, row, body, note);
       await noteSighting(db, caller, row);
-      const { isSettled, steppedIn, asked } = await this.routing.decide(db, caller, row);
-      if (isSettled) return this.approveFinally(db, caller, row, body, steppedIn);
-      // A new step is a new version, so that an admin's second tap cannot settle that one too.
-      const isNewStep = asked.askedIds.some((memberId) => !row.askedIds.includes(memberId));
-      const entry = { kind: steppedIn ? 'step_in' : 'approve_step', actorId: caller.id } as const;
-      return record(db, row, entry, { ...asked, ...(isNewStep && NEXT_VERSION) });
+      const entry = { kind: 'approve_step', actorId: caller.id, note: note ?? result.stepName } as const;
+      return record(db, row, entry, asking(row, result.askedIds));
     });
   }
 
-  reject(
-    caller: Caller,
-    id: string,
-    { version, reason }: { version: number; reason: string },
-  ): Promise<Detail> {
+  reject(caller: Caller, id: string, { version, step, reason }: Body<'reject'>): Promise<Detail> {
     return this.workbench.act(caller, { id }, async (db, row) => {
       requireAction(caller, row, 'reject');
       requireVersion(row, version);
+      await this.routing.decide(db, caller, row, { verdict: 'rejected', reason, step });
       await noteSighting(db, caller, row);
-      await this.routing.decide(db, caller, row, reason);
-      await this.tell(db, caller, row, 'rejected', reason);
+      await this.tellOthers(db, caller, row, peopleOf(row), reason);
       const entry = { actorId: caller.id, note: reason };
       if (row.change) return this.changes.drop(db, row, row.change, { ...entry, kind: 'reject_change' });
-      const data = { ...NOBODY_ASKED, approverId: caller.id, rejectReason: reason };
+      const data = { ...NOBODY_ASKED, approverId: caller.id, rejectReason: reason, overrideAskedAt: null };
       return recordMove(db, row, { ...entry, kind: 'reject' }, data);
     });
   }
@@ -62,35 +60,37 @@ export class DecisionsService {
     caller: Caller,
     row: Standing,
     overriding: Overriding,
-    steppedIn: boolean,
+    note: string | null,
   ): Promise<Requisition> {
-    const terms = termsAfter(row, row.change);
-    const { override } = await this.budget.require(db, caller, row, terms, overrideOf(row), overriding);
-    if (override) await keepOverride(db, row, override);
-    await this.tell(db, caller, row, 'approved');
-    if (row.change) return this.changes.apply(db, caller, row, row.change);
-
-    await this.notices.tell(db, row, caller.id, {
-      to: (await this.notices.recruitersOf(db, row)).filter((id) => !this.requesters(row).includes(id)),
-      title: `${row.title} is ready to open`,
-      body: `${caller.name} approved it.`,
-    });
-    const note = steppedIn ? 'As an admin, in place of the approver' : null;
+    const { override, isNew } = await this.budget.require(
+      db,
+      caller,
+      row,
+      termsAfter(row, row.change),
+      overriding,
+    );
+    if (override && isNew) await keepOverride(db, row, override);
+    const recruiters = row.change ? [] : await this.notices.recruitersOf(db, row);
+    await this.tellOthers(db, caller, row, [...peopleOf(row), ...recruiters]);
+    if (row.change) return this.changes.apply(db, caller, row, row.change, note);
     const data = { ...NOBODY_ASKED, approverId: caller.id, overrideAskedAt: null };
     return recordMove(db, row, { kind: 'approve', actorId: caller.id, note }, data);
   }
 
-  private requesters(row: Standing): (string | null)[] {
-    return [...requestersOf(row), ...peopleOf(row)];
-  }
-
-  private tell(db: Db, caller: Caller, row: Standing, verdict: string, quote?: string): Promise<void> {
+  /** The approval engine has told the requesters. A rejection is a decision with a `reason`. */
+  private tellOthers(
+    db: Db,
+    caller: Caller,
+    row: Standing,
+    ids: (string | null)[],
+    reason?: string,
+  ): Promise<void> {
+    const verdict = reason ? 'rejected' : 'approved';
     return this.notices.tell(db, row, caller.id, {
-      topic: 'approval_decided',
-      to: this.requesters(row),
+      to: ids.filter((id) => id && !requestersOf(row).includes(id)),
       title: `${row.change ? `The change to ${row.title}` : row.title} was ${verdict}`,
-      body: `${caller.name} ${verdict} it${quote ? ', and gave a reason' : ''}.`,
-      quote,
+      body: `${caller.name} ${verdict} it.${reason || row.change ? '' : ' A recruiter can now open it.'}`,
+      quote: reason,
     });
   }
 }

@@ -13,9 +13,10 @@ import { COMPANY, type Db } from '../database/scope';
 import type { Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { memberNames } from '../members/directory';
-import { overrideOf } from './budget-check.service';
+import { BudgetCheckService, overrideOf } from './budget-check.service';
 import { changeWording } from './change-wording';
 import { readableRequisition } from './guards';
+import { RoutingService } from './routing.service';
 import { changeOn, termsAfter, termsOf } from './rows';
 import { changesSinceLastSeen } from './sightings';
 import { ownRequisitions } from './visibility';
@@ -41,7 +42,7 @@ function stageCounts(db: Db, requisitionId: string): Promise<StageCount[]> {
     FROM "Stage" s
     LEFT JOIN "Application" a
       ON a."companyId" = ${COMPANY} AND a."requisitionId" = ${requisitionId}::uuid AND a."stageId" = s.id
-    LEFT JOIN "Offer" o ON o."applicationId" = a.id AND o.status IN ('sent', 'viewed')
+    LEFT JOIN "Offer" o ON o."applicationId" = a.id AND o.status IN ('sent', 'viewed') AND o."expiresAt" > now()
     WHERE s."companyId" = ${COMPANY}
     GROUP BY s.id ORDER BY s."order"`;
 }
@@ -57,7 +58,11 @@ async function replacedName(db: Db, caller: Caller, id: string | null): Promise<
 
 @Injectable()
 export class DetailService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly budget: BudgetCheckService,
+    private readonly routing: RoutingService,
+  ) {}
 
   async read(caller: Caller, id: string): Promise<Detail> {
     return this.present(caller, await readableRequisition(this.database.of(caller), caller, id));
@@ -80,12 +85,14 @@ export class DetailService {
       ...team.map(({ id }) => id),
     ];
 
-    const [nameOf, department, stages, replacesName, unseen] = await Promise.all([
+    const [nameOf, department, stages, replacesName, unseen, budget, approval] = await Promise.all([
       memberNames(db, people),
       row.departmentId ? db.department.findUnique({ where: { id: row.departmentId } }) : null,
       isOwn && !isRequest ? stageCounts(db, row.id) : [],
       replacedName(db, caller, row.replacesApplicationId),
       isRequest && actions.includes('approve') ? changesSinceLastSeen(db, caller, row) : null,
+      isRequest || change ? this.budget.effect(db, caller, row, termsAfter(row, change)) : null,
+      this.routing.read(db, caller, standing),
     ]);
     const proposed = change && termChanges(termsOf(row), termsAfter(row, change));
     const describe = await changeWording(db, caller.locale, [unseen, proposed]);
@@ -95,6 +102,8 @@ export class DetailService {
       ...row,
       actions,
       stages,
+      budget,
+      approval,
       replacesName,
       departmentName: department?.name ?? null,
       requesterName: nameOf(row.requesterId),

@@ -67,7 +67,7 @@ export class LifecycleService {
         db,
         await this.changes.withdraw(db, caller, before),
         { kind, actorId: caller.id, note: reason },
-        { closedAt: new Date(), closeReason: reason || null },
+        { closedAt: new Date(), closeReason: reason || null, overrideAskedAt: null },
       );
       const event = { requisitionId: id, openApplications: openApplications ?? 'keep', actorId: caller.id };
       await this.events.emit(db, 'requisitionClosed', event);
@@ -96,7 +96,7 @@ export class LifecycleService {
   reopen(caller: Caller, id: string, overriding: Overriding): Promise<Detail> {
     return this.workbench.act(caller, { id }, async (db, row) => {
       requireAction(caller, row, 'reopen');
-      const { override } = await this.budget.require(db, caller, row, termsOf(row), null, overriding);
+      const { override } = await this.budget.require(db, caller, row, termsOf(row), overriding);
       await this.notices.tell(db, row, caller.id, {
         title: `${row.title} is open again`,
         body: `${caller.name} reopened it for ${counted(row.headcount - row.filled, 'seat')}.`,

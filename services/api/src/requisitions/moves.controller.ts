@@ -3,12 +3,14 @@ import { Controller } from '@nestjs/common';
 import { Route, type Call, type Reply } from '../http/route';
 import { DecisionsService } from './decisions.service';
 import { LifecycleService } from './lifecycle.service';
+import { OverridesService } from './overrides.service';
 import { SubmissionsService } from './submissions.service';
 
 @Controller()
 export class MovesController {
   constructor(
     private readonly submissions: SubmissionsService,
+    private readonly overrides: OverridesService,
     private readonly decisions: DecisionsService,
     private readonly lifecycle: LifecycleService,
   ) {}
@@ -16,6 +18,16 @@ export class MovesController {
   @Route(api.submit)
   submit({ caller, params, body }: Call<typeof api.submit>): Reply<typeof api.submit> {
     return this.submissions.submit(caller, params.id, body);
+  }
+
+  @Route(api.askAdmin)
+  askAdmin({ caller, params, body }: Call<typeof api.askAdmin>): Reply<typeof api.askAdmin> {
+    return this.overrides.askAdmin(caller, params.id, body);
+  }
+
+  @Route(api.override)
+  override({ caller, params, body }: Call<typeof api.override>): Reply<typeof api.override> {
+    return this.overrides.override(caller, params.id, body);
   }
 
   @Route(api.withdraw)

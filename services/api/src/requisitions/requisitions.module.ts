@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ApprovalsModule } from '../approvals/approvals.module';
+import { HeadcountModule } from '../headcount/headcount.module';
 import { BackfillsService } from './backfills.service';
 import { BudgetCheckService } from './budget-check.service';
 import { ChangesService } from './changes.service';
@@ -10,6 +12,7 @@ import { HistoryService } from './history.service';
 import { LifecycleService } from './lifecycle.service';
 import { ListService } from './list.service';
 import { MovesController } from './moves.controller';
+import { OverridesService } from './overrides.service';
 import { RequisitionsController } from './requisitions.controller';
 import { RoutingService } from './routing.service';
 import { SeatsModule } from './seats.module';
@@ -18,7 +21,7 @@ import { TodosService } from './todos.service';
 import { WorkbenchService } from './workbench.service';
 
 @Module({
-  imports: [SeatsModule],
+  imports: [SeatsModule, ApprovalsModule, HeadcountModule],
   controllers: [RequisitionsController, MovesController],
   providers: [
     BackfillsService,
@@ -31,6 +34,7 @@ import { WorkbenchService } from './workbench.service';
     HistoryService,
     LifecycleService,
     ListService,
+    OverridesService,
     RoutingService,
     SubmissionsService,
     TodosService,

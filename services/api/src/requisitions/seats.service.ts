@@ -4,6 +4,7 @@ import { canMove, REQUISITION_STATUS_LABELS, termChanges } from '@hiring/shared/
 import { Injectable } from '@nestjs/common';
 import type { Db } from '../database/scope';
 import type { Requisition } from '../generated/client';
+import { liveOffers } from '../offers/live';
 import { NoticesService, peopleOf } from './notices.service';
 import { NEXT_VERSION, NOT_CLOSED, record, recordMove } from './record';
 import { lockRequisition, termsOf } from './rows';
@@ -33,7 +34,7 @@ export class SeatsService {
         requisitionId: id,
         hiredAt: null,
         ...(exceptApplicationId && { id: { not: exceptApplicationId } }),
-        offers: { some: { status: { in: ['sent', 'viewed', 'signed'] }, voidedAt: null } },
+        offers: { some: liveOffers() },
       },
     });
     return headcount - filled - held;

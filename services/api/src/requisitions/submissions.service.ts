@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Prisma } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { requireActiveMembers } from '../members/directory';
-import { BudgetCheckService, overrideOf } from './budget-check.service';
+import { BudgetCheckService } from './budget-check.service';
 import { ChangesService } from './changes.service';
 import type { Detail } from './detail.service';
 import { refuseProblems, requireAction, requireVersion } from './guards';
@@ -31,9 +31,9 @@ export class SubmissionsService {
       const terms = termsOf(row);
       refuseProblems(gaps(terms));
       await requireActiveMembers(db, 'hiringManagerId', [terms.hiringManagerId]);
-      const { override } = await this.budget.require(db, caller, row, terms, overrideOf(row), body);
+      const { override } = await this.budget.require(db, caller, row, terms, body);
       const authorIds = [...new Set([...row.authorIds, caller.id])];
-      const asked = await this.routing.start(db, caller, { ...row, authorIds, override });
+      const asked = await this.routing.start(db, caller, { ...row, authorIds, override }, row.approverId);
       return recordMove(
         db,
         row,

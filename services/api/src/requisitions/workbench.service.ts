@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import type { Db } from '../database/scope';
 import type { Requisition } from '../generated/client';
+import { BudgetService } from '../headcount/budget.service';
 import type { Caller } from '../http/caller';
-import { BudgetCheckService } from './budget-check.service';
 import { DetailService, type Detail } from './detail.service';
 import { readableRequisition, staleVersion, type Standing } from './guards';
 import { lockRequisition, changeOn } from './rows';
@@ -13,7 +13,7 @@ import { lockRequisition, changeOn } from './rows';
 export class WorkbenchService {
   constructor(
     private readonly database: Database,
-    private readonly budget: BudgetCheckService,
+    private readonly budget: BudgetService,
     private readonly detail: DetailService,
   ) {}
 
@@ -34,7 +34,7 @@ export class WorkbenchService {
     const seen = await readableRequisition(db, caller, id);
     const seenChange = await changeOn(db, seen);
     const departments = [seen.departmentId, seenChange?.departmentId, otherDepartmentId];
-    await this.budget.lock(db, departments);
+    await this.budget.lock(db, ...departments);
 
     const row = await lockRequisition(db, id);
     const change = await changeOn(db, row);
