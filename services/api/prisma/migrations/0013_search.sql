@@ -7,7 +7,9 @@ CREATE TABLE "CandidateWords" (
   "companyId" uuid NOT NULL,
   words tsvector NOT NULL,
   FOREIGN KEY ("companyId", "candidateId") REFERENCES "Candidate" ("companyId", id) ON DELETE CASCADE
-);
+) WITH (toast_tuple_target = 128);
+-- A CV's words go out of line and uncompressed, so that the rows that the index points at lie close together.
+ALTER TABLE "CandidateWords" ALTER words SET STORAGE EXTERNAL;
 -- Every search reads the whole pending list, so it is kept short.
 CREATE INDEX ON "CandidateWords" USING gin (words) WITH (gin_pending_list_limit = 256);
 
@@ -30,4 +32,4 @@ CREATE INDEX ON "Application" ("requisitionId", "appliedAt", "candidateId");
 CREATE INDEX ON "Application" ("stageId", "appliedAt", "candidateId");
 CREATE INDEX ON "Application" ("companyId", "appliedAt", "candidateId", "requisitionId");
 CREATE INDEX ON "Application" ("requisitionId", coalesce(score, -1), "candidateId");
-CREATE INDEX ON "Application" ("companyId", coalesce(score, -1), "candidateId", "requisitionId");
+CREATE INDEX ON "Application" ("companyId", coalesce(score, -1), "candidateId", "requisitionId") INCLUDE (score);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { plainCv } from '../../testing/plain-cv.js';
+import { cvLines, pdfCv } from '../../testing/cv-files.js';
 import { address, startServer } from '../../testing/server.js';
 import { Database } from '../database/database';
 import { Events } from '../events/events';
@@ -119,12 +119,8 @@ test("a hiring manager sees nothing of a shared candidate's other application", 
     requisitionId: secret.id,
   });
   const stranger = await applicant(secret);
-  await readCv(theirs, await plainCv({ duties: 'Ran the aardvark reports.' }), 'cv.docx');
-  await readCv(
-    { candidate, application: hidden },
-    await plainCv({ duties: 'Led the zeppelin project.' }),
-    'cv.docx',
-  );
+  await readCv(theirs, await pdfCv([...cvLines(), 'Ran the aardvark reports.']));
+  await readCv({ candidate, application: hidden }, pdfCv([...cvLines(), 'Led the zeppelin project.']));
   await note(recruiter, theirs, 'For the other job', { applicationId: hidden.id });
   await note(recruiter, theirs, 'For recruiters');
   await note(recruiter, theirs, 'For this job', { applicationId: theirs.application.id });

@@ -1,7 +1,7 @@
 // What is known of a candidate, from staff and from their CVs.
 import { MAX_SKILLS } from '@hiring/shared/candidates';
 import type { Qualifications } from '@hiring/shared/score';
-import { matchSkills, skillKey } from '@hiring/shared/skills';
+import { matchSkills, skillKey, uniqueSkills } from '@hiring/shared/skills';
 import type { EducationLevel } from '@hiring/shared/terms';
 import type { Db } from '../database/scope';
 import type { Candidate } from '../generated/client';
@@ -35,8 +35,7 @@ export async function readCvs(db: Db, candidateIds: string[]): Promise<ReadCv[]>
 
 /** One spelling of each skill: the first. */
 export function distinctSkills(skills: string[]): string[] {
-  const keys = skills.map((skill) => skillKey(skill));
-  return skills.filter((skill, index) => keys.indexOf(skillKey(skill)) === index).slice(0, MAX_SKILLS);
+  return uniqueSkills(skills).slice(0, MAX_SKILLS);
 }
 
 export function givenFacts(details: Details): Fact[] {

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { plainCv } from '../../testing/plain-cv.js';
+import { cvLines, pdfCv } from '../../testing/cv-files.js';
 import { startServer } from '../../testing/server.js';
 
 let server, company, recruiter;
@@ -12,7 +12,7 @@ afterAll(() => server.stop());
 
 const scored = ({ application }) => recruiter.get(`/applications/${application.id}`);
 const correct = ({ candidate }, fields) => recruiter.patch(`/candidates/${candidate.id}`, fields);
-const upload = async (person, cv) => company.readCv(person, await plainCv(cv), 'cv.docx');
+const upload = async (person, cv, ...more) => company.readCv(person, await pdfCv([...cvLines(cv), ...more]));
 async function require({ id }, requirements) {
   const { version } = await recruiter.get(`/requisitions/${id}`);
   await recruiter.patch(`/requisitions/${id}`, { version, ...requirements });
@@ -24,7 +24,7 @@ test('a CV scores its application and fills only empty fields', async () => {
     phone: '030 1234',
   });
   expect((await scored(person)).score).toBeNull();
-  await upload(person, { contact: '+49 171 5550123' });
+  await upload(person);
   expect(await scored(person)).toMatchObject({
     score: 58,
     scoreBreakdown: { skills: 30, experience: 12.5, education: 15 },
@@ -42,7 +42,12 @@ test('a CV scores its application and fills only empty fields', async () => {
 test('C and R are not found in "React, CSS, R&D"; an alias and an unlisted skill are', async () => {
   const job = await company.openRequisition({ requiredSkills: ['C', 'R', 'PostgreSQL', 'Glassblowing'] });
   const person = await company.applicant(job);
-  await upload(person, { skills: 'React, CSS, R&D, Postgres', duties: 'Taught glassblowing.' });
+  await upload(
+    person,
+    { skills: ['React', 'CSS', 'R&D', 'Postgres'] },
+    '# Interests',
+    'Taught glassblowing.',
+  );
   expect((await scored(person)).matchedSkills).toEqual(['PostgreSQL', 'Glassblowing']);
 });
 
@@ -67,7 +72,7 @@ test('each application is scored on its own CV', async () => {
     application: await recruiter.post('/applications', { candidateId: candidate.id, requisitionId }),
   };
   await upload(first);
-  await upload(second, { skills: 'Python', years: 4 });
+  await upload(second, { skills: ['Python'], years: 4 });
   expect(await scored(first)).toMatchObject({ score: 58, matchedSkills: ['SQL'] });
   expect(await scored(second)).toMatchObject({ score: 70, matchedSkills: ['Python'] });
 });

@@ -102,7 +102,7 @@ function byApplication(search: Search): Listing {
       !onePerCandidate && sort === 'score' && hasApplicationInStage(search),
       !onePerCandidate &&
         sql`NOT EXISTS (SELECT FROM "Application" o WHERE o."candidateId" = a."candidateId" AND ${counts('o')}
-          AND (${keyOf('o')}, o.id) > (${keyOf('a')}, a.id))`,
+          AND (${keyOf('o')}, o."requisitionId") > (${keyOf('a')}, a."requisitionId"))`,
     ],
   };
 }
