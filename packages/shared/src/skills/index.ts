@@ -1,1 +1,2 @@
 export * from './skills';
+export { asProperName } from './term-finder';

@@ -2,7 +2,11 @@ import { namesSkill } from './context';
 import { wordsOf, type Word } from './words';
 
 const ADDRESSES = /\S{1,100}@\S+|(?:https?:\/\/|www\.)\S+|\b[\w-]{1,60}\.(?:com|org|io|dev)\/\S*/gi;
+const NAMES = /\u2068[^\u2069\n]*\u2069/g;
 const JOINS = /^(?:[ \u00a0]?[-‐‑./'’_&]?[ \u00a0]?| ?-?\n)$/;
+
+/** Sets a proper name, such as an employer's, between invisible marks. No skill is found inside them. */
+export const asProperName = (name: string): string => `\u2068${name}\u2069`;
 
 interface Term<Value> {
   value: Value;
@@ -28,7 +32,7 @@ export class TermFinder<Value> {
 
   /** In the order of their first mention. */
   find(text: string): Set<Value> {
-    const words = wordsOf(text.replace(ADDRESSES, '\n'));
+    const words = wordsOf(text.replace(NAMES, '\n').replace(ADDRESSES, '\n'));
     const found = new Set<Value>();
     for (let start = 0; start < words.length; start++) {
       let key = '';

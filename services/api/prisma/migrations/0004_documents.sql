@@ -23,3 +23,10 @@ CREATE TABLE "Document" (
   FOREIGN KEY ("companyId", "uploadedBy") REFERENCES "Member" ("companyId", id)
 );
 CREATE INDEX ON "Document" ("candidateId");
+CREATE INDEX ON "Document" ("applicationId");
+
+CREATE TABLE "CareersSettings" (
+  "companyId" uuid PRIMARY KEY REFERENCES "Company" (id),
+  intro text NOT NULL,
+  "privacyNotice" text NOT NULL
+);

@@ -29,4 +29,12 @@ model Document {
 
   @@unique([companyId, id])
   @@index([candidateId])
+  @@index([applicationId])
+}
+
+model CareersSettings {
+  companyId     String @id @db.Uuid
+  intro         String
+  /// Empty for the standard notice.
+  privacyNotice String
 }

@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { CandidatesModule } from '../candidates/candidates.module';
+import { DocumentsModule } from '../documents/documents.module';
+import { ApplyingService } from './applying.service';
+import { CareersController } from './careers.controller';
+import { PostingsService } from './postings.service';
 
-@Module({})
+@Module({
+  imports: [CandidatesModule, DocumentsModule],
+  controllers: [CareersController],
+  providers: [PostingsService, ApplyingService],
+})
 export class CareersModule {}

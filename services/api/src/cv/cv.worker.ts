@@ -1,5 +1,6 @@
 import { cleanHtml } from '../rich-text/clean-html';
-import { docxAsHtml, readCv, type Reading } from './read-file';
+import type { Reading } from './facts/facts';
+import { docxAsHtml, readCv } from './read-file';
 import { Unreadable, type Reason } from './unreadable';
 
 export interface Task {

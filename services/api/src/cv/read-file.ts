@@ -1,6 +1,6 @@
-import { PDF, type CvFacts } from '@hiring/shared/documents';
+import { PDF } from '@hiring/shared/documents';
 import { escapeHtml } from '@hiring/shared/format';
-import { factsOf } from './facts/facts';
+import { readLines, type Reading } from './facts/facts';
 import { extractDocx } from './files/docx';
 import { extractPdf } from './files/pdf';
 import type { Line } from './line';
@@ -10,12 +10,7 @@ import { Unreadable } from './unreadable';
 const MAX_CHARACTERS = 400_000;
 const MAX_LINE = 3000;
 
-export interface Reading {
-  text: string;
-  facts: CvFacts;
-}
-
-function textOf(lines: Line[]): string {
+function requireText(lines: Line[]): void {
   const text = lines.map((line) => line.text).join('\n');
   if (text.length > MAX_CHARACTERS) throw new Unreadable('pages');
   const letters = text.match(/\p{L}/gu)?.length ?? 0;
@@ -23,14 +18,13 @@ function textOf(lines: Line[]): string {
   if (marks > 100 && letters < marks / 2) throw new Unreadable('garbled');
   // A scanner app's stamp is not the CV's text.
   if (letters < 30) throw new Unreadable('scan');
-  return text;
 }
 
 export async function readCv(file: Buffer, mime: string, today = new Date()): Promise<Reading> {
   const { lines, links } = await (mime === PDF ? extractPdf(file) : extractDocx(file));
-  const text = textOf(lines);
+  requireText(lines);
   const cut = lines.map((line) => ({ ...line, text: line.text.slice(0, MAX_LINE) }));
-  return { text, facts: factsOf({ lines: cut, links }, today) };
+  return readLines({ lines: cut, links }, today);
 }
 
 /** Not yet cleaned. The page header, which mammoth leaves out, comes first. */

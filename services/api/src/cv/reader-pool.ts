@@ -3,7 +3,7 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import type { Piscina } from 'piscina';
 import { workerFile } from '../paths';
 import type { Outcome, Task } from './cv.worker';
-import type { Reading } from './read-file';
+import type { Reading } from './facts/facts';
 import { Unreadable } from './unreadable';
 
 const THREADS = 2;

@@ -56,8 +56,18 @@ const PERIOD = new RegExp(
   'g',
 );
 const ANY_DATE = new RegExp(START + DATE, 'g');
-const DANGLING = new RegExp(`${START}${DATE}${UNTIL.replace(/\\s\*$/, '')}? ?(?=$|\\t)`);
-const CONTINUATION = new RegExp(`(?<=^|\\t)(?:${DASH} ?)?(?:${DATE}|${NOW})(?=$|\\t)`);
+/** A period that lacks its end, or the year of its end, and what the next line would then begin with. */
+const BREAKS = [
+  [`${DATE}${UNTIL}${NAME}(?![ ,/-]{0,3}(?:del? )?['’]?\\d)`, `(?:de )?${YEAR}(?!\\d)`],
+  [
+    `${DATE} ?(?:${DASH}(?! ?(?:bis |to )?(?:\\d|${NOW}|${NAME}))|(?:to|bis|a)(?=$|\\t))`,
+    `(?:${DATE}|${NOW})`,
+  ],
+  [`${DATE}(?=$|\\t)`, `(?:${DASH}|to|bis) ?(?:${DATE}|${NOW})`],
+].map(
+  ([start, end]) =>
+    [new RegExp(`${START}${start}`), new RegExp(`(?<=^|\\t)${end}(?!${UNTIL}${DATE})`)] as const,
+);
 
 export const monthOf = (date: Date): number => date.getUTCFullYear() * 12 + date.getUTCMonth();
 
@@ -108,22 +118,13 @@ export function datesIn(folded: string): number[] {
 export function joinBrokenPeriods(lines: string[]): string[] {
   const joined = [...lines];
   joined.forEach((line, at) => {
-    const start =
-      /\d\d/.test(line) && periodsIn(line).every(({ to }) => to === null) ? DANGLING.exec(line) : null;
-    if (!start || new RegExp(NOW).test(line)) return;
-    const hasDash = /[^\w.]\s*$|to $|bis $/.test(start[0]);
-    for (const next of [at + 1, at + 2]) {
-      const end =
-        CONTINUATION.exec(joined[next] ?? '') ??
-        (hasDash && next === at + 1
-          ? new RegExp(`^(?:${DATE}|${NOW})(?!${UNTIL})`).exec(joined[next] ?? '')
-          : null);
-      if (!end || !(hasDash || /^\W/.test(end[0]))) continue;
-      joined[at] = line.replace(
-        start[0],
-        `${start[0]} ${end[0]}`.replace(new RegExp(`(${DASH}) +${DASH}`), '$1'),
-      );
-      joined[next] = (joined[next] ?? '').replace(end[0], '');
+    if (!/\d\d/.test(line)) return;
+    for (const [start, end] of BREAKS) {
+      const next = start.test(line) && [at + 1, at + 2].find((row) => end.test(joined[row] ?? ''));
+      if (!next) continue;
+      const rest = joined[next] ?? '';
+      joined[at] = line.replace(start, `$& ${end.exec(rest)?.[0]}`);
+      joined[next] = rest.replace(end, '');
       return;
     }
   });

@@ -79,7 +79,9 @@ function optionsIn(lines: SectionLine[]): Option[] {
     const isPair =
       next && option.size > usual * 1.4 && next.row - option.row <= 3 && !JOB_WORDS.test(fold(next.name));
     const isAlike =
-      isPair && (Math.abs(next.size - option.size) < 0.5 || !`${option.name}${next.name}`.includes(' '));
+      isPair &&
+      (Math.abs(next.size - option.size) < 0.5 ||
+        (next.size > option.size * 0.7 && !`${option.name}${next.name}`.includes(' ')));
     return isAlike && `${option.name} ${next.name}`.split(' ').length <= 5
       ? { ...option, name: `${option.name} ${next.name}`, size: Math.max(option.size, next.size) + 0.1 }
       : [];

@@ -75,7 +75,7 @@ export async function extractPdf(file: Buffer): Promise<Extracted> {
       const page = await pdf.getPage(number);
       const { height } = page.getViewport({ scale: 1 });
       for (const run of runsOf(await piecesOf(page))) {
-        const inMargin = run.y < height * 0.07 || run.y > height * 0.92;
+        const inMargin = run.y < height * 0.07 || run.y > height * 0.88;
         if (!(inMargin && PAGE_NUMBER.test(run.text))) runs.push({ ...run, y: run.y + top });
       }
       top += height;

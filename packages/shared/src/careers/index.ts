@@ -1,0 +1,2 @@
+export * from './careers';
+export * from './job-posting';
