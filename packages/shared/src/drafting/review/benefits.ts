@@ -3,7 +3,7 @@ import { flag, has, isDenied, mentions, REMOVE, words, type Sentence, type Subje
 
 const LEAVE = '(?:paid )?(?:annual )?(?:holidays?|vacation|leave|pto|time off)';
 const DAYS_OFF = words(
-  `(\\d{1,2}) (?:days?|weeks?)'?(?: of)? (?:${LEAVE}|off)|(\\d{1,2}) (?:paid )?(?:vacation|holiday) days`,
+  `(\\d{1,2}|four|five|six|seven|eight) (?:days?|weeks?)'?(?: of)? (?:${LEAVE}|off)|(\\d{1,2}) (?:paid )?(?:vacation|holiday) days`,
 );
 
 /** Each pattern holds the names of one benefit, so "share options" in Settings supports "equity" in the text. */
@@ -34,7 +34,7 @@ const BENEFITS = [
 ].map(words);
 
 const OFFERS = words(
-  "we(?:'ll| will| also)? (?:offer|provide|give|cover|pay|sponsor)|you(?:'ll| will| also)? (?:also )?(?:get|receive|enjoy|have|earn)|enjoy|eligible|comes? with|includes?|included|plus|on top|perks?|benefits|generous|available|provided|offered|package|free|unlimited",
+  "we(?:'ll| will| also)? (?:offer|provide|give|cover|pay|sponsor)|you(?:'ll| will| also)? (?:also )?(?:get|receive|enjoy|have|earn)|enjoy|receives?|gets|entitled|when you (?:start|join)|eligible|comes? with|includes?|included|plus|on top|perks?|benefits|generous|available|provided|offered|package|free|unlimited",
 );
 const OFFER_HEADING = words(
   "offer|benefits|perks|pay|compensation|rewards?|in it for you|you(?:'ll)? get|why join|package",

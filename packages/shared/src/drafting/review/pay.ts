@@ -23,7 +23,10 @@ const PAY_WORDS = words(
   'salary|salaries|pay|pays|paying|paid|compensation|remuneration|earn\\p{L}*|wages?|rate|base|package|\\p{L}*gehalt|vergütung|salaire|rémunération|sal[aá]rio|salaris',
 );
 const OTHER_MONEY = words(
-  'budgets?|revenue|arr|quotas?|raised|funding|deals?|contracts|allowance|stipend|bonus|spend|turnover|portfolio|accounts|invoices?|vouchers?|towards?|targets?|pipeline|sales of|worth|orders?|grants?|purchases?|claims?|transactions?',
+  'budgets?|revenue|arr|quotas?|raised|funding|deals?|contracts|allowance|stipend|bonus|spend|turnover|portfolio|accounts|invoices?|vouchers?|towards?|targets?|pipeline|sales of|worth|orders?|grants?|purchases?|claims?|transactions?|payments?|gifts?|donations?|costs?|prices?|savings?',
+);
+const TO_THE_READER = words(
+  "offer\\p{L}*|you(?:'ll| will)? (?:get|make|receive|start)|range|(?:role|position|job) (?:is|comes)",
 );
 const SIGNS: Record<string, RegExp> = {
   '€': /EUR/,
@@ -82,6 +85,8 @@ function isPay(money: Money, { facts }: Subject): boolean {
       !/^\s(?:employees|people|staff|customers|users)/.test(after(money))
     );
   if (toPay !== toOther) return toPay < toOther;
+  // With no word either way, a figure deep in a sentence is about something else.
+  if (before(money).length > 30 && !has(before(money), TO_THE_READER)) return false;
   const usual = facts.salaryMin || facts.salaryMax;
   return (
     Boolean(money.period) || (usual ? amount > usual / 3 && amount < usual * 3 : money.amounts.length === 2)

@@ -13,7 +13,7 @@ const inAnyLanguage = (pick: (phrases: Phrases) => string): string =>
 const labelledAs = (label: keyof Phrases['labels'], value: (phrases: Phrases) => string): string =>
   `(?<=^(?:${inAnyLanguage(({ labels }) => labels[label])}):\\s)(?:${inAnyLanguage(value)})`;
 
-const JOB = '(?:role|position|job|post|opportunity|basis|work|working|schedule|arrangement|model|setup)';
+const JOB = '(?:role|position|job|post|opportunity|basis|work|working|schedule|arrangement|model|setup)\\b';
 const SOME_DAYS = '(?:one|two|three|four|[1-4]) days?';
 const said = (kind: Workplace, source: string): RegExp =>
   words(
@@ -24,7 +24,7 @@ const said = (kind: Workplace, source: string): RegExp =>
 const WORKPLACE_WORDS: Record<Workplace, RegExp> = {
   remote: said(
     'remote',
-    `(?:fully|100%|entirely|completely) remote(?:ly)?|remote first|remote(?= ${JOB})|work(?:ing)? (?:remotely|from (?:home|anywhere))`,
+    `(?:fully|100%|entirely|completely) remote(?:ly)?|remote first|from anywhere|wherever you (?:like|live|are|choose)|remote(?= ${JOB})|work(?:ing)? (?:remotely|from (?:home|anywhere))`,
   ),
   hybrid: said(
     'hybrid',
@@ -40,7 +40,7 @@ const employed = (kind: EmploymentType, source: string): RegExp =>
   words(`${labelledAs('employment', ({ employment }) => employment[kind])}|${source}`);
 
 const EMPLOYMENT_WORDS: Record<EmploymentType, RegExp> = {
-  full_time: employed('full_time', 'full time'),
+  full_time: employed('full_time', 'full time|permanent(?= (?:role|position|job|post|contract))'),
   part_time: employed('part_time', 'part time'),
   contract: employed(
     'contract',
@@ -51,16 +51,18 @@ const EMPLOYMENT_WORDS: Record<EmploymentType, RegExp> = {
 const NAME = String.raw`\p{Lu}[\p{L}'’-]+(?:\s(?:de\s|am\s)?\p{Lu}[\p{L}'’-]+){0,2}`;
 const PLACE = new RegExp(
   String.raw`(?<=^(?:${inAnyLanguage(({ labels }) => labels.location)}):\s)${NAME}|` +
-    String.raw`(?<=\b(?:[Bb]ased|[Ll]ocated|[Rr]elocate|[Oo]n-?site|[Ww]ork|[Jj]oin us|role|position|office|studio|team)\s(?:in|to|out of)\s(?:central\s|downtown\s)?)${NAME}|` +
-    String.raw`(?<=\b(?:in|at|from|of)\s(?:our|the)\s(?:new\s)?)${NAME}(?=\s(?:office|headquarters|HQ|studio|campus|warehouse|site|store|clinic|branch|hub|plant)\b)`,
+    String.raw`(?<=\b(?:[Bb]ased|[Ll]ocated|[Rr]elocate|[Oo]n-?site|[Ww]ork|(?:[Jj]oin|with) us|role|position|job|post|office|studio|team)\s(?:in|to|out of)\s(?:central\s|downtown\s)?)${NAME}|` +
+    String.raw`(?<=\b(?:in|at|from|of)\s(?:our|the)\s(?:new\s)?)${NAME}(?=\s(?:office|headquarters|HQ|studio|campus|warehouse|site|store|shop|clinic|branch|hub|plant|depot|factory|lab|hospital|school|restaurant|hotel|centre|center)\b)`,
   'gu',
 );
 const NOT_A_PLACE = words(
   `remote|hybrid|on site|english|german|french|spanish|agile|scrum|excel|python|java|january|february|march|april|may|june|july|august|september|october|november|december`,
 );
 const OTHERS = words(
-  'colleagues|customers|clients|partners|suppliers|teams|stakeholders|travel|visits?|trips?|headquartered|with (?:our|the)',
+  'colleagues|customers|clients|partners|suppliers|teams|stakeholders|travel|visits?|trips?|headquartered|with (?:our|the|(?!us)\\p{L}+s)|for our',
 );
+
+const AS_A_TOPIC = /\b(?:about|policy on|policies on|for|of)\s$/i;
 
 /** The kinds that the text states and the request does not. */
 function contradicted<Kind extends string>(
@@ -78,7 +80,7 @@ function contradicted<Kind extends string>(
 function checkWorkplace(subject: Subject): Finding[] {
   const wanted = subject.facts.workplace;
   return contradicted(subject, WORKPLACES, WORKPLACE_WORDS, wanted)
-    .filter((mention) => !has(before(mention), OTHERS))
+    .filter((mention) => !has(before(mention), OTHERS) && !AS_A_TOPIC.test(before(mention)))
     .filter(({ quote }) => !(wanted === 'hybrid' && /^work(?:ing)? (?:from home|remotely)/i.test(quote)))
     .map((mention) => {
       if (!wanted) return flag('place', mention, 'The request does not say where the work is done.', REMOVE);
@@ -118,6 +120,8 @@ function checkLocation({ sentences, facts, employer }: Subject): Finding[] {
     });
 }
 
+const isPermanent = (quote: string): boolean => /^permanent/i.test(quote);
+
 function checkEmployment(subject: Subject): Finding[] {
   const wanted = subject.facts.employmentType;
   if (!wanted) return [];
@@ -127,8 +131,12 @@ function checkEmployment(subject: Subject): Finding[] {
         (mention) =>
           !/^\s(?:staff|employees|colleagues|equivalent|students|workers|\w+s\b)/i.test(after(mention)),
       )
-      // A contract can have full-time hours.
-      .filter(({ quote, sentence }) => wanted !== 'contract' || sentence.text.trim().endsWith(`: ${quote}`))
+      // A contract can have full-time hours, and a permanent job part-time ones.
+      .filter(({ quote, sentence }) =>
+        isPermanent(quote)
+          ? wanted === 'contract'
+          : wanted !== 'contract' || sentence.text.trim().endsWith(`: ${quote}`),
+      )
       .map((mention) => {
         const fix = /month|term/.test(mention.quote)
           ? REMOVE

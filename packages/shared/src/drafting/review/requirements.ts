@@ -9,10 +9,10 @@ const NUMBER_WORDS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen'.split(' ');
 const COUNT = `\\d{1,2}|${NUMBER_WORDS.join('|')}`;
 const YEARS = words(
-  `(${COUNT})(?:\\s?(?:[–-]|to)\\s?(?:${COUNT}))?(?:\\s?\\+| plus| or more)?(?: )?(?:years?|yrs?|jahren?|jahr|ans?|años?|anos?|jaar)|a decade`,
+  `(${COUNT})(?:\\s?(?:[–-]|to)\\s?(?:${COUNT}))?(?:\\s?\\+| plus| or more)?(?: )?(?:years?|yrs?|jahren?|jahr|ans?|años?|anos?|jaar)|(?:half )?a decade`,
 );
 const ABOUT_EXPERIENCE = words(
-  "experienced?|background|track record|at least|minimum|you have|you've|you bring|spent|worked|\\p{L}*erfahrung|expérience|experi[eê]ncia|\\p{L}*ervaring",
+  "experienced?|background|track record|at least|minimum|you have|you've|you bring|you(?:'ll| will)? need|must have|spent|worked|\\p{L}*erfahrung|expérience|experi[eê]ncia|\\p{L}*ervaring",
 );
 const ASKS = words(
   'bring|require\\p{L}*|qualifications|about you|looking for|need|profile?|who you are|you have',
@@ -32,7 +32,7 @@ const DEGREES: [EducationLevel, RegExp][] = [
   [
     'bachelor',
     words(
-      "bachelor(?:'?s)?(?: degree)?|b\\.?sc|b\\.?eng|b[as](?= in|/| degree| or m)|(?:university|college|undergraduate) degree|(?<=(?:^|\\b(?:a|no|relevant) ))degree(?! of)|bachelor(?:abschluss|diploma)|diplôme de licence|grado universitario|licenciatura",
+      "bachelor(?:'?s)?(?: degree)?|b\\.?sc|b\\.?eng|b[as](?= in|/| degree| or m)|(?:university|college|undergraduate) degree|(?<=(?:^|\\b(?:a|no|relevant) ))degree(?! of)|degree (?:level|educated)|bachelor(?:abschluss|diploma)|diplôme de licence|grado universitario|licenciatura",
     ),
   ],
   [
@@ -46,7 +46,7 @@ const DEGREES: [EducationLevel, RegExp][] = [
 const OTHER_PEOPLE =
   /^\s(?:students?|candidates?|programmes?|programs?|teachers?|pupils?|researchers|scientists|thes[ie]s)/i;
 const ABOUT_US =
-  /\b(?:we|our \w+|company|team|founders?)(?:['’]ve|\s(?:has|have|holds?|brings?|combines?))\b/i;
+  /\b(?:we|our \w+|whose \w+|who|company|team|founders?)(?:['’]ve|\s(?:has|have|holds?|brings?|combines?))\b/i;
 
 export const isOptional = ({ text, heading }: Sentence): boolean =>
   has(text, OPTIONAL) || has(heading, OPTIONAL);
@@ -60,14 +60,18 @@ export function yearsAsked(sentences: Sentence[]): (Mention & { years: number })
       has(sentence.heading, ASKS) ||
       /^['’]?\s(?:in|as|of|\w+ing)\s/.test(after(mention));
     const isOtherSpan =
-      /^[\s-](?:ago|old|of age|of service|contract|fixed|term|plan|roadmap|degree|programme|program|vesting|running|in a row)/i.test(
+      /^[\s-](?:ago|old|of age|of service|contract|fixed|term|plan|roadmap|degree|programme|program|vesting|in a row)/i.test(
         after(mention),
       ) ||
       /\b(?:after|every|within|next|past|last|first|aged?)\s$/i.test(before(mention)) ||
       ABOUT_US.test(before(mention)) ||
       /^[^.]{0,30}\bwe\b/i.test(after(mention));
     if (!isAsked || isOtherSpan || isOptional(sentence)) return [];
-    const years = count ? Number(count) || NUMBER_WORDS.indexOf(count.toLowerCase()) + 1 : 10;
+    const years = count
+      ? Number(count) || NUMBER_WORDS.indexOf(count.toLowerCase()) + 1
+      : /half/i.test(mention.quote)
+        ? 5
+        : 10;
     return [{ ...mention, years }];
   });
 }
@@ -107,14 +111,21 @@ export function checkYears(subject: Subject): Finding[] {
   const message = `The request asks for at least ${counted(wanted, 'year')}.`;
   // Fewer years in one skill are fine beside the right total.
   const most = Math.max(...asked.map(({ years }) => years));
-  const corrected = (quote: string): string =>
-    /^\d+\+?\s(?!years?|to\b)|decade/.test(quote)
-      ? quote.replace(/^\d+|a decade/i, (old) => (/\d/.test(old) ? `${wanted}` : counted(wanted, 'year')))
-      : counted(wanted, 'year');
+  const { years: factLine } = PHRASES[subject.language];
+  const corrected = (mention: Mention & { years: number }): Finding => {
+    const { sentence, quote, years } = mention;
+    if (sentence.text === factLine(years))
+      return flag('years', { sentence, index: 0, quote: sentence.text }, message, factLine(wanted));
+    const isOneFigure = /^\d+\D+$/.test(quote) && years > 1 && wanted > 1;
+    return flag(
+      'years',
+      mention,
+      message,
+      isOneFigure ? quote.replace(/\d+/, `${wanted}`) : counted(wanted, 'year'),
+    );
+  };
   return [
-    ...asked
-      .filter(({ years }) => years > wanted || (years === most && most < wanted))
-      .map((mention) => flag('years', mention, message, corrected(mention.quote))),
+    ...asked.filter(({ years }) => years > wanted || (years === most && most < wanted)).map(corrected),
     ...mentions(sentences, NO_EXPERIENCE).map((mention) => flag('years', mention, message, REMOVE)),
   ];
 }

@@ -74,6 +74,7 @@ export function checkWording(sentences: Sentence[]): Finding[] {
       // "An aggressive" and "a young" need their article to follow the new word.
       const { range, text } = finding.fix;
       const fitted = casedLike(article, /^[aeiou]/.test(instead) ? 'an' : 'a');
+      if (fitted === article) return finding;
       const widened = { ...range, start: range.start - article.length - 1 };
       return { ...finding, fix: { ...finding.fix, range: widened, text: `${fitted} ${text}` } };
     }),
