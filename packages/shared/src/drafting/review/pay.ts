@@ -5,7 +5,7 @@ import { payInWords } from '../posting';
 import type { Finding } from './finding';
 import { after, before, flag, has, mentions, REMOVE, words, type Mention, type Subject } from './sentences';
 
-const SIGN = String.raw`(?:[A-Z]{0,3}\p{Sc}|\p{Sc}[A-Z]{2}|(?:${CURRENCIES.join('|')}|[Ee]uros?|dollars|pounds|kr\.?|zł|Kč)(?!\p{L}))`;
+const SIGN = String.raw`(?:\p{Sc}\s?(?:CA|US|AU|NZ|GB|HK|SG|MX)(?!\p{L})|[A-Z]{0,3}\p{Sc}|(?:${CURRENCIES.join('|')}|[Ee]uros?|dollars|pounds|kr\.?|zł|Kč)(?!\p{L}))`;
 const FIGURE = String.raw`(\d{1,3}(?:[.,'’\s]\d{2,3})*[.,'’\s]\d{3}(?!\d)|\d{1,12})(?:[.,](\d{1,2})(?!\d))?(\s?[kK](?!\p{L}))?`;
 const AMOUNT = String.raw`(?:(${SIGN})\s?)?${FIGURE}(?:\s?(${SIGN}))?`;
 const PER: Record<PayPeriod, string> = {
@@ -20,13 +20,13 @@ const MONEY = new RegExp(
 );
 
 const PAY_WORDS = words(
-  'salary|salaries|pay|pays|paying|paid|compensation|remuneration|earn\\p{L}*|wages?|rate|base|package|\\p{L}*gehalt|vergütung|salaire|rémunération|sal[aá]rio|salaris',
+  'salary|salaries|pay|pays|paying|paid|compensation|remuneration|earn\\p{L}*|wages?|rate|base|package|(?:hiring|the) range|\\p{L}*gehalt|vergütung|salaire|rémunération|sal[aá]rio|salaris',
 );
 const OTHER_MONEY = words(
-  'budgets?|revenue|arr|quotas?|raised|funding|deals?|contracts|allowance|stipend|bonus|spend|turnover|portfolio|accounts|invoices?|vouchers?|towards?|targets?|pipeline|sales of|worth|orders?|grants?|purchases?|claims?|transactions?|payments?|gifts?|donations?|costs?|prices?|savings?',
+  'budgets?|revenue|arr|quotas?|raised|funding|deals?|contracts|allowance|stipend|bonus|spend|turnover|portfolio|accounts|invoices?|vouchers?|towards?|targets?|pipeline|sales of|worth|orders?|grants?|purchases?|claims?|transactions?|payments?|gifts?|donations?|costs?|prices?|savings?|jobs|projects',
 );
 const TO_THE_READER = words(
-  "offer\\p{L}*|you(?:'ll| will)? (?:get|make|receive|start)|range|(?:role|position|job) (?:is|comes)",
+  "offer\\p{L}*|you(?:'ll| will)? (?:get|make|receive|start)|(?:role|position|job) (?:is|comes)",
 );
 const SIGNS: Record<string, RegExp> = {
   '€': /EUR/,
@@ -85,8 +85,9 @@ function isPay(money: Money, { facts }: Subject): boolean {
       !/^\s(?:employees|people|staff|customers|users)/.test(after(money))
     );
   if (toPay !== toOther) return toPay < toOther;
-  // With no word either way, a figure deep in a sentence is about something else.
-  if (before(money).length > 30 && !has(before(money), TO_THE_READER)) return false;
+  // With no word either way, a figure deep in a sentence, or "proposals of" one, is about something else.
+  if (has(before(money), TO_THE_READER)) return true;
+  if (before(money).length > 30 || /\bof\s$/.test(before(money))) return false;
   const usual = facts.salaryMin || facts.salaryMax;
   return (
     Boolean(money.period) || (usual ? amount > usual / 3 && amount < usual * 3 : money.amounts.length === 2)

@@ -59,7 +59,7 @@ const NOT_A_PLACE = words(
   `remote|hybrid|on site|english|german|french|spanish|agile|scrum|excel|python|java|january|february|march|april|may|june|july|august|september|october|november|december`,
 );
 const OTHERS = words(
-  'colleagues|customers|clients|partners|suppliers|teams|stakeholders|travel|visits?|trips?|headquartered|with (?:our|the|(?!us)\\p{L}+s)|for our',
+  'colleagues|customers|clients|partners|suppliers|vendors|agencies|users|teams|stakeholders|travel|visits?|trips?|headquartered|with (?:our|the|(?!us)\\p{L}+s)|for our',
 );
 
 const AS_A_TOPIC = /\b(?:about|policy on|policies on|for|of)\s$/i;

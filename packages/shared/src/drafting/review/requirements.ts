@@ -9,7 +9,7 @@ const NUMBER_WORDS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen'.split(' ');
 const COUNT = `\\d{1,2}|${NUMBER_WORDS.join('|')}`;
 const YEARS = words(
-  `(${COUNT})(?:\\s?(?:[–-]|to)\\s?(?:${COUNT}))?(?:\\s?\\+| plus| or more)?(?: )?(?:years?|yrs?|jahren?|jahr|ans?|años?|anos?|jaar)|(?:half )?a decade`,
+  `(${COUNT})(?:\\s\\(\\d+\\))?(?:\\s?(?:[–-]|to)\\s?(?:${COUNT}))?(?:\\s?\\+| plus| or more)?(?: )?(?:years?|yrs?|jahren?|jahr|ans?|años?|anos?|jaar)|(?:half )?a decade`,
 );
 const ABOUT_EXPERIENCE = words(
   "experienced?|background|track record|at least|minimum|you have|you've|you bring|you(?:'ll| will)? need|must have|spent|worked|\\p{L}*erfahrung|expérience|experi[eê]ncia|\\p{L}*ervaring",
@@ -32,13 +32,13 @@ const DEGREES: [EducationLevel, RegExp][] = [
   [
     'bachelor',
     words(
-      "bachelor(?:'?s)?(?: degree)?|b\\.?sc|b\\.?eng|b[as](?= in|/| degree| or m)|(?:university|college|undergraduate) degree|(?<=(?:^|\\b(?:a|no|relevant) ))degree(?! of)|degree (?:level|educated)|bachelor(?:abschluss|diploma)|diplôme de licence|grado universitario|licenciatura",
+      "bachelor(?:'?s)?(?: degree)?|b\\.?sc|b\\.?eng|b[as](?= in| required|/| degree| or m)|(?:university|college|undergraduate) degree|(?<=(?:^|\\b(?:a|no|relevant) ))degree(?! of)|degree (?:level|educated)|bachelor(?:abschluss|diploma)|diplôme de licence|grado universitario|licenciatura",
     ),
   ],
   [
     'master',
     words(
-      "master'?s(?: degree)?|master (?:degree|of (?:science|arts|business|engineering))|m\\.?sc|m\\.?eng|mba|m[as](?= in| degree)|(?:post)?graduate degree|master(?:abschluss|diploma)|diplôme de master|máster|mestrado",
+      "master'?s(?: degree)?|master (?:degree|of (?:science|arts|business|engineering))|m\\.?sc|m\\.?eng|mba|m[as](?= in| required| degree)|(?:post)?graduate degree|master(?:abschluss|diploma)|diplôme de master|máster|mestrado",
     ),
   ],
   ['doctorate', words('ph\\.?d|doctorate|doctoral degree|doktortitel|doctoraa?t|doctorado|doutoramento')],
@@ -58,6 +58,7 @@ export function yearsAsked(sentences: Sentence[]): (Mention & { years: number })
     const isAsked =
       has(sentence.text, ABOUT_EXPERIENCE) ||
       has(sentence.heading, ASKS) ||
+      has(/^[^:]{1,30}:/.exec(sentence.text)?.[0], ASKS) ||
       /^['’]?\s(?:in|as|of|\w+ing)\s/.test(after(mention));
     const isOtherSpan =
       /^[\s-](?:ago|old|of age|of service|contract|fixed|term|plan|roadmap|degree|programme|program|vesting|in a row)/i.test(
