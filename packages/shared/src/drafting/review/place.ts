@@ -113,9 +113,9 @@ function checkLocation({ sentences, facts, employer }: Subject): Finding[] {
     .map((mention) => {
       if (!location) return flag('place', mention, 'The request names no location.', REMOVE);
       const isWholeLine = /^\S+:\s$/.test(before(mention));
-      const place = isWholeLine
-        ? { ...mention, quote: mention.quote + (/^(?:, \p{Lu}[\p{L} ]*)*/u.exec(after(mention))?.[0] ?? '') }
-        : mention;
+      const rest = after(mention);
+      const place =
+        isWholeLine && !/[.·|]/.test(rest) ? { ...mention, quote: mention.quote + rest.trimEnd() } : mention;
       return flag('place', place, `The request says ${location}.`, location);
     });
 }
