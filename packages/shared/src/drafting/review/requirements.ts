@@ -38,7 +38,7 @@ const DEGREES: [EducationLevel, RegExp][] = [
   [
     'master',
     words(
-      "master'?s(?: degree)?|master (?:degree|of (?:science|arts|business|engineering))|m\\.?sc|m\\.?eng|mba|m[as](?= in| required| degree)|(?:post)?graduate degree|master(?:abschluss|diploma)|diplôme de master|máster|mestrado",
+      "master'?s(?: degree)?|master (?:degree|of (?:science|arts|business|engineering))|m\\.?sc|m\\.?eng|mba|m[as](?= in| required| degree)|(?:post)?graduate degree|master(?:abschluss|diploma)|diplôme de master|(?:título de )?máster|mestrado",
     ),
   ],
   ['doctorate', words('ph\\.?d|doctorate|doctoral degree|doktortitel|doctoraa?t|doctorado|doutoramento')],

@@ -57,14 +57,14 @@ const TERMS: [source: string, reason: string, instead?: string | typeof REMOVE][
     REMOVE,
   ],
 ];
-const PATTERNS = TERMS.map(([source, reason, instead]) => ({ pattern: words(source), reason, instead }));
+const PATTERNS = TERMS.map(([source, reason, instead]) => [words(source), reason, instead] as const);
 
 const PAY_HISTORY = words(
   '(?:salary|pay|compensation|wage) history|(?:current|previous|last|past|prior|most recent) (?:base )?(?:salary|pay|compensation|earnings|wage|ctc)(?! (?:range|band|structure|review))|(?:what|how much) you (?:currently )?(?:earn|make|are paid)(?: now| today)|(?:what|how much) you currently (?:earn|make)|(?:recent|last|latest) pay(?: )?slips?',
 );
 
 export function checkWording(sentences: Sentence[]): Finding[] {
-  const terms = PATTERNS.flatMap(({ pattern, reason, instead }) =>
+  const terms = PATTERNS.flatMap(([pattern, reason, instead]) =>
     mentions(sentences, pattern).map((mention) => {
       const message = `“${mention.quote}” ${reason}.`;
       if (typeof instead !== 'string') return flag('wording', mention, message, instead);

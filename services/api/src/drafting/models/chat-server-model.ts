@@ -1,5 +1,5 @@
 import type { ModelFault } from '@hiring/shared/drafting';
-import { EventSourceParserStream } from 'eventsource-parser/stream';
+import { EventSourceParserStream, type EventSourceMessage } from 'eventsource-parser/stream';
 import { z } from 'zod';
 import { ModelError, PATIENCE, TEMPERATURE, watchSilence } from './language-model';
 import type { LanguageModel, Listening, Task } from './language-model';
@@ -36,7 +36,8 @@ async function* chunksOf(reply: Response): AsyncGenerator<string> {
   if (!reply.body || !reply.headers.get('content-type')?.includes('event-stream'))
     return yield await reply.text();
   const events = reply.body.pipeThrough(new TextDecoderStream()).pipeThrough(new EventSourceParserStream());
-  for await (const { data } of events) {
+  // Node's streams are iterable, which the DOM's types do not say.
+  for await (const { data } of events as unknown as AsyncIterable<EventSourceMessage>) {
     if (data === '[DONE]') return;
     yield data;
   }
