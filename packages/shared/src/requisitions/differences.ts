@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { formatDay, formatMoney, listed } from '../format';
 import { plainText } from '../rich-text';
 import { EDUCATION_LABELS, EMPLOYMENT_LABELS, PAY_PERIOD_LABELS, WORKPLACE_LABELS } from '../terms';
+import { COUNTRY_NAMES } from './countries';
 import { changedTerms } from './edits';
 import { HIRING_REASON_LABELS, pickTerms, TERMS, type Term, type Terms } from './terms';
 
@@ -100,6 +101,7 @@ function termText(name: Term, terms: Side, wording: Wording): string {
   if (name.endsWith('Id')) return named(value);
   if (name === 'targetStartDate' || name === 'deadline') return formatDay(value);
   const labels: Partial<Record<Term, Record<string, string>>> = {
+    country: COUNTRY_NAMES,
     workplace: WORKPLACE_LABELS,
     employmentType: EMPLOYMENT_LABELS,
     payPeriod: PAY_PERIOD_LABELS,

@@ -1,5 +1,6 @@
 export * from './actions';
 export * from './api';
+export * from './countries';
 export * from './differences';
 export * from './edits';
 export * from './history';

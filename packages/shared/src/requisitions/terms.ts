@@ -4,6 +4,7 @@ import { yearlyPay } from '../approvals';
 import { fold } from '../format';
 import { isBlank } from '../rich-text';
 import { EDUCATION_LEVELS, EMPLOYMENT_TYPES, PAY_PERIODS, WORKPLACES } from '../terms';
+import { COUNTRY_NAMES } from './countries';
 
 export const HIRING_REASONS = ['new_role', 'backfill'] as const;
 export type HiringReason = (typeof HIRING_REASONS)[number];
@@ -25,7 +26,7 @@ export const termsSchema = z.object({
   country: field
     .prose(2)
     .toUpperCase()
-    .regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as DE.')
+    .refine((code) => code in COUNTRY_NAMES, 'Use a two-letter country code, such as DE.')
     .nullable(),
   workplace: z.enum(WORKPLACES),
   employmentType: z.enum(EMPLOYMENT_TYPES),

@@ -9,21 +9,17 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
 import { Database } from '../database/database';
-import { COMPANY, type Db } from '../database/scope';
 import type { Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
-import { memberNames } from '../members/directory';
 import { BudgetCheckService, overrideOf } from './budget-check.service';
 import { changeWording } from './change-wording';
 import { readableRequisition } from './guards';
 import { RoutingService } from './routing.service';
 import { changeOn, termsAfter, termsOf } from './rows';
 import { changesSinceLastSeen } from './sightings';
-import { ownRequisitions } from './visibility';
+import { readSurroundings } from './surroundings';
 
 export type Detail = z.input<typeof requisitionSchema>;
-
-type StageCount = Detail['stages'][number] & { offers: number };
 
 function teamOf({ hiringManagerId, recruiterId, teamIds }: Requisition): { id: string; part: string }[] {
   const parts = [
@@ -34,26 +30,6 @@ function teamOf({ hiringManagerId, recruiterId, teamIds }: Requisition): { id: s
   return parts.flatMap(({ id, part }, index) =>
     id && parts.findIndex((other) => other.id === id) === index ? { id, part } : [],
   );
-}
-
-function stageCounts(db: Db, requisitionId: string): Promise<StageCount[]> {
-  return db.sql`
-    SELECT s.id, s.name, s.kind::text, count(DISTINCT a.id)::int AS count, count(o.id)::int AS offers
-    FROM "Stage" s
-    LEFT JOIN "Application" a
-      ON a."companyId" = ${COMPANY} AND a."requisitionId" = ${requisitionId}::uuid AND a."stageId" = s.id
-    LEFT JOIN "Offer" o ON o."applicationId" = a.id AND o.status IN ('sent', 'viewed') AND o."expiresAt" > now()
-    WHERE s."companyId" = ${COMPANY}
-    GROUP BY s.id ORDER BY s."order"`;
-}
-
-async function replacedName(db: Db, caller: Caller, id: string | null): Promise<string | null> {
-  if (!id) return null;
-  const hire = await db.application.findFirst({
-    where: { id, requisition: ownRequisitions(caller) },
-    select: { candidate: { select: { name: true } } },
-  });
-  return hire?.candidate.name ?? null;
 }
 
 @Injectable()
@@ -79,39 +55,39 @@ export class DetailService {
     const isOwn = isOwnRequisition(caller, row);
     const people = [
       row.requesterId,
-      row.approverId,
+      row.askedIds[0],
       override?.adminId,
       change?.authorId,
       ...team.map(({ id }) => id),
     ];
+    const wanted = {
+      memberIds: people.filter((id) => id !== undefined),
+      withCandidates: isOwn && !isRequest,
+    };
 
-    const [nameOf, department, stages, replacesName, unseen, budget, approval] = await Promise.all([
-      memberNames(db, people),
-      row.departmentId ? db.department.findUnique({ where: { id: row.departmentId } }) : null,
-      isOwn && !isRequest ? stageCounts(db, row.id) : [],
-      replacedName(db, caller, row.replacesApplicationId),
+    const [around, unseen, budget, approval] = await Promise.all([
+      readSurroundings(db, caller, row, wanted),
       isRequest && actions.includes('approve') ? changesSinceLastSeen(db, caller, row) : null,
       isRequest || change ? this.budget.effect(db, caller, row, termsAfter(row, change)) : null,
       this.routing.read(db, caller, standing),
     ]);
     const proposed = change && termChanges(termsOf(row), termsAfter(row, change));
     const describe = await changeWording(db, caller.locale, [unseen, proposed]);
-    const total = (name: 'count' | 'offers'): number => stages.reduce((sum, stage) => sum + stage[name], 0);
+    const nameOf = (id: string | undefined): string | null => around.names?.[id ?? ''] ?? null;
+    const stages = around.stages ?? [];
 
     return {
       ...row,
+      ...around,
       actions,
       stages,
       budget,
       approval,
-      replacesName,
-      departmentName: department?.name ?? null,
       requesterName: nameOf(row.requesterId),
-      waitingOn: row.askedIds.length > 0 ? nameOf(row.approverId) : null,
+      waitingOn: nameOf(row.askedIds[0]),
       waitingOnMe: row.askedIds.includes(caller.id),
       team: team.map((member) => ({ ...member, name: nameOf(member.id) })),
-      applicants: isOwn ? total('count') : null,
-      unsignedOffers: total('offers'),
+      applicants: isOwn ? stages.reduce((sum, { count }) => sum + count, 0) : null,
       override: override && { ...override, adminName: nameOf(override.adminId) },
       sinceLastSeen: describe(unseen),
       change: change && {

@@ -1,81 +1,93 @@
 import type { ParsedInputOf } from '@hiring/shared/api';
 import { fold } from '@hiring/shared/format';
-import { isOwnRequisition, requisitionActions, type requisitionApi } from '@hiring/shared/requisitions';
+import {
+  isOwnRequisition,
+  requisitionActions,
+  requisitionSummarySchema,
+  type requisitionApi,
+  type RequisitionStanding,
+  type RequisitionStatus,
+  type RequisitionSummary,
+} from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
 import { Database } from '../database/database';
-import { pageById } from '../database/paging';
-import type { Prisma } from '../generated/client';
+import { readCursor, toPage } from '../database/paging';
+import { COMPANY } from '../database/scope';
+import { Prisma } from '../generated/client';
 import type { Caller } from '../http/caller';
 import type { Reply } from '../http/route';
-import { memberNames } from '../members/directory';
-import { involving, readableRequisitions } from './visibility';
+import { involvingSql, ownRequisitionsSql } from './visibility';
 
 type Api = typeof requisitionApi;
-type Filters = ParsedInputOf<Api['counts']>['query'];
+type Filters = Partial<ParsedInputOf<Api['list']>['query']>;
+type Row = Omit<RequisitionSummary, 'actions' | 'waitingOnMe'> & RequisitionStanding;
 
-function matching(caller: Caller, { q = '', departmentId, scope }: Filters): Prisma.RequisitionWhereInput {
+const COLUMNS = Prisma.raw(
+  [...Object.keys(requisitionSummarySchema.shape), 'authorIds', 'askedIds', 'readerIds', 'unsettled']
+    .filter((name) => name in Prisma.RequisitionScalarFieldEnum)
+    .map((name) => `r."${name}"`)
+    .join(),
+);
+
+const waitsOn = ({ id }: Caller): Prisma.Sql => Prisma.sql`${id}::uuid = ANY (r."askedIds")`;
+
+function matching(caller: Caller, { q = '', departmentId, scope, status }: Filters): Prisma.Sql {
   const words = fold(q).split(/\s+/).filter(Boolean);
-  return {
-    departmentId,
-    AND: [
-      readableRequisitions(caller),
-      scope === 'mine' ? { OR: [...involving(caller), { recruiterId: caller.id }] } : {},
-      scope === 'waiting' ? { askedIds: { has: caller.id } } : {},
-      // Prisma hands `contains` to LIKE as it is.
-      ...words.map((word) => ({ searchText: { contains: word.replace(/[\\%_]/g, '\\$&') } })),
-    ],
-  };
+  const conditions = [
+    Prisma.sql`r."companyId" = ${COMPANY}`,
+    Prisma.sql`(${ownRequisitionsSql(caller)} OR ${caller.id}::uuid = ANY (r."readerIds"))`,
+    departmentId && Prisma.sql`r."departmentId" = ${departmentId}::uuid`,
+    status && Prisma.sql`r.status = ANY (${status}::"RequisitionStatus"[])`,
+    scope === 'mine' && Prisma.sql`(${involvingSql(caller)} OR r."recruiterId" = ${caller.id}::uuid)`,
+    scope === 'waiting' && waitsOn(caller),
+    ...words.map((word) => Prisma.sql`strpos(r."searchText", ${word}) > 0`),
+  ];
+  return Prisma.join(conditions.filter(Boolean), ' AND ');
 }
 
 @Injectable()
 export class ListService {
   constructor(private readonly database: Database) {}
 
+  /** One statement, with each row as JSON: decoding a page column by column costs more than reading it. */
   async list(caller: Caller, query: ParsedInputOf<Api['list']>['query']): Reply<Api['list']> {
-    const db = this.database.of(caller);
-    const { items, nextCursor } = await pageById(query, 'desc', (page) =>
-      db.requisition.findMany({
-        ...page,
-        where: { ...page.where, ...matching(caller, query), status: query.status && { in: query.status } },
-        omit: { descriptionHtml: true, justification: true, searchText: true, override: true },
-      }),
-    );
-    const idsOf = (rows: typeof items): { in: string[] } => ({ in: rows.map(({ id }) => id) });
-    const waiting = items.filter(({ askedIds }) => askedIds.length > 0);
-    const changing = waiting.filter(({ status }) => status !== 'pending_approval');
-    const [departments, applicants, changes, nameOf] = await Promise.all([
-      db.department.findMany({ select: { id: true, name: true } }),
-      db.application.groupBy({ by: ['requisitionId'], where: { requisitionId: idsOf(items) }, _count: true }),
-      changing.length
-        ? db.requisitionChange.findMany({ where: { requisitionId: idsOf(changing), status: 'pending' } })
-        : [],
-      memberNames(
-        db,
-        waiting.map(({ approverId }) => approverId),
-      ),
-    ]);
-    return {
-      nextCursor,
-      items: items.map((row) => {
-        const isIts = ({ requisitionId }: { requisitionId: string }): boolean => requisitionId === row.id;
-        return {
-          ...row,
-          departmentName: departments.find(({ id }) => id === row.departmentId)?.name ?? null,
-          waitingOn: row.askedIds.length > 0 ? nameOf(row.approverId) : null,
-          waitingOnMe: row.askedIds.includes(caller.id),
-          applicants: isOwnRequisition(caller, row) ? (applicants.find(isIts)?._count ?? 0) : null,
-          actions: requisitionActions(caller, { ...row, change: changes.find(isIts) }),
-        };
-      }),
-    };
+    const last = readCursor(query, z.guid());
+    const rows = await this.database.of(caller).sql<{ json: string }>`
+      SELECT row_to_json(page)::text AS json FROM (
+        SELECT r.*,
+          (SELECT name FROM "Department" WHERE id = r."departmentId") AS "departmentName",
+          (SELECT name FROM "Member" WHERE id = r."askedIds"[1]) AS "waitingOn",
+          (SELECT count(*) FROM "Application" WHERE "companyId" = ${COMPANY} AND "requisitionId" = r.id) AS applicants,
+          (SELECT json_build_object('authorId', "authorId") FROM "RequisitionChange"
+           WHERE "requisitionId" = r.id AND status = 'pending') AS change
+        FROM (
+          SELECT ${COLUMNS} FROM "Requisition" r
+          WHERE ${matching(caller, query)} ${last ? Prisma.sql`AND r.id < ${last}::uuid` : Prisma.empty}
+          ORDER BY r.id DESC LIMIT ${query.limit + 1}) r
+      ) page ORDER BY id DESC`;
+    const items = rows.map(({ json }) => {
+      const row = JSON.parse(json) as Row;
+      return Object.assign(row, {
+        waitingOnMe: row.askedIds.includes(caller.id),
+        applicants: isOwnRequisition(caller, row) ? row.applicants : null,
+        actions: requisitionActions(caller, row),
+      });
+    });
+    return toPage(items, query, ({ id }) => id);
   }
 
   async counts(caller: Caller, filters: Filters): Reply<Api['counts']> {
-    const db = this.database.of(caller);
-    const [groups, waiting] = await Promise.all([
-      db.requisition.groupBy({ by: ['status'], where: matching(caller, filters), _count: true }),
-      db.requisition.count({ where: matching(caller, { ...filters, scope: 'waiting' }) }),
-    ]);
-    return { statuses: Object.fromEntries(groups.map(({ status, _count }) => [status, _count])), waiting };
+    const groups = await this.database.of(caller).sql<{
+      status: RequisitionStatus;
+      all: number;
+      waiting: number;
+    }>`
+      SELECT r.status, count(*)::int AS all, count(*) FILTER (WHERE ${waitsOn(caller)})::int AS waiting
+      FROM "Requisition" r WHERE ${matching(caller, filters)} GROUP BY r.status`;
+    return {
+      statuses: Object.fromEntries(groups.map(({ status, all }) => [status, all])),
+      waiting: groups.reduce((sum, { waiting }) => sum + waiting, 0),
+    };
   }
 }

@@ -4,7 +4,7 @@ import { Prisma } from '../generated/client';
 export { isOwnRequisition } from '@hiring/shared/requisitions';
 
 /** The requisitions that a member requested, manages, or is on the hiring team of. */
-export function involving({ id }: Actor): Prisma.RequisitionWhereInput[] {
+function involving({ id }: Actor): Prisma.RequisitionWhereInput[] {
   return [{ requesterId: id }, { hiringManagerId: id }, { teamIds: { has: id } }];
 }
 
@@ -15,7 +15,10 @@ export function ownRequisitions(actor: Actor): Prisma.RequisitionWhereInput {
 
 /** The same, as a condition on the `"Requisition"` that a query calls `alias`. */
 export function ownRequisitionsSql(actor: Actor, alias = 'r'): Prisma.Sql {
-  if (can(actor, 'recruit')) return Prisma.sql`TRUE`;
+  return can(actor, 'recruit') ? Prisma.sql`TRUE` : involvingSql(actor, alias);
+}
+
+export function involvingSql(actor: Actor, alias = 'r'): Prisma.Sql {
   const r = Prisma.raw(alias);
   return Prisma.sql`(${actor.id}::uuid IN (${r}."requesterId", ${r}."hiringManagerId") OR ${actor.id}::uuid = ANY (${r}."teamIds")) IS TRUE`;
 }
