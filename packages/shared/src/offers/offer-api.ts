@@ -55,11 +55,10 @@ export const offerApi = {
   requestApproval: endpoint('POST', '/offers/:id/request-approval', {
     ...recruiting,
     summary: 'Ask for the approval that a draft needs',
-    body: z.object({ note: message }),
   }),
   approve: endpoint('POST', '/offers/:id/approve', {
     summary: 'Approve the revision that you saw',
-    body: z.object({ revision, note: message }),
+    body: z.object({ revision }),
     reply: offerSchema,
   }),
   reject: endpoint('POST', '/offers/:id/reject', {

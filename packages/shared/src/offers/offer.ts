@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { field, out } from '../api';
+import { approvalSchema } from '../approvals';
 import { deliverySchema } from '../mail';
 import { EMPLOYMENT_TYPES, PAY_PERIODS } from '../terms';
 import { OFFER_ACTIONS } from './actions';
@@ -87,6 +88,8 @@ export const offerSchema = offerSummarySchema.extend({
   /** What keeps a draft from being sent. */
   problems: z.array(z.string()),
   approvalReasons: z.array(z.string()),
+  /** The request for approval of these terms, if one was made. */
+  review: approvalSchema.nullable(),
   needsCountersignature: z.boolean(),
   countersignerName: z.string().nullable(),
   candidateEmail: z.string(),

@@ -47,6 +47,8 @@ CREATE TABLE "Offer" (
   CHECK ((status = 'signed') = ("signedAt" IS NOT NULL)),
   CHECK ("voidedAt" IS NULL OR status = 'signed'),
   FOREIGN KEY ("companyId", "applicationId") REFERENCES "Application" ("companyId", id),
+  FOREIGN KEY ("companyId", "templateId", "templateVersion")
+    REFERENCES "OfferTemplateVersion" ("companyId", "templateId", version),
   FOREIGN KEY ("companyId", "previousId") REFERENCES "Offer" ("companyId", id),
   FOREIGN KEY ("companyId", "senderId") REFERENCES "Member" ("companyId", id)
 );
