@@ -33,7 +33,7 @@ const INTER: Family = { folder: 'inter', name: 'Inter' };
 const FAMILIES: Family[] = [
   INTER,
   { folder: 'noto-sans-arabic', name: 'NotoSansArabic', script: /\p{scx=Arabic}/u, rtl: true, complex: true },
-  { folder: 'noto-sans-hebrew', name: 'NotoSansHebrew', script: /\p{scx=Hebrew}/u, rtl: true },
+  { folder: 'noto-sans-hebrew', name: 'NotoSansHebrew', script: /\p{scx=Hebrew}/u, rtl: true, complex: true },
   {
     folder: 'noto-sans-devanagari',
     name: 'NotoSansDevanagari',
