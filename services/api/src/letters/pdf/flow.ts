@@ -62,8 +62,11 @@ export class Flow {
       }
       for (let rest = lines; rest.length > 0;) {
         const room = Math.floor((this.bottom - this.y) / step + 0.001);
+        const after = index === set.length - 1 && rest.length > 3 ? keepWith : 0;
+        const fits =
+          rest.length <= room && (after === 0 || this.y + rest.length * step + after <= this.bottom);
         // No line is left alone at the top of a page.
-        const count = rest.length <= room ? rest.length : Math.max(0, Math.min(room, rest.length - 2));
+        const count = fits ? rest.length : Math.max(0, Math.min(room, rest.length - 2));
         this.y = this.sheet.writeLines(rest.slice(0, count), { ...place, y: this.y });
         rest = rest.slice(count);
         if (rest.length > 0) this.turn();

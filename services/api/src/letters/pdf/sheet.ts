@@ -16,8 +16,7 @@ export interface TextStyle extends Weight {
 export type PlacedText = TextStyle & { x: number; y: number };
 
 const BODY_SIZE = 10;
-export const lineHeight = ({ size = BODY_SIZE }: Pick<TextStyle, 'size'>): number =>
-  size * (size > 12 ? 1.25 : 1.5);
+export const lineHeight = ({ size = BODY_SIZE }: TextStyle): number => size * (size > 12 ? 1.25 : 1.5);
 
 /** Neighbours that pdfkit can set in one call. */
 function merged(pieces: Piece[]): Piece[] {
@@ -25,8 +24,12 @@ function merged(pieces: Piece[]): Piece[] {
   for (const piece of pieces) {
     const last = runs.at(-1);
     const isPlain = !piece.face.rtl && !piece.face.complex && piece.level === 0;
-    if (isPlain && last?.level === 0 && last.face === piece.face && last.href === piece.href) {
+    const isAlike = last?.face === piece.face && last.level === piece.level && last.href === piece.href;
+    if (isPlain && isAlike) {
       last.text += piece.text;
+      last.width += piece.width;
+    } else if (piece.face.rtl && piece.level % 2 === 1 && isAlike) {
+      last.text = piece.text + last.text;
       last.width += piece.width;
     } else runs.push({ ...piece });
   }
@@ -101,11 +104,13 @@ export class Sheet {
 
   private draw({ text, face, href, width }: Piece, x: number, baseline: number, size: number): void {
     const { doc } = this;
+    // Given features, pdfkit shapes the text whole, and not word by word from the left.
+    const features = face.rtl ? [] : undefined;
     // Readers take right-to-left text from a page in the order that it is drawn, and turn it round themselves.
     if (face.complex) doc.spelling = face.rtl ? Array.from(text).reverse().join('') : text;
     doc
       .font(face.font as unknown as string)
-      .text(text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+      .text(text, x, baseline, { lineBreak: false, baseline: 'alphabetic', features });
     doc.spelling = undefined;
     if (!href) return;
     doc.rect(x, baseline + 1.5, width, 0.4).fill();

@@ -70,13 +70,14 @@ function readWords(
       const seen = character.replace(UNSEEN, '');
       if (!seen) continue;
 
-      const found = faceFor(character, span);
+      const isRtl = level % 2 === 1;
+      const last = word.pieces.at(-1);
+      // A space keeps the face of the right-to-left word before it, so that a name is copied in one piece.
+      const found = character === ' ' && isRtl && last?.face.rtl ? last.face : faceFor(character, span);
       if (!found) unprintable.push(character);
       const face = found ?? mainFace(span);
-      const isRtl = level % 2 === 1;
       const shown = face.complex ? character : (isRtl && bidi.getMirroredCharacter(seen)) || seen;
       const text = found ? shown : '?';
-      const last = word.pieces.at(-1);
       // Against its face's direction, as with a bracket inside Hebrew, each character is placed by itself.
       const joins =
         last?.face === face && last.level === level && last.href === span.href && face.rtl === isRtl;
