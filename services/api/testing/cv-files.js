@@ -1,21 +1,6 @@
 // CV files made from lines. The first line is the name, and a line that starts with "# " is a heading.
-import { Document, HeadingLevel, Packer, Paragraph } from 'docx';
-import { pdfOfLines } from '../src/cv/plain-pdf.ts';
-
-export const pdfCv = pdfOfLines;
-
-export function paragraphsOf(lines) {
-  return lines.map((line) =>
-    line.startsWith('# ')
-      ? new Paragraph({ text: line.slice(2), heading: HeadingLevel.HEADING_1 })
-      : new Paragraph(line),
-  );
-}
-
-export function docxCv([name, ...lines]) {
-  const children = [new Paragraph({ text: name, heading: HeadingLevel.TITLE }), ...paragraphsOf(lines)];
-  return Packer.toBuffer(new Document({ sections: [{ children }] }));
-}
+export { pdfOfLines as pdfCv } from '../src/cv/plain-pdf.ts';
+export { docxCv, paragraphsOf } from './cv-docx.js';
 
 /** The lines of a short CV, with one job that ended in January 2024. */
 export function cvLines({

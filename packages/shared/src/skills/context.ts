@@ -16,6 +16,9 @@ const FOLLOWS = set('and or und et e y programming language developer programmer
 const GRADES = set(`
   series class grade level type category cat vitamin hepatitis block building suite section group plan
   licence license klasse fuhrerschein permis carnet permiso categoria cnh serie appendix unit`);
+const ORGANISATIONS = set(
+  'inc ltd llc plc gmbh corp corporation press publishing magazine university street',
+);
 const AS_A_VERB = set('to at in under the quickly live semester term');
 
 const EDGE = /[\n\t,;:|/()[\]•·▪●○■–—*]|\s-\s| {2}/;
@@ -55,6 +58,7 @@ function isLetterSkill(words: Word[], at: number, word: Word): boolean {
 export function namesSkill(words: Word[], at: number): boolean {
   const [before, word, next] = [words[at - 1], words[at] as Word, words[at + 1]];
   if (/^[a-z]$/.test(word.key)) return isLetterSkill(words, at, word);
+  if (next?.gap === ' ' && ORGANISATIONS.has(next.key) && /^[A-Z]/.test(next.raw)) return false;
   const isShort = /^[a-z]{2}$/.test(word.key);
   if (!isShort && !EVERYDAY.has(word.key)) return true;
   // The "js" of "Node.js", the "Go" of "Go-to-market".

@@ -32,6 +32,7 @@ export function tidy(text: string): string {
     )
     .replace(/[\u00ad\u200b\u2060\ufeff™®]/g, '')
     .normalize('NFKC')
+    .replace(/-?\u2010/g, '-')
     .replace(/(?<=[a-z])[ƟƩ]|Ɵ(?=[a-z])/g, (glyph) => (glyph === 'Ɵ' ? 'ti' : 'tt'))
     .replace(/[\p{Co}\p{Cs}\p{Extended_Pictographic}\ufffd]\ufe0f?/gu, ' • ')
     .replace(/[^\P{Cc}\t]/gu, ' ')
@@ -43,4 +44,9 @@ export function tidy(text: string): string {
 /** The parts of a line that bars, bullets or space set apart. */
 export function partsOf(text: string): string[] {
   return text.split(/[\t|•·▪●◦■♦⋄]/).flatMap((part) => part.trim() || []);
+}
+
+/** The size of the body text. */
+export function usualSize(lines: Line[]): number {
+  return lines.map(({ size }) => size).sort((one, other) => one - other)[lines.length >> 1] ?? 0;
 }

@@ -186,7 +186,7 @@ test('a merge keeps the files of both records, and an erasure removes them all',
   const [kept, merged] = [await company.applicant(job), await company.applicant(job)];
   await company.readCv(kept, CV);
   const { id } = await company.readCv(merged, CV);
-  await recruiter.post(`/candidates/${kept.candidate.id}/merge`, { fromId: merged.candidate.id });
+  await recruiter.post(`/candidates/${kept.candidate.id}/merge`, { duplicateId: merged.candidate.id });
   expect(await listed(kept)).toHaveLength(2);
   const { url } = await recruiter.get(`/documents/${id}/url`);
   const request = await company.admin.post('/deletion-requests', { candidateId: kept.candidate.id });

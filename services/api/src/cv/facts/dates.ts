@@ -40,7 +40,7 @@ const DATE = `(?:${[
   YEAR,
 ].join('|')})(?!\\d)`;
 const NOW = `${either(`
-  present[e]? current(?:ly)? now today (?:to_|till_)?date ongoing continuing heute jetzt aktuell dato laufend gegenwart derzeit
+  present[e]? current(?:ly)? now today (?:to_|till_)?date ongoing continuing in_progress en_curso em_andamento heute jetzt aktuell dato laufend gegenwart derzeit
   aujourd.?hui ce_jour actuel(?:lement)? en_cours maintenant (?:la_)?actualidad actual(?:mente)? hoy la_fecha ahora
   atual(?:mente|idade)? (?:o_)?momento hoje (?:os_)?dias_atuais 至?今 现在`)}(?![a-z])`;
 const DASH = '[-‐‑‒–—―−~→>]{1,3}';
@@ -48,9 +48,10 @@ const UNTIL = `\\s*(?:${DASH}\\s*(?:bis |to |a )?|(?:to|till?|until|through|thru
 const SINCE = either('since seit ab depuis(?:_le)? desde a_partir_de');
 const START = '(?<![a-z\\d]|\\d[./])';
 
+// Some fonts lose the dash between two dates, so a space will do.
 const PERIOD = new RegExp(
   START +
-    `(?:(?:${SINCE} )?(?<from>${DATE})(?:${UNTIL}(?:(?<to>${DATE})|${NOW}|(?<short>\\d\\d)(?![\\d./%a-z]))| ${NOW}| ?${DASH} ?(?=$|\\t|\\))| onwards?)` +
+    `(?:(?:${SINCE} )?(?<from>${DATE})(?:${UNTIL}(?:(?<to>${DATE})|${NOW}|(?<short>\\d\\d)(?![\\d./%a-z]))| (?:(?<next>${DATE})(?!${UNTIL}${DATE})|${NOW})| ?${DASH} ?(?=$|\\t|\\))| onwards?)` +
     `|(?<month>${NAME}|${MM})${UNTIL}(?<end>(?:${NAME} ?(?:de )?|${MM}[./])${YEAR})` +
     `|${SINCE} (?<since>${DATE}))`,
   'g',
@@ -63,6 +64,7 @@ const BREAKS = [
     `${DATE} ?(?:${DASH}(?! ?(?:bis |to )?(?:\\d|${NOW}|${NAME}))|(?:to|bis|a)(?=$|\\t))`,
     `(?:${DATE}|${NOW})`,
   ],
+  [`${NAME} ?${DASH}(?=$|\\t)`, DATE],
   [`${DATE}(?=$|\\t)`, `(?:${DASH}|to|bis) ?(?:${DATE}|${NOW})`],
 ].map(
   ([start, end]) =>
@@ -90,7 +92,7 @@ function readDate(text: string, isMonthFirst = false): number {
 }
 
 function readPeriod(match: RegExpMatchArray): Period {
-  const { from, to, short, month, end, since } = match.groups ?? {};
+  const { from, to, next, short, month, end, since } = match.groups ?? {};
   if (month && end) {
     const last = readDate(end);
     const months = (last - (namedMonth(month) ?? Number(month) - 1)) % 12;
@@ -98,7 +100,7 @@ function readPeriod(match: RegExpMatchArray): Period {
   }
   const isMonthFirst = /\b\d\d?\/(?:1[3-9]|[23]\d)\/\d/.test(match[0]);
   const start = readDate(from ?? since ?? '', isMonthFirst);
-  const ending = to ?? short;
+  const ending = to ?? next ?? short;
   if (!ending) return { from: start, to: null };
   const last = readDate(ending, isMonthFirst);
   // A job until December lasts to the end of that year.
@@ -118,7 +120,7 @@ export function datesIn(folded: string): number[] {
 export function joinBrokenPeriods(lines: string[]): string[] {
   const joined = [...lines];
   joined.forEach((line, at) => {
-    if (!/\d\d/.test(line)) return;
+    if (!/\d\d|[–-](?:$|\t)/.test(line)) return;
     for (const [start, end] of BREAKS) {
       const next = start.test(line) && [at + 1, at + 2].find((row) => end.test(joined[row] ?? ''));
       if (!next) continue;

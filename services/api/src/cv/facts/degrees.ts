@@ -19,7 +19,7 @@ const DEGREES: Degree[] = [
     plain:
       anyOf(`ph\\.?\\s?d d\\.?phil doctorate doctoral_degree doctor_of juris_doctor ed\\.d psy\\.?d pharm\\.?d doctorat doctorado
       doutorado doutoramento dr\\.?[_-]?\\s?(?:rer|ing|phil|med|jur|sc)`),
-    loose: anyOf('promotion doktor(?:at|grad)? docteure? doctora?_en doutora?_em edd dnp dds dvm'),
+    loose: anyOf('promotion(?!\\s\\d) doktor(?:at|grad)? docteure? doctora?_en doutora?_em edd dnp dds dvm'),
     short: initials('M\\.D|J\\.D|^MD|^JD|博士'),
   },
   {
@@ -74,7 +74,7 @@ export function degreeIn(
   const words = folded.replace(LOOKALIKES, ' ');
   // "Boston, MA" is a place, and "MS Office" a product.
   const cased = text.replace(
-    /(?<=\p{L}, ?)(?:M[AS]|B[AE])\b(?! (?:in|of|\(|\p{Lu}\p{Ll}))|\bMS[ -](?:Office|Excel|Word|Project|Access|SQL)|(?<=[/–-] ?)(?:BA|MS|MA)(?=$|\t|,|\))/gu,
+    /(?<=\p{L}, ?)(?:M[AS]|B[AE])\b(?! (?:in|of|\(Hons|\p{Lu}\p{Ll}))|\bMS[ -](?:Office|Excel|Word|Project|Access|SQL)|(?<=[/–-] ?)(?:BA|MS|MA)(?=$|\t|,|\))/gu,
     '',
   );
   const level = DEGREES.find(

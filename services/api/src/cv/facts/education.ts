@@ -18,7 +18,7 @@ const ABOUT_A_DEGREE =
 /** A degree's own lines: a section puts dates either before its degrees or after them, throughout. */
 function entryOf(texts: string[], degreeRows: number[], row: number): string[] {
   const hasDate = (text: string | undefined): boolean =>
-    datesIn(text ?? '').length + periodsIn(text ?? '').length > 0;
+    datesIn(text ?? '').length + periodsIn(text ?? '').length > 0 || UNFINISHED.test(text ?? '');
   const datesLead = texts.findIndex(hasDate) < (degreeRows[0] ?? 0);
   const entry = [texts[row] ?? ''];
   const step = datesLead ? -1 : 1;

@@ -1,7 +1,7 @@
 // Working at Oracle or Shopify is not the same as knowing its product.
 import { fold } from '@hiring/shared/format';
 import { asProperName, findSkills } from '@hiring/shared/skills';
-import { datesIn } from './dates';
+import { datesIn, periodsIn } from './dates';
 import { JOB_WORDS } from './patterns';
 import type { SectionLine } from './sections';
 
@@ -9,17 +9,13 @@ const SEPARATORS = /(\t| ?[|•·,:()] ?| [–—-] | (?:at|bei|chez|@) )/;
 const LABEL = /^(?:tech\w*|tools|skills|stack|environment|software|keywords)\b[^:]{0,20}:/;
 
 const isTitle = (part: string): boolean => JOB_WORDS.test(fold(part));
+const isDate = (part: string): boolean => /\d/.test(part) || periodsIn(`2000 - ${fold(part)}`).length > 0;
 
 /** A job's heading is its dated line and the short lines next to it. */
 function headsJob(lines: SectionLine[], at: number): boolean {
   const { section, folded, text } = lines[at] as SectionLine;
-  if (
-    section !== 'experience' ||
-    /^[•*–-]|^\p{Ll}|\p{Ll}{4}\.$/u.test(text) ||
-    LABEL.test(folded) ||
-    text.length > 110
-  )
-    return false;
+  const isDuty = /^[•*–-]|^\p{Ll}[^\t]*$|\p{Ll}{4}\.$/u.test(text) && periodsIn(folded).length === 0;
+  if (section !== 'experience' || isDuty || LABEL.test(folded) || text.length > 110) return false;
   return lines.slice(Math.max(0, at - 2), at + 2).some((line) => datesIn(line.folded).length > 0);
 }
 
@@ -32,7 +28,7 @@ function marked(text: string): string {
   const at = parts.indexOf(only);
   const followsEmployer = parts
     .slice(0, at)
-    .some((part, place) => place % 2 === 0 && /\p{L}/u.test(part) && !isTitle(part) && !/\d/.test(part));
+    .some((part, place) => place % 2 === 0 && /\p{L}/u.test(part) && !isTitle(part) && !isDate(part));
   if (
     named.length !== 1 ||
     !isCapitalised ||

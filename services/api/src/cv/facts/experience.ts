@@ -33,15 +33,23 @@ function statedYears(lines: SectionLine[]): number {
 
 function jobPeriods(lines: SectionLine[], isWork: (line: SectionLine, at: number) => boolean): Period[] {
   const texts = joinBrokenPeriods(lines.map(({ folded }) => folded));
+  const first = lines.findIndex(({ section, isHeading }) => section === 'experience' && !isHeading);
+  const datesLead = periodsIn(texts[first] ?? '').length > 0;
   return lines.flatMap((line, at) => {
     const text = texts[at] ?? '';
+    const around = /[a-z]{10}|[\t,]/.test(text)
+      ? []
+      : datesLead
+        ? texts.slice(at + 1, at + 2)
+        : texts.slice(Math.max(0, at - 2), at);
+    const isBreak = [text, ...around.filter((each) => each.length < 40)].some((each) => NOT_WORK.test(each));
     const periods = periodsIn(text);
     // A sentence such as "grew sales from 2015 to 2019" describes a job; it does not date one.
     const isProse =
       /^[•*-]/.test(text) &&
       /\b(?:from|between|since|in|for|the) (?:19|20)\d\d/.test(text) &&
       text.length > 60;
-    return periods.length > 0 && !isProse && !NOT_WORK.test(text) && isWork(line, at) ? periods : [];
+    return periods.length > 0 && !isProse && !isBreak && isWork(line, at) ? periods : [];
   });
 }
 

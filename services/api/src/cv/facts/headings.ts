@@ -1,5 +1,5 @@
 import { fold } from '@hiring/shared/format';
-import { either } from './patterns';
+import { anyOf, either, JOB_WORDS } from './patterns';
 
 export type SectionKind =
   'experience' | 'education' | 'skills' | 'profile' | 'certificates' | 'references' | 'other';
@@ -86,9 +86,36 @@ const EXCEPTIONS: [SectionKind, RegExp][] = [
 export function headingKind(text: string): SectionKind | undefined {
   if (text.length > 70 || /[a-z]\.$|\d{4}/.test(text)) return undefined;
   const key = fold(text)
+    // An icon font's glyph can come through as a letter.
+    .replace(/^\S (?=\p{L}{6})/u, '')
     .replace(/\(.*\)$|^[ivx]+\.\s/, '')
     .replace(/(?<=\w\w-?) (?:and|und|et|y|e) |[/,+]/g, '&')
     .replace(/[^\p{L}&]/gu, '')
     .replace(/&(.*)/, (_, rest: string) => `&${rest.replaceAll('&', '')}`);
   return [...EXCEPTIONS, ...HEADINGS].find(([, pattern]) => pattern.test(key))?.[0];
+}
+
+const HINTS: [SectionKind, RegExp][] = [
+  [
+    'other',
+    anyOf(
+      'volunt\\w+ involvement activities extra.?curricular awards? hono(?:u)?rs publications interests hobbies projects',
+    ),
+  ],
+  ['experience', anyOf('experiences? employment \\w*erfahrung\\w* experiencias?')],
+  ['education', anyOf('education \\w*bildung formations? formacion formacao')],
+  ['skills', anyOf('skills competenc\\w+ \\w*kenntnisse habilidades')],
+  ['certificates', anyOf('certifications? certificates')],
+];
+
+/** For a line in no list that is set like the other headings, one telling word is enough. */
+export function hintedKind(text: string): SectionKind | undefined {
+  const folded = fold(text);
+  if (
+    /\d/.test(folded) ||
+    folded.split(' ').length > 6 ||
+    JOB_WORDS.test(folded.replace(/sales|marketing|software/, ''))
+  )
+    return undefined;
+  return HINTS.find(([, words]) => words.test(folded))?.[0];
 }

@@ -1,5 +1,5 @@
 import { fold } from '@hiring/shared/format';
-import { partsOf } from '../line';
+import { partsOf, usualSize } from '../line';
 import { headingKind } from './headings';
 import { anyOf, JOB_WORDS, SCHOOL_WORDS } from './patterns';
 import type { SectionLine } from './sections';
@@ -73,7 +73,7 @@ function optionsIn(lines: SectionLine[]): Option[] {
     }),
   );
   // A large name is often set on two lines.
-  const usual = lines.map(({ size }) => size).sort((one, other) => one - other)[lines.length >> 1] ?? 0;
+  const usual = usualSize(lines);
   const stacked = options.flatMap((option, at) => {
     const next = options.slice(at + 1, at + 5).find(({ size }) => size > usual * 1.4);
     const isPair =

@@ -1,6 +1,6 @@
 import { fold } from '@hiring/shared/format';
-import type { Line } from '../line';
-import { headingKind, type SectionKind } from './headings';
+import { usualSize, type Line } from '../line';
+import { headingKind, hintedKind, type SectionKind } from './headings';
 
 export interface SectionLine extends Line {
   /** `none` is before any heading, or under one that is not known. */
@@ -18,14 +18,19 @@ interface Heading {
   isInline: boolean;
 }
 
-function headingOf({ text, size }: Line): Heading | undefined {
+function headingOf({ text, size }: Line, open: Heading | undefined, usual: number): Heading | undefined {
   const [, label = '', mark, rest] = /^([^\t:]*)([\t:]?)(.*)$/.exec(text) ?? [];
-  const kind = /^[•*-] ?\p{Ll}/u.test(label) ? undefined : headingKind(label);
+  if (/^[•*-] ?\p{Ll}/u.test(label)) return undefined;
+  const inCapitals = label === label.toUpperCase();
+  const standsOut = inCapitals || size > usual * 1.15;
+  const looksLikeOne =
+    standsOut && !mark && open?.inCapitals === inCapitals && Math.abs(open.size - size) < 0.3;
+  const kind = headingKind(label) ?? (looksLikeOne ? hintedKind(label) : undefined);
   return (
     kind && {
       kind,
       size,
-      inCapitals: label === label.toUpperCase(),
+      inCapitals,
       hasColon: mark === ':',
       isInline: Boolean(rest?.trim()),
     }
@@ -39,16 +44,18 @@ function isSubheading(heading: Heading, open: Heading | undefined): boolean {
   if (heading.kind === 'experience' && open.kind !== 'experience' && !heading.isInline) return false;
   if (open.kind === 'profile' && !heading.hasColon) return false;
   if (heading.size > open.size + 0.5) return false;
+  if (!heading.isInline && !['experience', 'education'].includes(open.kind)) return false;
   if (heading.hasColon && heading.isInline && !(open.hasColon && open.isInline)) return true;
   if (heading.inCapitals && !heading.hasColon) return heading.size < open.size - 2.5 && heading.isInline;
   return heading.size < open.size - 0.5 || open.inCapitals || (heading.hasColon && !open.hasColon);
 }
 
 export function withSections(lines: Line[]): SectionLine[] {
+  const usual = usualSize(lines);
   let open: Heading | undefined;
   return lines.map((line) => {
     if (line.opensColumn) open = undefined;
-    const heading = headingOf(line);
+    const heading = headingOf(line, open, usual);
     const opens = heading !== undefined && !isSubheading(heading, open);
     if (opens) open = heading;
     return {

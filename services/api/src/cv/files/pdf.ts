@@ -9,7 +9,6 @@ import { readingOrder } from './columns';
 import { runsOf, type Piece, type Run } from './runs';
 
 const PDFJS_DIR = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
-const ICON_FONT = /awesome|icon|wingding|webding|dingbat|marvosym|phosphor|material ?symbols/i;
 
 /** pdf.js unpacks outside the heap, where a thread's memory limit does not reach. */
 function refuseBomb(file: Buffer): void {
@@ -32,17 +31,16 @@ function refuseBomb(file: Buffer): void {
 
 async function piecesOf(page: PDFPageProxy): Promise<Piece[]> {
   const viewport = page.getViewport({ scale: 1 });
-  const { items, styles } = await page.getTextContent();
+  const { items } = await page.getTextContent();
   const [a = 1, b = 0, c = 0, d = -1, e = 0, f = 0] = viewport.transform;
   return items.flatMap((item) => {
     if (!('str' in item) || !item.str) return [];
     const [scaleX = 0, skewY = 0, skewX = 0, scaleY = 0, x = 0, y = 0] = item.transform as number[];
     // Text that runs up the margin is decoration.
     if (Math.abs(b * scaleX + d * skewY) > Math.abs(a * scaleX + c * skewY)) return [];
-    const text = ICON_FONT.test(styles[item.fontName]?.fontFamily ?? '') ? '•' : item.str;
     const left = a * x + c * y + e;
     return {
-      text,
+      text: item.str,
       left,
       right: left + item.width,
       y: b * x + d * y + f,

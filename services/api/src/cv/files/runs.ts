@@ -48,7 +48,9 @@ export function runsOf(pieces: Piece[]): Run[] {
       if (last?.text === piece.text && piece.left - last.left < piece.size * 0.1) continue;
       const gap = run ? (piece.left - run.right) / Math.min(piece.size, run.size) : Infinity;
       if (run && gap < 1.1) {
-        run.text += (gap > 0.15 || (spaced && gap > 0.05) ? ' ' : '') + closeUp(piece.text);
+        // An icon in front of an address is a letter or a word of another font.
+        const followsIcon = piece.font !== last?.font && /^[^@]+@/.test(piece.text);
+        run.text += (followsIcon || gap > 0.15 || (spaced && gap > 0.05) ? ' ' : '') + closeUp(piece.text);
         run.right = Math.max(run.right, piece.right);
         // A bullet or an icon does not set the size of the words after it.
         if (!/\p{L}/u.test(run.text.slice(0, -piece.text.length)))
