@@ -64,7 +64,7 @@ const NOUNS: [SectionKind, string][] = [
   ],
 ];
 
-const JOINED = '(?:(?:and|und|et|y|e)?&\\w{3,30})?';
+const JOINED = '(?:(?:&|and|und|et|[ye](?=compet|habil|curso|forma|certif))\\w{3,30})?';
 const HEADINGS = NOUNS.map(
   ([kind, nouns]) =>
     [kind, new RegExp(`^(?:${QUALIFIER}&?){0,3}${either(nouns)}${TRAILER}{0,2}${JOINED}$`)] as const,
