@@ -101,6 +101,10 @@ export const documentApi = {
     summary: 'Delete a document and its file',
     needs: 'recruit',
   }),
+  viewerFile: endpoint('GET', '/public/pdf-viewer/:folder/:file', {
+    summary: "Get a script or font of the staff app's PDF viewer",
+    public: true,
+  }),
   readCv: endpoint('POST', '/cv/read', {
     summary: 'Read a CV without storing it, to fill in a form',
     needs: 'recruit',

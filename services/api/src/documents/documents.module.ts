@@ -4,12 +4,13 @@ import { ReaderPool } from '../cv/reader-pool';
 import { CvReadingService } from './cv-reading.service';
 import { DocumentsController } from './documents.controller';
 import { DocumentsService } from './documents.service';
+import { PdfViewerController } from './pdf-viewer.controller';
 import { RecordFilesService } from './record-files.service';
 import { UploadsService } from './uploads.service';
 
 @Module({
   imports: [CandidatesModule],
-  controllers: [DocumentsController],
+  controllers: [DocumentsController, PdfViewerController],
   providers: [DocumentsService, UploadsService, RecordFilesService, CvReadingService, ReaderPool],
   exports: [DocumentsService, UploadsService],
 })

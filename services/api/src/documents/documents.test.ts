@@ -195,3 +195,14 @@ test('a merge keeps the files of both records, and an erasure removes them all',
   await until('the file to go', async () => (await fetch(url)).status === 404);
   expect((await add(kept, CV, 'cv.pdf')).status).toBe(409);
 });
+
+test("the viewer's scripts are served, and nothing outside their folder", async () => {
+  const status = async (file) => (await server.anyone.try('GET', `/public/pdf-viewer/${file}`)).status;
+  const files = [
+    'scripts/pdf.min.mjs',
+    'scripts/missing.mjs',
+    'scripts/..%2F..%2Fpackage.json',
+    'web/viewer.css',
+  ];
+  expect(await Promise.all(files.map(status))).toEqual([200, 404, 404, 404]);
+});

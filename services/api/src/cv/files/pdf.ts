@@ -1,14 +1,11 @@
-import { createRequire } from 'node:module';
-import path from 'node:path';
 import { constants, inflateSync } from 'node:zlib';
 import { CV_LIMITS } from '@hiring/shared/documents';
 import type { PDFPageProxy } from 'pdfjs-dist';
 import type { Extracted } from '../line';
+import { PDFJS_DIR } from '../pdfjs-dir';
 import { Unreadable } from '../unreadable';
 import { readingOrder } from './columns';
 import { runsOf, type Piece, type Run } from './runs';
-
-const PDFJS_DIR = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
 /** pdf.js unpacks outside the heap, where a thread's memory limit does not reach. */
 function refuseBomb(file: Buffer): void {
