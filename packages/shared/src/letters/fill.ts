@@ -16,8 +16,9 @@ export function isolated(text: string): string {
 }
 
 function letterInstant(instant: string, zone: string, locale: string): string {
+  const place = zoneName(zone);
   const clock = formatIn(instant, zone, /^en(?:-US|-CA)?$/i.test(locale) ? 'h:mm a' : 'HH:mm');
-  return `${letterDay(dayIn(instant, zone), locale)}, ${clock} (${zoneName(zone)} time)`;
+  return `${letterDay(dayIn(instant, zone), locale)}, ${clock} (${place === 'UTC' ? place : `${place} time`})`;
 }
 
 function standardWords(facts: LetterFacts, head: Letterhead): Words {

@@ -48,6 +48,11 @@ export class Press implements OnApplicationShutdown {
     }
   }
 
+  /** Starts a thread if none is running, so that the letter about to be asked for does not wait for one. */
+  warm(): void {
+    if (!this.pool?.threads.length) this.run('unprintable', 'a').catch(() => undefined);
+  }
+
   async onApplicationShutdown(): Promise<void> {
     await this.pool?.destroy();
   }

@@ -70,7 +70,7 @@ function employeeLetter(position: string, hours: string[]): string {
       'Your paid holiday follows our policy, and is never less than the law provides.',
     ),
     p(
-      'You may join the benefit plans that we offer to employees in similar positions, on the terms of each plan.',
+      'You may join the benefit plans that we offer to employees in similar positions, on each plan’s terms.',
     ),
     h('Conditions'),
     p('This offer depends on:'),

@@ -2,6 +2,7 @@ import { templateApi as api } from '@hiring/shared/letters';
 import { Controller } from '@nestjs/common';
 import { Database } from '../database/database';
 import { Route, type Call, type Reply } from '../http/route';
+import { Press } from './press';
 import { listTemplates, readTemplate } from './template-rows';
 import { TemplatesService } from './templates.service';
 
@@ -9,11 +10,14 @@ import { TemplatesService } from './templates.service';
 export class TemplatesController {
   constructor(
     private readonly database: Database,
+    private readonly press: Press,
     private readonly templates: TemplatesService,
   ) {}
 
   @Route(api.list)
   async list({ caller, query }: Call<typeof api.list>): Reply<typeof api.list> {
+    // The offer form opens with this call.
+    this.press.warm();
     return { items: await listTemplates(this.database.of(caller), query.archived), nextCursor: null };
   }
 

@@ -83,8 +83,7 @@ function faceOf(family: Family, { bold, italic }: Weight): Face {
 
 export const mainFace = (weight: Weight = {}): Face => faceOf(INTER, weight);
 
-/** The face that has all of a character: its base and any marks on it. */
-export function faceFor(character: string, weight: Weight = {}): Face | undefined {
+function findFace(character: string, weight: Weight): Face | undefined {
   const points = Array.from(character.replace(UNSEEN, ''), (each) => each.codePointAt(0) ?? 0);
   for (const family of FAMILIES) {
     if (family.script && !family.script.test(character)) continue;
@@ -92,6 +91,20 @@ export function faceFor(character: string, weight: Weight = {}): Face | undefine
     if (points.every((point) => face.font.hasGlyphForCodePoint(point))) return face;
   }
   return undefined;
+}
+
+/** By weight, then by character. */
+const chosen: Map<string, Face | undefined>[] = [];
+
+/** The face that has all of a character: its base and any marks on it. */
+export function faceFor(character: string, weight: Weight = {}): Face | undefined {
+  if (character.length > 1) return findFace(character, weight);
+  const known = (chosen[(weight.bold ? 1 : 0) + (weight.italic ? 2 : 0)] ??= new Map<
+    string,
+    Face | undefined
+  >());
+  if (!known.has(character)) known.set(character, findFace(character, weight));
+  return known.get(character);
 }
 
 /** Composed, with one kind of line end, and with spaces for tabs and other controls. */
