@@ -1,5 +1,5 @@
 import type { SigningPage } from '@hiring/shared/offers';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { buttonStyle } from '../ui/controls';
 import { Callout, Panel } from '../ui/shell';
 import { PdfPages } from './pdf-pages';
@@ -7,14 +7,19 @@ import { PdfPages } from './pdf-pages';
 const VIEWS = { pdf: 'PDF', text: 'Text' } as const;
 type View = keyof typeof VIEWS;
 
+/** A whole page is too small to read on a phone, so the text comes first there. */
+const viewThatFits = (): View => (matchMedia('(min-width: 600px)').matches ? 'pdf' : 'text');
+const unwatched = () => (): void => undefined;
+
 const TABLES =
   '[&_h1]:text-title [&_h1]:mb-2 [&_h1]:text-xl [&_h1]:font-bold [&_table]:my-4 [&_table]:w-full [&_tr]:border-line [&_tr]:border-b [&_th]:text-quiet [&_th]:py-2 [&_th]:pe-4 [&_th]:text-start [&_th]:align-top [&_th]:font-normal [&_td]:text-title [&_td]:py-2 [&_td]:font-semibold';
 
 export function LetterPanel({ letter }: { letter: NonNullable<SigningPage['letter']> }): ReactElement {
-  const [chosen, setChosen] = useState<View>('pdf');
+  const [chosen, setChosen] = useState<View>();
+  const fitting = useSyncExternalStore(unwatched, viewThatFits, (): View => 'text');
   const [hasFailed, setHasFailed] = useState(false);
   const fail = useCallback(() => setHasFailed(true), []);
-  const view = hasFailed ? 'text' : chosen;
+  const view = hasFailed ? 'text' : (chosen ?? (letter.signedAt ? 'pdf' : fitting));
 
   return (
     <Panel>
@@ -47,7 +52,7 @@ export function LetterPanel({ letter }: { letter: NonNullable<SigningPage['lette
         dangerouslySetInnerHTML={{ __html: letter.html }}
       />
       <a href={letter.pdfPath} download className={buttonStyle(letter.signedAt ? 'main' : 'plain')}>
-        {letter.signedAt ? 'Download the signed PDF' : 'Download the PDF'}
+        {letter.signedAt ? 'Download your copy' : 'Download the PDF'}
       </a>
     </Panel>
   );

@@ -1,4 +1,4 @@
-import { DRAWING } from '@hiring/shared/offers';
+import { DRAWING, type Drawing } from '@hiring/shared/offers';
 import { INK, Sheet } from '../../letters/pdf/sheet';
 import type { CertificateFacts, Sealing } from './sealing';
 
@@ -7,6 +7,15 @@ const LABEL_WIDTH = 136;
 /** The letter draws its signature line this far down the box. */
 const LINE_SHARE = 0.6;
 
+/** A smooth stroke through the midpoints between samples. A single point becomes a dot. */
+function trace(doc: PDFKit.PDFDocument, points: Drawing[number]): void {
+  points.forEach(([x, y], index) => {
+    const [nextX, nextY] = points[index + 1] ?? [x + 0.2, y];
+    if (index === 0) doc.moveTo(x, y);
+    doc.quadraticCurveTo(x, y, (x + nextX) / 2, (y + nextY) / 2);
+  });
+}
+
 function drawStamp(sheet: Sheet, { box, signerName, drawing, certificate }: Sealing): void {
   const { doc } = sheet;
   const line = box.height * LINE_SHARE;
@@ -14,11 +23,7 @@ function drawStamp(sheet: Sheet, { box, signerName, drawing, certificate }: Seal
   if (drawing?.length) {
     const scale = Math.min(box.width / DRAWING.width, line / DRAWING.height);
     doc.save().scale(scale).lineWidth(4).lineCap('round').lineJoin('round');
-    for (const points of drawing) {
-      points.forEach(([x, y], index) =>
-        index === 0 ? doc.moveTo(x, y).lineTo(x + 0.1, y) : doc.lineTo(x, y),
-      );
-    }
+    for (const points of drawing) trace(doc, points);
     doc.stroke(INK.title).restore();
   } else {
     const heightAt = (size: number): number => sheet.heightOf(signerName, { ...place, size, italic: true });
