@@ -48,7 +48,7 @@ export function pageOf(opened: Opened): SigningPageReply {
   const { offer, state, companyName, pdfPath } = opened;
   const letter = showsLetter(opened) ? letterIfKept(offer) : null;
   const changes = offer.changes as OfferChange[];
-  return { state, companyName, letter: letter && { ...offer, ...letter, changes, pdfPath } };
+  return { state, companyName, letter: letter && { ...letter, ...offer, changes, pdfPath } };
 }
 
 export function pdfOf(opened: Opened): Omit<Download, 'mime'> {

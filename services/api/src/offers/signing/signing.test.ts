@@ -159,6 +159,7 @@ test('a required code must be the newest, and dies after five wrong tries', asyn
     return until('a code', async () => (await codes())[nth]);
   }
   const signWith = async (code) => (await press(token, 'sign', { ...SIGNATURE, code })).status;
+  expect((await server.anyone.get(`/public/offers/${token}`)).letter.requiresCode).toBe(true);
   expect(await signWith(undefined)).toBe(400);
   const first = await newCode(0);
   for (let tries = 0; tries < 5; tries++) expect(await signWith('wrong')).toBe(400);
