@@ -53,6 +53,11 @@ export const serverApi = {
     public: true,
     reply: z.object({ status: z.literal('ok') }),
   }),
+  timeZones: endpoint('GET', '/public/time-zones', {
+    summary: 'The names of the time zones',
+    public: true,
+    reply: z.object({ items: z.array(z.string()) }),
+  }),
   about: endpoint('GET', '/public/server', {
     summary: 'What the sign-in screen needs to know about this server',
     public: true,

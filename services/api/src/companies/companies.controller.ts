@@ -23,6 +23,11 @@ export class CompaniesController {
     return { needsSetup, mailIsSetUp: this.mail.isSetUp, demo: this.config.settings.demo };
   }
 
+  @Route(serverApi.timeZones)
+  timeZones(): Reply<typeof serverApi.timeZones> {
+    return Promise.resolve({ items: ['UTC', ...Intl.supportedValuesOf('timeZone')] });
+  }
+
   @Route(authApi.setUp)
   async setUp({ body }: Call<typeof authApi.setUp>): Reply<typeof authApi.setUp> {
     const { userId } = await this.companies.setUp(body.token, body);

@@ -1,0 +1,45 @@
+import { authApi } from '@hiring/shared/accounts';
+import type { ReactElement, ReactNode } from 'react';
+import { SignIn } from '@/components/auth/sign-in';
+import { WithoutCompany } from '@/components/auth/without-company';
+import { Loaded } from '@/components/ui';
+import { useBackgroundWork } from '@/lib/background-work';
+import { useConnectionWatch } from '@/lib/connection-watch';
+import { IdentityContext } from '@/lib/me';
+import { useRead } from '@/lib/queries';
+import { useSession } from '@/lib/session';
+
+function AwaitingIdentity(): ReactNode {
+  return <Loaded query={useRead(authApi.me, {}, { fresh: true })}>{() => null}</Loaded>;
+}
+
+/** Shows sign-in in a screen's place, so that a link from an email still ends on its screen. */
+export function Gate({ children }: { children: ReactNode }): ReactElement {
+  const { token, identity, withoutCompany } = useSession();
+  if (withoutCompany) return <WithoutCompany />;
+  if (!token) return <SignIn />;
+  if (!identity) return <AwaitingIdentity />;
+  return (
+    <IdentityContext key={identity.member.id} value={identity}>
+      {children}
+    </IdentityContext>
+  );
+}
+
+function MemberWork(): null {
+  useBackgroundWork();
+  return null;
+}
+
+/** What goes on behind every screen. */
+export function Backstage(): ReactElement | null {
+  useConnectionWatch();
+  const { identity } = useSession();
+  return (
+    identity && (
+      <IdentityContext key={identity.member.id} value={identity}>
+        <MemberWork />
+      </IdentityContext>
+    )
+  );
+}

@@ -1,0 +1,25 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { BRAND, radius } from '@/lib/theme';
+import { Txt } from './txt';
+
+export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+  const letters = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []);
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={BRAND.gradient}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radius.field,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Txt kind="strong" allowFontScaling={false} style={{ color: BRAND.text, fontSize: size * 0.34 }}>
+        {(letters.length > 2 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase()}
+      </Txt>
+    </LinearGradient>
+  );
+}

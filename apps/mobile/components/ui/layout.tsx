@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { space } from '@/lib/theme';
+import { Txt } from './txt';
+
+interface BoxProps extends ViewProps {
+  gap?: keyof typeof space | 0;
+  /** Takes the rest of its parent. */
+  grow?: boolean;
+}
+
+export function Column({ gap = 'gap', grow, style, ...props }: BoxProps): ReactElement {
+  return <View {...props} style={[{ gap: gap && space[gap] }, grow && { flex: 1, minWidth: 0 }, style]} />;
+}
+
+interface RowProps extends BoxProps {
+  wrap?: boolean;
+  /** Lines up the tops, as for two fields side by side. */
+  top?: boolean;
+  spread?: boolean;
+}
+
+export function Row({ gap = 'sm', wrap, top, spread, style, ...props }: RowProps): ReactElement {
+  const row: ViewStyle = {
+    flexDirection: 'row',
+    alignItems: top ? 'flex-start' : 'center',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    justifyContent: spread ? 'space-between' : 'flex-start',
+  };
+  return <Column gap={gap} {...props} style={[row, style]} />;
+}
+
+/** A small upper-case label over a group of cards. */
+export function Section({
+  title,
+  aside,
+  children,
+}: {
+  title: string;
+  aside?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="sm" style={{ marginTop: space.sm }}>
+      <Row>
+        <Txt kind="kicker" role="heading" grow>
+          {title}
+        </Txt>
+        {aside}
+      </Row>
+      <Column>{children}</Column>
+    </Column>
+  );
+}
+
+/** Anything that can be pressed: a button to screen readers, which dims under the finger. */
+export function Tap({
+  style,
+  ...props
+}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [style, { opacity: props.disabled ? 0.5 : pressed ? 0.65 : 1 }]}
+    />
+  );
+}

@@ -1,0 +1,134 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib/navigation';
+import { refreshAll } from '@/lib/queries';
+import { CONTENT_WIDTH, space, useColors } from '@/lib/theme';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { OfflineBanner } from './offline-banner';
+import { Txt } from './txt';
+
+export const InsidePage = createContext(false);
+
+export const pageStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  readable: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  content: { padding: space.md, paddingBottom: space.xl, gap: space.gap },
+  glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 260 },
+  floating: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    borderRadius: 999,
+    boxShadow: '0 6px 16px #0b122040',
+  },
+});
+
+export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = (): void => {
+    setRefreshing(true);
+    void refreshAll().finally(() => setRefreshing(false));
+  };
+  return { refreshing, onRefresh };
+}
+
+interface PageProps {
+  /** In the bar with the back button. A tab has no bar, and starts with a `Headline`. */
+  title?: string;
+  /** To the right of the title. */
+  actions?: ReactNode;
+  /** The buttons of the bottom bar, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** A tab's main button, over the lower right corner. */
+  floating?: ReactNode;
+  /** False if the content fills the page and scrolls by itself, as a `PagedList` does. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function Page({ title, actions, footer, floating, scroll = true, children }: PageProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const pull = usePullToRefresh();
+  const isTab = title === undefined;
+  const bar = { backgroundColor: colors.card, borderColor: colors.line };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        pageStyles.fill,
+        { backgroundColor: colors.page, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <LinearGradient colors={[colors.glow, colors.page]} style={pageStyles.glow} />
+      <View style={[{ paddingTop: insets.top }, !isTab && { ...bar, borderBottomWidth: 1 }]}>
+        {!isTab && (
+          <Row gap={0} style={[pageStyles.readable, { minHeight: 56, paddingHorizontal: space.xs }]}>
+            <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+            <Txt kind="heading" role="heading" numberOfLines={1} grow>
+              {title}
+            </Txt>
+            {actions}
+          </Row>
+        )}
+      </View>
+      <OfflineBanner />
+      <InsidePage value>
+        <View role="main" style={[pageStyles.fill, !scroll && pageStyles.readable]}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={Platform.OS === 'web' ? undefined : <RefreshControl {...pull} />}
+              contentContainerStyle={[
+                pageStyles.readable,
+                pageStyles.content,
+                { paddingBottom: floating ? 96 : space.xl + insets.bottom },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {floating && <View style={pageStyles.floating}>{floating}</View>}
+        </View>
+        {footer && (
+          <View style={{ ...bar, borderTopWidth: 1, paddingBottom: isTab ? 0 : insets.bottom }}>
+            <Row style={[pageStyles.readable, { paddingHorizontal: space.md, paddingVertical: space.gap }]}>
+              {footer}
+            </Row>
+          </View>
+        )}
+      </InsidePage>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface HeadlineProps {
+  kicker?: string;
+  title: string;
+  detail?: string;
+  aside?: ReactNode;
+}
+
+/** A small upper-case label over a heavy title. */
+export function Headline({ kicker, title, detail, aside }: HeadlineProps): ReactElement {
+  return (
+    <Row gap="gap" style={{ marginTop: kicker ? space.sm : 0 }}>
+      <Column gap="xs" grow>
+        {kicker && (
+          <Txt kind="kicker" color="action">
+            {kicker}
+          </Txt>
+        )}
+        <Txt kind="title">{title}</Txt>
+        {detail ? <Txt kind="quiet">{detail}</Txt> : null}
+      </Column>
+      {aside}
+    </Row>
+  );
+}

@@ -1,0 +1,2 @@
+/** Hooks that run for as long as a member is signed in. */
+export function useBackgroundWork(): void {}

@@ -1,0 +1,99 @@
+import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+const light = {
+  page: '#f4f7fb',
+  glow: '#dde8f8',
+  card: '#ffffff',
+  field: '#eef2f7',
+  line: '#d4dce8',
+  title: '#1a2744',
+  body: '#334155',
+  quiet: '#55657c',
+  accent: '#4a7fd4',
+  accentSoft: '#9dbcf0',
+  action: '#3263b0',
+  onAction: '#ffffff',
+  good: '#166534',
+  waiting: '#92400e',
+  bad: '#b91c1c',
+  scrim: '#0b122066',
+};
+
+export type Colors = typeof light;
+export type ColorName = keyof Colors;
+
+const dark: Colors = {
+  page: '#080d18',
+  glow: '#131f35',
+  card: '#1a2332',
+  field: '#111827',
+  line: '#2a3548',
+  title: '#f0f4f8',
+  body: '#c8d4e3',
+  quiet: '#8b9cb3',
+  accent: '#6b9ae8',
+  accentSoft: '#a9c3f2',
+  action: '#6b9ae8',
+  onAction: '#080d18',
+  good: '#86efac',
+  waiting: '#fcd34d',
+  bad: '#fca5a5',
+  scrim: '#000000a6',
+};
+
+/** What a state means, and so its colour. */
+export type Tone = 'good' | 'waiting' | 'bad' | 'action' | 'quiet';
+
+/** The same in both schemes, under white text. */
+export const BRAND = { gradient: ['#3263b0', '#3a6cc0', '#1a2744'], text: '#ffffff' } as const;
+
+export const space = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 } as const;
+export const radius = { sm: 10, field: 14, card: 20, sheet: 24, pill: 999 } as const;
+export const TARGET = 44;
+export const CONTENT_WIDTH = 720;
+export const RAIL_FROM_WIDTH = 900;
+
+export const font = { regular: 'JakartaRegular', medium: 'JakartaSemiBold', bold: 'JakartaBold' } as const;
+export const FONT_FILES = {
+  [font.regular]: PlusJakartaSans_400Regular,
+  [font.medium]: PlusJakartaSans_600SemiBold,
+  [font.bold]: PlusJakartaSans_700Bold,
+};
+
+/** A faint wash of a colour, behind text in that colour. */
+export const tint = (color: string): string => `${color}14`;
+
+export function useIsDark(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? dark : light;
+}
+
+function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: font.regular, fontWeight: 'normal', letterSpacing: 0 } }),
+    colors: {
+      ...base.colors,
+      primary: colors.action,
+      onPrimary: colors.onAction,
+      background: colors.page,
+      surface: colors.card,
+      onSurface: colors.title,
+      surfaceVariant: colors.field,
+      onSurfaceVariant: colors.quiet,
+      outline: colors.line,
+      outlineVariant: colors.line,
+      error: colors.bad,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+export const PAPER_THEMES = { light: paperTheme(MD3LightTheme, light), dark: paperTheme(MD3DarkTheme, dark) };
