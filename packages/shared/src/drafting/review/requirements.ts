@@ -26,7 +26,7 @@ const DEGREES: [EducationLevel, RegExp][] = [
   [
     'secondary',
     words(
-      '(?:high|secondary) school(?: diploma| education| certificate)?|ged|a-levels|schulabschluss|abitur|études secondaires|educación secundaria|ensino secundário|middelbareschooldiploma',
+      '(?:high|secondary) school(?: diploma| education| certificate)?|ged|a-levels|schulabschluss|abitur|(?:diplôme d\')?études secondaires|educación secundaria|ensino secundário|middelbareschooldiploma',
     ),
   ],
   [
