@@ -17,13 +17,13 @@ export function editorCss({
 }: EditorColors): string {
   return `
 .writing { position: absolute; inset: 0; display: flex; flex-direction: column; background: ${card}; color: ${body};
-  font: 16px/1.5 PlusJakartaSans_400Regular, system-ui, sans-serif; }
+  font: 16px/1.5 JakartaRegular, system-ui, sans-serif; }
 .writing-page { flex: 1; min-height: 0; overflow-y: auto; display: flex; flex-direction: column; }
 .writing .tiptap { flex: 1 0 auto; padding: 16px; outline: none; overflow-wrap: anywhere; caret-color: ${action}; }
 .writing .tiptap > :first-child { margin-top: 0; }
 .writing .tiptap p { margin: 0 0 8px; }
 .writing .tiptap li p { margin: 0 0 4px; }
-.writing .tiptap :is(h2, h3, strong) { color: ${title}; font-family: PlusJakartaSans_700Bold, system-ui, sans-serif; font-synthesis-weight: none; }
+.writing .tiptap :is(h2, h3, strong) { color: ${title}; font-family: JakartaBold, system-ui, sans-serif; font-synthesis-weight: none; }
 .writing .tiptap h2 { font-size: 17px; margin: 16px 0 4px; }
 .writing .tiptap h3 { font-size: 16px; margin: 12px 0 4px; }
 .writing .tiptap :is(ul, ol) { margin: 0 0 8px; padding-inline-start: 24px; }

@@ -65,6 +65,8 @@ export const modelStatusSchema = z.object({
 });
 export type ModelStatus = z.output<typeof modelStatusSchema>;
 
+export const gigabytes = (bytes: number): string => `${(bytes / 1e9).toFixed(1)} GB`;
+
 const STREAMS = 'Nothing is stored. Streamed with `Accept: text/event-stream`.';
 
 export const draftingApi = {

@@ -1,7 +1,8 @@
+import { gigabytes } from '@hiring/shared/drafting';
 import type { Command } from 'commander';
 import { OperatorError } from '../config/operator-error';
 import { readSettings } from '../config/settings';
-import { gigabytes, ModelDownload } from '../drafting/models/model-download';
+import { ModelDownload } from '../drafting/models/model-download';
 
 const REPORT_MS = 3000;
 

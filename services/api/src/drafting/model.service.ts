@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { can } from '@hiring/shared/access';
 import { conflict } from '@hiring/shared/api';
-import { MODEL_FAULTS, type ModelStatus } from '@hiring/shared/drafting';
+import { gigabytes, MODEL_FAULTS, type ModelStatus } from '@hiring/shared/drafting';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { Config } from '../config/config';
 import { HomeService, type HomePart } from '../home/home.service';
@@ -10,7 +10,7 @@ import { log } from '../logging/log';
 import { ChatServerModel } from './models/chat-server-model';
 import { EmbeddedModel } from './models/embedded-model';
 import type { LanguageModel } from './models/language-model';
-import { gigabytes, ModelDownload } from './models/model-download';
+import { ModelDownload } from './models/model-download';
 
 /** Chooses the back end from the settings, and looks after the default model's download. */
 @Injectable()

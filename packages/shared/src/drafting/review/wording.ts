@@ -1,8 +1,7 @@
 import type { Finding } from './finding';
 import { before, casedLike, flag, isDenied, mentions, REMOVE, words, type Sentence } from './sentences';
 
-export const WORDING_LANGUAGES =
-  'Wording is checked in English only. Pay, years and degrees are checked in every drafting language.';
+export const WORDING_LANGUAGES = 'Wording is checked in English only.';
 
 const HYPE = 'may put applicants off';
 const GENDERED = 'suggests one gender';

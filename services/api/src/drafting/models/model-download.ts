@@ -3,6 +3,7 @@ import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { gigabytes } from '@hiring/shared/drafting';
 import lockfile from 'proper-lockfile';
 import { OperatorError } from '../../config/operator-error';
 
@@ -30,7 +31,7 @@ export interface DownloadState {
 
 const SILENCE_MS = 60_000;
 const PAUSE_CHECK_MS = 250;
-export const gigabytes = (bytes: number): string => `${(bytes / 1e9).toFixed(1)} GB`;
+
 const sizeOf = (file: string): Promise<number> =>
   fs.stat(file).then(
     ({ size }) => size,
