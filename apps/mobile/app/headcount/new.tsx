@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { DepartmentForm } from '@/components/headcount/department-form';
+
+export default function NewDepartmentRoute(): ReactElement {
+  return <DepartmentForm />;
+}
