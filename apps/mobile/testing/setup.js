@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Queries and storage answer after a test's own steps, which React would report each time.
+const { error } = console;
+console.error = (message, ...rest) => /not wrapped in act/.test(message) || error(message, ...rest);
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

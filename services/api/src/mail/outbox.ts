@@ -6,7 +6,7 @@ export interface KeptEmail {
   to: string;
   subject: string;
   at: Date;
-  html: string;
+  text: string;
   links: string[];
 }
 
@@ -44,7 +44,7 @@ export class Outbox {
         to: [email.to].flat()[0]?.value[0]?.address ?? '',
         subject: email.subject ?? '',
         at: email.date ?? new Date(),
-        html: email.html || '',
+        text: email.text?.trim() ?? '',
         links: email.text?.match(/^https?:\/\/\S+$/gm) ?? [],
       });
     }
