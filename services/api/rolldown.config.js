@@ -14,5 +14,5 @@ export default defineConfig({
     ...Object.fromEntries(workers.map((file) => [path.parse(file).name, path.join('src', file)])),
   },
   external: (id) => installed.some((name) => id === name || id.startsWith(`${name}/`)),
-  output: { dir: 'dist', cleanDir: true, sourcemap: true, keepNames: true },
+  output: { dir: 'dist', cleanDir: !process.argv.includes('--watch'), sourcemap: true, keepNames: true },
 });

@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import envPaths from 'env-paths';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { keptSecret } from './kept-secret';
 import { OperatorError } from './operator-error';
@@ -12,6 +13,9 @@ const whole = (min: number, max: number): z.ZodCoercedNumber => {
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
 };
 const flag = z.stringbool({ error: 'must be true or false' }).default(false);
+
+const isProxyAddress = (text: string): boolean =>
+  text === 'loopback' || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
 
 const variables = z.object({
   PORT: whole(1, 65535).default(3000),
@@ -35,8 +39,13 @@ const variables = z.object({
   ALLOW_PRIVATE_CALENDARS: flag,
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
-  TLS_PROXY: z.string().optional(),
-  PROCESSES: whole(1, 64).default(1),
+  TLS_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((each) => isProxyAddress(each.trim())),
+      "must be the proxy's address, a range such as 10.0.0.0/8, or loopback",
+    )
+    .optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),

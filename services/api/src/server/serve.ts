@@ -1,10 +1,12 @@
 import type { Settings } from '../config/settings';
 import { openDatabase } from '../database/open-database';
 import { Listener } from './listener';
+import { requireEncryption } from './require-encryption';
 import { Shutdown } from './shutdown';
 
 /** `hiring start`: runs until a signal stops it. */
 export async function serve(settings: Settings): Promise<void> {
+  requireEncryption(settings);
   const shutdown = new Shutdown();
   try {
     const listener = await Listener.open(settings);
