@@ -28,7 +28,8 @@ export async function drawPdf(
   signal.throwIfAborted();
   pdfjs.GlobalWorkerOptions.workerSrc = asset('scripts', 'pdf.worker.min.mjs');
   const task = pdfjs.getDocument({
-    url,
+    // The page may fetch only from its own server, which may have been opened under another name.
+    url: url.replace(/^https?:\/\/[^/]+/, origin),
     disableRange: true,
     isEvalSupported: false,
     cMapUrl: asset('cmaps'),

@@ -11,7 +11,7 @@ const DOCUMENT_TITLE = new RegExp(
   'iu',
 );
 const HONORIFIC = /^(?:(?:dr|dra|prof|mr|mrs|ms|miss|mx|herr|frau|mme|sr|sra|ing|dipl\.-\w+)\.? )+/i;
-const CREDENTIALS = /(?: (?:Ph\.?D\.?|MBA|CPA|PMP|RN|BSN|CFA|ACCA|[MB]\.?Sc\.?))+$/;
+const CREDENTIALS = /(?: (?:Ph\.?D\.?|MBA|CPA|PMP|RN|BSN|CFA|ACCA|[MB]\.?S[Cc]\.?))+$/;
 const PARTICLE =
   /^(?:de|del|della|der|den|di|da|das|do|dos|du|la|las|le|los|van|von|zu|ter|ten|bin|bint|al|el|y|e)$/i;
 const LABELLED =

@@ -13,7 +13,7 @@ export const JOB_WORDS = anyOf(`
   coordinator administrator executive intern trainee teacher nurse accountant architect scientist technician
   representative supervisor advis[eo]r associate researcher lecturer professor tutor instructor clerk driver
   operator receptionist founder president head lead senior junior recruiter editor writer animator chef cashier
-  electrician pharmacist therapist lawyer paralegal marketing sales software fellow postdoc\\w*
+  electrician pharmacist therapist lawyer paralegal marketing sales software fellow employee worker staff owner freelancer? postdoc\\w*
   \\w*(?:entwickler|ingenieur|leiter|berater|mitarbeiter|assistent|manager|techniker|lehrer|bearbeiter)(?:in)?
   \\w*kauf(?:mann|frau) \\w*fachkraft praktikant(?:in)? werkstudent(?:in)?
   ingenieure? developpeu(?:r|se) responsable chargee? direct(?:eur|rice) assistante comptable stagiaire infirmiere?
