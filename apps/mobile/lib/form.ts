@@ -42,7 +42,7 @@ function messageIn(error: unknown): string | undefined {
 /** A form on the same schema that the server validates with. */
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
-  defaultValues: DefaultValues<Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
 ): Form<Input, Output> {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: plainMessages }),
