@@ -1,0 +1,34 @@
+import type { TemplateField } from '@hiring/shared/letters';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { EDITOR_DOM, useEditorColors } from '@/components/editor/editor-colors';
+import { Spinner } from '@/components/ui';
+
+const LetterEditorDom = lazy(() => import('./editor/letter-editor.dom'));
+
+interface LetterEditorProps {
+  value: string;
+  onChange: (html: string) => void;
+  fields: TemplateField[];
+}
+
+/** Fills its parent. It reads `value` and `fields` once; give it a new `key` to load others. */
+export function LetterEditor({ value, onChange, fields }: LetterEditorProps): ReactElement {
+  const colors = useEditorColors();
+  return (
+    <View style={{ flex: 1 }}>
+      <Suspense fallback={<Spinner />}>
+        <LetterEditorDom
+          label="Letter text"
+          placeholder="Write the letter"
+          html={value}
+          revision={0}
+          onChange={onChange}
+          fields={fields}
+          colors={colors}
+          dom={EDITOR_DOM}
+        />
+      </Suspense>
+    </View>
+  );
+}

@@ -1,0 +1,157 @@
+import { formatMoney, dayIn } from '@hiring/shared/format';
+import {
+  letterDay,
+  letterheadApi,
+  letterheadSettingsSchema,
+  PAPER_LABELS,
+  type Letterhead,
+} from '@hiring/shared/letters';
+import { getDocumentAsync } from 'expo-document-picker';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Card,
+  ChipField,
+  Column,
+  LocaleField,
+  optionsOf,
+  Page,
+  Row,
+  Tap,
+  TextField,
+  Txt,
+} from '@/components/ui';
+import { useSchemaForm } from '@/lib/form';
+import { useMe } from '@/lib/me';
+import { useLeaveGuard } from '@/lib/navigation';
+import { useAction } from '@/lib/queries';
+import { radius, space, TARGET, useColors } from '@/lib/theme';
+
+const SWATCHES = {
+  Blue: '#3568b8',
+  Navy: '#1a2744',
+  Teal: '#0f766e',
+  Plum: '#7e22ce',
+  Red: '#b91c1c',
+  Amber: '#b45309',
+};
+
+// Paper is white in both schemes.
+const styles = StyleSheet.create({
+  paper: { backgroundColor: '#ffffff', borderRadius: radius.sm, padding: space.md, borderWidth: 1 },
+  logo: { width: 56, height: 36 },
+  name: { color: '#1a2744' },
+  address: { color: '#5b6b82', fontSize: 11, lineHeight: 15, textAlign: 'right', maxWidth: '45%' },
+  swatch: { width: TARGET, height: TARGET, padding: 3, borderRadius: radius.pill, borderWidth: 2 },
+});
+
+function Specimen({ companyName, logo, address, color }: Letterhead): ReactElement {
+  return (
+    <Column style={[styles.paper, { borderColor: useColors().line }]}>
+      <Row>
+        {logo && <Image source={{ uri: logo }} alt="Logo" resizeMode="contain" style={styles.logo} />}
+        <Txt kind="strong" grow style={styles.name}>
+          {companyName}
+        </Txt>
+        <Txt style={styles.address}>{address}</Txt>
+      </Row>
+      <View style={{ height: 2, backgroundColor: color }} />
+    </Column>
+  );
+}
+
+function LogoButtons({ hasLogo }: { hasLogo: boolean }): ReactElement {
+  const set = useAction(letterheadApi.setLogo, { done: 'Logo saved' });
+  const remove = useAction(letterheadApi.removeLogo, { done: 'Logo removed' });
+
+  async function pick(): Promise<void> {
+    const [asset] =
+      (await getDocumentAsync({ type: ['image/png', 'image/jpeg'], base64: false })).assets ?? [];
+    if (asset)
+      await set.press({
+        file: asset.file ?? { uri: asset.uri, name: asset.name, type: asset.mimeType ?? 'image/png' },
+      });
+  }
+
+  return (
+    <Column gap="xs">
+      <Row wrap>
+        <Button
+          label={hasLogo ? 'Change the logo' : 'Add a logo'}
+          icon="image-outline"
+          look="plain"
+          small
+          writes
+          busy={set.busy}
+          onPress={pick}
+        />
+        {hasLogo && (
+          <Button
+            label="Remove"
+            look="danger"
+            small
+            writes
+            busy={remove.busy}
+            onPress={() => remove.press({})}
+          />
+        )}
+      </Row>
+      <Txt kind="quiet">A PNG or JPEG of up to 500 KB.</Txt>
+    </Column>
+  );
+}
+
+export function LetterheadForm({ letterhead }: { letterhead: Letterhead }): ReactElement {
+  const { company } = useMe();
+  const form = useSchemaForm(letterheadSettingsSchema, letterhead);
+  const update = useAction(letterheadApi.update, { done: 'Letterhead saved' });
+  useLeaveGuard(form.unsaved);
+  const { address, locale } = form.values;
+  const color = form.bind('color');
+  const shownColor = letterheadSettingsSchema.shape.color.safeParse(color.value).data ?? letterhead.color;
+  const example = `${letterDay(dayIn(new Date(), company.timeZone), locale)} · ${formatMoney(66_000, company.currency, locale)}`;
+
+  return (
+    <Page
+      title="Letterhead"
+      footer={
+        <Button
+          label="Save"
+          grow
+          writes
+          busy={form.busy}
+          onPress={form.submit((body) => update.run({ body }))}
+        />
+      }
+    >
+      <Specimen {...letterhead} address={address} color={shownColor} />
+      <Card>
+        <LogoButtons hasLogo={letterhead.logo !== null} />
+        <TextField label="Address" multiline {...form.bind('address')} />
+        <TextField label="Colour" autoCapitalize="none" autoCorrect={false} {...color} />
+        <Row wrap>
+          {Object.entries(SWATCHES).map(([name, code]) => (
+            <Tap
+              key={name}
+              aria-label={name}
+              aria-pressed={code === shownColor}
+              onPress={() => color.onChange(code)}
+              style={[styles.swatch, { borderColor: code === shownColor ? code : 'transparent' }]}
+            >
+              <View style={{ flex: 1, borderRadius: radius.pill, backgroundColor: code }} />
+            </Tap>
+          ))}
+        </Row>
+      </Card>
+      <Card title="Signatory">
+        <TextField label="Name" kind="name" {...form.bind('signatoryName')} />
+        <TextField label="Job title" {...form.bind('signatoryTitle')} />
+      </Card>
+      <Card title="Format">
+        <ChipField label="Paper" options={optionsOf(PAPER_LABELS)} {...form.bind('paper')} />
+        <LocaleField label="Dates and amounts" hint={example} {...form.bind('locale')} />
+      </Card>
+    </Page>
+  );
+}
