@@ -51,7 +51,7 @@ const START = '(?<![a-z\\d]|\\d[./])';
 // Some fonts lose the dash between two dates, so a space will do.
 const PERIOD = new RegExp(
   START +
-    `(?:(?:${SINCE} )?(?<from>${DATE})(?:${UNTIL}(?:(?<to>${DATE})|${NOW}|(?<short>\\d\\d)(?![\\d./%a-z]))| (?:(?<next>${DATE})(?!${UNTIL}${DATE})|${NOW})| ?${DASH} ?(?=$|\\t|\\))| onwards?)` +
+    `(?:(?:${SINCE} )?(?<from>${DATE})(?:${UNTIL}(?:(?<to>${DATE})|${NOW}|(?<short>\\d\\d)(?![\\d./%a-z]))|[ \\t](?:(?<next>${DATE})(?!${UNTIL}${DATE})|${NOW})| ?${DASH} ?(?=$|\\t|\\))| onwards?)` +
     `|(?<month>${NAME}|${MM})${UNTIL}(?<end>(?:${NAME} ?(?:de )?|${MM}[./])${YEAR})` +
     `|${SINCE} (?<since>${DATE}))`,
   'g',

@@ -36,9 +36,9 @@ const DEGREES: Degree[] = [
     level: 'bachelor',
     plain:
       anyOf(`bachelor\\w* b\\.?\\s?sc b\\.?\\s?eng b\\.?\\s?tech b\\.?b\\.?a ll\\.?b b\\.?f\\.?a b\\.?com licenciatura licenciad[oa]_e[nm]
-      bacharel(?:ado)? grado_en graduad[oa]_e[nm] (?:ba|bs)_\\(?hons undergraduate_degree bac\\s?\\+\\s?[34] licence_(?:en|pro\\w*|[123]) hono(?:u)?rs_degree`),
+      bacharel(?:ado)? baccalaureat_(?:en|es_(?:arts|sciences)) titulo_(?:universitario|de_grado) grado_en graduad[oa]_e[nm] (?:ba|bs)_\\(?hons undergraduate_degree bac\\s?\\+\\s?[34] licence_(?:en|pro\\w*|[123]) hono(?:u)?rs_degree`),
     loose:
-      anyOf(`licence graduacao diplomatura diplomad[oa]_en tecnolog[oa] (?:ensino|curso)_superior ingenieria engenharia pregrado
+      anyOf(`licence (?:lic|ing)\\._en ingenier[oa]_(?:en|de) graduacao diplomatura diplomad[oa]_en tecnolog[oa] (?:ensino|curso)_superior ingenieria engenharia pregrado
       bsn bsw bca basc bsba bs[ecm][es] b\\.?arch b\\.ed b\\.?des b\\.?bus bmus mbbs (?:university|first.class)_degree degree_in baccalaureate_(?:in|degree)
       pgce pgdip postgraduate_(?:diploma|certificate) pos.?graduacao`),
     short: initials('B\\.? ?[SAE]|A\\.B|S\\.B|BEd|BSE|BUT|学士|本科'),

@@ -10,7 +10,7 @@ const UNFINISHED = anyOf(`
   laufend ohne_abschluss abgebrochen nicht_abgeschlossen doktorand(?:in)? en_cours non_(?:obtenu|termine|valide)e? doctorante?
   en_curso cursando incomplet[oa] sin_(?:terminar|finalizar) inconclus[oa] em_(?:andamento|curso) trancad[oa] interrompid[oa]`);
 const EXPECTED = anyOf(
-  'expected anticipated projected voraussichtlich\\w* vsl prevue? previst[oa] previsao esperad[oa]',
+  'expected anticipated projected erwartet\\w* attendue? voraussichtlich\\w* vsl prevue? previst[oa] previsao esperad[oa]',
 );
 const ABOUT_A_DEGREE =
   /^[•*-]?\s*(?:\w+['’]?s? )?(?:thesis|dissertation|masterarbeit|bachelorarbeit|memoire|tesis|tese|advis[eo]r|supervisor|(?:relevant )?(?:coursework|modules))\b/;
@@ -75,6 +75,15 @@ function levelsIn(section: SectionLine[], underHeading: boolean, now: number): E
 export function educationLevel(lines: SectionLine[], now: number): EducationLevel {
   const section = lines.filter((line) => line.section === 'education');
   let levels = levelsIn(section, true, now);
+  // A subheading such as "Courses" can stand between two degrees.
+  if (levels.length > 0)
+    levels.push(
+      ...levelsIn(
+        lines.filter((line) => line.section === 'certificates'),
+        false,
+        now,
+      ),
+    );
   if (levels.length === 0) {
     const elsewhere = lines.filter(
       ({ section, folded }) =>

@@ -32,6 +32,7 @@ test.each([
   ['Jan 2024 – Jan 2030', 2],
   ['January 2020 January 2022', 2],
   ['Jan 2020 – Jan 2022 (2 years)', 2],
+  ['2018\t2021', 3],
   ['2021 – 2018', 0],
 ])('a job dated "%s" lasts %d years', (dates, years) => {
   expect(read('Experience', `Clerk, Acme\t${dates}`).yearsExperience).toBe(years);
@@ -135,4 +136,20 @@ test('any text gives facts in range', () => {
       expect(yearsExperience >= 0 && yearsExperience <= 80).toBe(true);
     }),
   );
+});
+
+test('a heading that wraps in the margin covers the job beside its first line', () => {
+  const facts = read('Hobbies\tChess', 'Work\tClerk\t2020 – 2022', 'Experience\tAcme', 'Porter\t2019 – 2020');
+  expect(facts.yearsExperience).toBe(3);
+});
+
+test('a label at the top does not swallow the jobs below it', () => {
+  expect(read('Ann Lee', 'Interests: chess', 'Clerk, Acme\t2020 – 2022').yearsExperience).toBe(2);
+});
+
+test('the last word of a wrapped sentence is no heading', () => {
+  expect(
+    read('Experience', 'Clerk, 2020 – 2022', 'Ran several', 'projects', 'Porter, 2019 – 2020')
+      .yearsExperience,
+  ).toBe(3);
 });

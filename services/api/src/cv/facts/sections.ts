@@ -9,10 +9,14 @@ export interface SectionLine extends Line {
   isHeading: boolean;
 }
 
+const DATED: SectionKind[] = ['experience', 'education'];
+
 interface Heading {
   kind: SectionKind;
   size: number;
   inCapitals: boolean;
+  inLowerCase: boolean;
+  isBodySize: boolean;
   hasColon: boolean;
   /** Other text follows on its line. */
   isInline: boolean;
@@ -20,7 +24,9 @@ interface Heading {
 
 function headingOf({ text, size }: Line, open: Heading | undefined, usual: number): Heading | undefined {
   const [, label = '', mark, rest] = /^([^\t:]*)([\t:]?)(.*)$/.exec(text) ?? [];
-  if (/^[•*-] ?\p{Ll}/u.test(label)) return undefined;
+  // The last word of a wrapped sentence can be "projects" or "training".
+  const isBodySize = size <= usual * 1.1;
+  if (isBodySize && /^[•*-]? ?\p{Ll}/u.test(label) && open && !open.inLowerCase) return undefined;
   const inCapitals = label === label.toUpperCase();
   const standsOut = inCapitals || size > usual * 1.15;
   const looksLikeOne =
@@ -31,9 +37,21 @@ function headingOf({ text, size }: Line, open: Heading | undefined, usual: numbe
       kind,
       size,
       inCapitals,
+      inLowerCase: label === label.toLowerCase(),
+      isBodySize,
       hasColon: mark === ':',
       isInline: Boolean(rest?.trim()),
     }
+  );
+}
+
+/** In a narrow margin, "Work experience" takes two lines, and the first job starts beside the first. */
+function wrappedHeading(line: Line, next: Line | undefined, usual: number): Heading | undefined {
+  if (!line.text.includes('\t') || next?.size !== line.size) return undefined;
+  return headingOf(
+    { ...line, text: line.text.replace('\t', () => ` ${next.text.split('\t')[0]}\t`) },
+    undefined,
+    usual,
   );
 }
 
@@ -44,7 +62,7 @@ function isSubheading(heading: Heading, open: Heading | undefined): boolean {
   if (heading.kind === 'experience' && open.kind !== 'experience' && !heading.isInline) return false;
   if (open.kind === 'profile' && !heading.hasColon) return false;
   if (heading.size > open.size + 0.5) return false;
-  if (!heading.isInline && !['experience', 'education'].includes(open.kind)) return false;
+  if (!heading.isInline && !heading.isBodySize && !DATED.includes(open.kind)) return false;
   if (heading.hasColon && heading.isInline && !(open.hasColon && open.isInline)) return true;
   if (heading.inCapitals && !heading.hasColon) return heading.size < open.size - 2.5 && heading.isInline;
   return heading.size < open.size - 0.5 || open.inCapitals || (heading.hasColon && !open.hasColon);
@@ -53,14 +71,17 @@ function isSubheading(heading: Heading, open: Heading | undefined): boolean {
 export function withSections(lines: Line[]): SectionLine[] {
   const usual = usualSize(lines);
   let open: Heading | undefined;
-  return lines.map((line) => {
+  return lines.map((line, at) => {
     if (line.opensColumn) open = undefined;
-    const heading = headingOf(line, open, usual);
+    const heading = headingOf(line, open, usual) ?? wrappedHeading(line, lines[at + 1], usual);
     const opens = heading !== undefined && !isSubheading(heading, open);
-    if (opens) open = heading;
+    const section = (opens ? heading : open)?.kind ?? 'none';
+    // "Tools: …" among the details at the top labels only its own line.
+    const isLabel = !open && heading?.hasColon && heading.isInline && !DATED.includes(heading.kind);
+    if (opens && !isLabel) open = heading;
     return {
       ...line,
-      section: open?.kind ?? 'none',
+      section,
       folded: fold(line.text),
       isHeading: opens && !heading.isInline,
     };

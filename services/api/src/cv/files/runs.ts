@@ -47,7 +47,9 @@ export function runsOf(pieces: Piece[]): Run[] {
       // Some writers fake bold type by printing it twice.
       if (last?.text === piece.text && piece.left - last.left < piece.size * 0.1) continue;
       const gap = run ? (piece.left - run.right) / Math.min(piece.size, run.size) : Infinity;
-      if (run && gap < 1.1) {
+      // Smaller type after a space is another phrase, such as a job title beside the name.
+      const shrinks = last && gap > 0.15 && piece.size < last.size * 0.75 && /\p{L}{2}/u.test(last.text);
+      if (run && gap < 1.1 && !shrinks) {
         // An icon in front of an address is a letter or a word of another font.
         const followsIcon = piece.font !== last?.font && /^[^@]+@/.test(piece.text);
         run.text += (followsIcon || gap > 0.15 || (spaced && gap > 0.05) ? ' ' : '') + closeUp(piece.text);
