@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { field, out } from '../api';
 import { approvalSchema } from '../approvals';
 import { deliverySchema } from '../mail';
-import { EMPLOYMENT_TYPES, PAY_PERIODS } from '../terms';
+import { EMPLOYMENT_TYPES, PAY_PERIODS, WORKPLACES } from '../terms';
 import { OFFER_ACTIONS } from './actions';
 import { offerChangeSchema } from './changes';
 import { OFFER_EVENT_KINDS } from './events';
@@ -106,10 +106,16 @@ export type Offer = z.output<typeof offerSchema>;
 
 /** What the offer form starts from. */
 export const offerBasisSchema = z.object({
-  candidateId: out.id,
-  candidateName: z.string(),
-  jobTitle: z.string(),
-  employmentType: z.enum(EMPLOYMENT_TYPES),
+  facts: z.object({
+    candidateName: z.string(),
+    candidateEmail: z.string(),
+    jobTitle: z.string(),
+    department: z.string().nullable(),
+    location: z.string(),
+    workplace: z.enum(WORKPLACES),
+    employmentType: z.enum(EMPLOYMENT_TYPES),
+    managerName: z.string().nullable(),
+  }),
   targetStartDate: out.day.nullable(),
   range: payRangeSchema,
   /** Why no offer can be made, if none can. */

@@ -1,7 +1,5 @@
 import { conflict } from '@hiring/shared/api';
 import type { Approval, Subject } from '@hiring/shared/approvals';
-import { dotted, formatMoney } from '@hiring/shared/format';
-import { PAY_PERIOD_LABELS } from '@hiring/shared/terms';
 import { Injectable } from '@nestjs/common';
 import { ApprovalsService, type Choice } from '../approvals/approvals.service';
 import { Database } from '../database/database';
@@ -36,7 +34,6 @@ export class OfferApprovalsService {
         throw conflict('already_asked', 'This offer is already waiting for approval.');
       const { approvalReasons } = requireStep(offer, 'approval', caller.company.locale);
       const { candidate, requisition } = offer.application;
-      const pay = formatMoney(offer.salary.toNumber(), offer.currency, caller.company.locale);
       const approverId = await this.approvals.finalApproverId(db, requisition.id);
       const { askedIds, authorIds } = await this.approvals.start(db, caller, {
         subject: subjectOf(offer),
@@ -45,7 +42,8 @@ export class OfferApprovalsService {
         authorIds: offer.authorIds,
         approverId,
         title: `Offer to ${candidate.name}`,
-        detail: dotted(requisition.title, `${pay} ${PAY_PERIOD_LABELS[offer.payPeriod]}`, ...approvalReasons),
+        // No pay: this text reaches lists that devices keep.
+        detail: requisition.title,
         path: offerPath(offer),
       });
       const readerIds = [...new Set([...offer.readerIds, ...askedIds])];

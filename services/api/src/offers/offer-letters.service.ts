@@ -9,8 +9,8 @@ import type { Db } from '../database/scope';
 import type { Prisma } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { LettersService } from '../letters/letters.service';
-import { memberNames } from '../members/directory';
 import { Files } from '../storage/files';
+import { jobFacts } from './job-facts';
 import { termsOf, type OfferRow, type Terms } from './rows';
 import { sha256 } from './sha256';
 import { letterOf, type StoredLetter } from './stored-letter';
@@ -98,23 +98,14 @@ export class OfferLettersService {
 
   private async compose(caller: Caller, { application, terms, countersignature }: Order): Promise<Composed> {
     const db = this.database.of(caller);
-    const { candidate, requisition } = application;
     const { timeZone } = caller.company;
-    const [template, department, nameOf] = await Promise.all([
+    const [template, job] = await Promise.all([
       this.letters.template(db, terms.templateId, terms.templateVersion),
-      requisition.departmentId ? db.department.findUnique({ where: { id: requisition.departmentId } }) : null,
-      memberNames(db, [requisition.hiringManagerId]),
+      jobFacts(db, application),
     ]);
     const facts: LetterFacts = {
       ...terms,
-      candidateName: candidate.name,
-      candidateEmail: candidate.email,
-      jobTitle: requisition.title,
-      department: department?.name,
-      location: requisition.location,
-      workplace: requisition.workplace,
-      employmentType: requisition.employmentType,
-      managerName: nameOf(requisition.hiringManagerId),
+      ...job,
       timeZone,
       date: dayIn(new Date(), timeZone),
       countersignature,

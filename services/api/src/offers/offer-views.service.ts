@@ -13,6 +13,7 @@ import { Mail } from '../mail/mail';
 import { memberNames } from '../members/directory';
 import { Files } from '../storage/files';
 import { DraftsService } from './drafts.service';
+import { jobFacts } from './job-facts';
 import { overdueOffers } from './live';
 import { OfferApprovalsService } from './offer-approvals.service';
 import { onboardingStarted } from './onboarding-started';
@@ -78,10 +79,7 @@ export class OfferViewsService {
     const { candidate, requisition } = application;
     refuseErased(candidate);
     return {
-      candidateId: candidate.id,
-      candidateName: candidate.name,
-      jobTitle: requisition.title,
-      employmentType: requisition.employmentType,
+      facts: await jobFacts(this.database.of(caller), application),
       targetStartDate: requisition.targetStartDate?.toISOString() ?? null,
       range: rangeOf(requisition),
       obstacle: obstacleTo(application),

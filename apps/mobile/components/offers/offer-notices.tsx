@@ -1,0 +1,34 @@
+import type { Offer } from '@hiring/shared/offers';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button, DeliveryNotice, Notice, Row } from '@/components/ui';
+
+/** What holds an offer up, or what became of it. */
+export function OfferNotices({ offer }: { offer: Offer }): ReactElement {
+  const { approval, approvalReasons, problems, nextId } = offer;
+  const needsApproval = approvalReasons.length > 0 && approval !== 'approved';
+  const lead = approval === 'pending' ? 'Waiting for approval' : 'Needs approval before sending';
+  const ending = offer.events.findLast(({ kind }) => ['declined', 'withdrawn', 'voided'].includes(kind));
+  return (
+    <>
+      {problems.length > 0 && <Notice tone="bad" message={problems.join('\n')} />}
+      {needsApproval && <Notice tone="waiting" message={`${lead}: ${approvalReasons.join('; ')}.`} />}
+      {offer.needsCountersignature && !needsApproval && (
+        <Notice message="An admin signs this letter for the company before it is sent." />
+      )}
+      <DeliveryNotice delivery={offer.delivery} />
+      {ending?.note && <Notice tone="quiet" message={`Reason: ${ending.note}`} />}
+      {nextId && (
+        <Notice message="A newer version has replaced this one.">
+          <Row>
+            <Button
+              label="Open the newer version"
+              look="link"
+              onPress={() => router.replace(`/offers/${nextId}`)}
+            />
+          </Row>
+        </Notice>
+      )}
+    </>
+  );
+}
