@@ -6,8 +6,9 @@ import { REQUISITION_STATUSES } from './moves';
 import { requisitionSchema, requisitionSummarySchema } from './requisition';
 import { termsSchema } from './terms';
 
-export const noteSchema = field.prose(2000).min(1, 'This is required.');
-const remark = field.prose(2000).optional();
+export const remarkSchema = field.prose(2000);
+export const noteSchema = remarkSchema.min(1, 'This is required.');
+const remark = remarkSchema.optional();
 const version = field.whole(1, 2 ** 31 - 1);
 const shortfall = field.whole(1, 1_000_000);
 

@@ -91,6 +91,7 @@ export const requisitionSchema = requisitionSummarySchema.extend({
       authorName: z.string().nullable(),
       note: z.string().nullable(),
       differences: z.array(differenceSchema),
+      currency: z.string(),
       yearlyCost: z.object({ min: z.number(), max: z.number() }).nullable(),
       createdAt: out.instant,
     })

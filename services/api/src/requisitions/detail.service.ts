@@ -94,6 +94,7 @@ export class DetailService {
         ...change,
         authorName: nameOf(change.authorId),
         differences: describe(proposed),
+        currency: termsAfter(row, change).currency,
         yearlyCost: yearlyCost(termsAfter(row, change)),
       },
     };
