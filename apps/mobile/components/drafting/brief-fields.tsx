@@ -18,7 +18,7 @@ export function BriefFields({ brief, onChange, unfolded = false }: BriefFieldsPr
       <TextField
         label="Notes for the draft"
         placeholder="What will they do? What matters most?"
-        hint="Optional. They shape a draft or an outline, and are not kept."
+        hint="Optional, and not saved with the request."
         multiline
         maxLength={NOTES_CHARS}
         value={notes}

@@ -14,6 +14,10 @@ interface CoverProps {
   children: ReactNode;
 }
 
+function takeFocus(view: View | null): void {
+  if (Platform.OS === 'web') view?.focus();
+}
+
 /** A whole page over a form. It is no route, so the form stays mounted and no text passes through navigation state. */
 export function Cover({ title, actions, footer, onClose, children }: CoverProps): ReactElement {
   const identity = use(IdentityContext);
@@ -31,7 +35,14 @@ export function Cover({ title, actions, footer, onClose, children }: CoverProps)
   return (
     <Portal>
       <IdentityContext value={identity}>
-        <View role="dialog" aria-modal aria-label={`${title} editor`} style={[StyleSheet.absoluteFill, look]}>
+        <View
+          ref={takeFocus}
+          tabIndex={-1}
+          role="dialog"
+          aria-modal
+          aria-label={`${title} editor`}
+          style={[StyleSheet.absoluteFill, look, { outlineWidth: 0, outlineStyle: 'solid' }]}
+        >
           <Page scroll={false} footer={footer}>
             <Row gap={0} style={{ minHeight: 56, paddingHorizontal: space.xs }}>
               <IconButton icon="chevron-back" label="Back to the form" onPress={onClose} />

@@ -2,7 +2,7 @@ import { isAboutFacts, withCriteria, type Criteria, type JobFacts } from '@hirin
 import { counted } from '@hiring/shared/format';
 import { useState, type ReactElement } from 'react';
 import { RichTextView } from '@/components/editor/rich-text-view';
-import { Button, Column, FieldFrame, Notice, Row } from '@/components/ui';
+import { Button, Column, Notice, Row, Txt } from '@/components/ui';
 import { useDrafting } from '@/lib/drafting/use-drafting';
 import { BriefFields } from './brief-fields';
 import { DescriptionEditor } from './description-editor';
@@ -32,6 +32,8 @@ export function DescriptionField({
   const findings = description.proposal ? [] : (review.findings ?? []);
   const stale = findings.filter(isAboutFacts).length;
 
+  const problem = askedEarly && !drafting.facts.title ? 'Enter the job’s title first.' : error;
+
   const startWith = (begin: () => void) => (): void => {
     setAskedEarly(!drafting.facts.title);
     if (!drafting.facts.title) return;
@@ -40,10 +42,11 @@ export function DescriptionField({
   };
 
   return (
-    <FieldFrame
-      label="Job description"
-      error={askedEarly && !drafting.facts.title ? 'Enter the job’s title first.' : error}
-    >
+    <Column>
+      <Txt kind="heading" role="heading">
+        Job description
+      </Txt>
+      {problem ? <Notice tone="bad" message={problem} /> : null}
       {description.hasOwnText ? (
         <Column>
           <RichTextView html={value ?? ''} maxBlocks={6} />
@@ -97,6 +100,6 @@ export function DescriptionField({
           onClose={() => setOpen(undefined)}
         />
       )}
-    </FieldFrame>
+    </Column>
   );
 }

@@ -1,6 +1,7 @@
 // Runs in a browser: the page itself on the web, a web view on phones. Import it only from a 'use dom' file.
 import type { Editor, Extensions } from '@tiptap/core';
 import { Placeholder } from '@tiptap/extensions';
+import { EditorState } from '@tiptap/pm/state';
 import { EditorContent, useEditor } from '@tiptap/react';
 import { StarterKit } from '@tiptap/starter-kit';
 import { isSafeLink } from '@hiring/shared/rich-text';
@@ -82,6 +83,9 @@ export function EditorCore(props: CoreProps): ReactElement {
     if (loaded.current === revision) return;
     loaded.current = revision;
     editor.commands.setContent(html, { emitUpdate: false });
+    // A new history, or Undo would bring back a discarded proposal as if it had been typed.
+    const { doc, plugins } = editor.state;
+    editor.view.updateState(EditorState.create({ doc, plugins }));
   }, [editor, html, revision]);
   useEffect(() => showHighlights(editor, highlights ?? []), [editor, highlights, revision]);
   useEffect(() => void onEditor?.(editor), [editor, onEditor]);

@@ -7,7 +7,7 @@ interface Tool {
   label: string;
   /** An SVG path on a 24-point square. */
   icon: string;
-  mark?: string;
+  mark: string;
   run: (chain: ChainedCommands) => ChainedCommands;
 }
 
@@ -128,7 +128,7 @@ export function EditorToolbar({ editor, children }: { editor: Editor; children?:
   const state = useEditorState({
     editor,
     selector: () => ({
-      active: TOOLS.map(({ mark = '' }) => editor.isActive(mark)),
+      active: TOOLS.map(({ mark }) => editor.isFocused && editor.isActive(mark)),
       link: editor.isActive('link'),
       undo: editor.can().undo(),
       redo: editor.can().redo(),

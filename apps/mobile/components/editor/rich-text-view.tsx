@@ -43,6 +43,7 @@ function Line({ block, isFirst }: { block: Block; isFirst: boolean }): ReactElem
 export function RichTextView({ html, maxBlocks }: { html: string; maxBlocks?: number }): ReactElement {
   const blocks = useMemo(() => readBlocks(html), [html]);
   const shown = blocks.slice(0, maxBlocks);
+  if (shown.length < blocks.length && shown.at(-1)?.kind === 'heading') shown.pop();
   return (
     <Column gap="xs">
       {shown.map((block, index) => (

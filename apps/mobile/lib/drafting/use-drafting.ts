@@ -1,4 +1,4 @@
-import { NO_COMPANY_TEXT, draftingApi, outlinePosting } from '@hiring/shared/drafting';
+import { NO_COMPANY_TEXT, draftingApi, factsAmong, outlinePosting } from '@hiring/shared/drafting';
 import type { DraftRequest, Employer, JobFacts } from '@hiring/shared/drafting';
 import { useState } from 'react';
 import { useMe } from '../me';
@@ -34,7 +34,7 @@ export function useDrafting(value: string, onChange: (html: string) => void, for
     length: 'standard',
     language: 'en',
   });
-  const facts = { ...formFacts, title: formFacts.title?.trim() ?? '', notes: brief.notes };
+  const facts = { ...factsAmong(formFacts), title: formFacts.title?.trim() ?? '', notes: brief.notes };
 
   const description = useDescription(value, onChange);
   const writing = useWriting(({ html }) => description.propose('ai', html));

@@ -2,6 +2,7 @@ import { readBlocks } from '../rich-text';
 import { findSkills, skillKey, uniqueSkills } from '../skills';
 import { EDUCATION_LEVELS, type EducationLevel } from '../terms';
 import type { JobFacts } from './facts';
+import { ANY_JOB, JOB_FAMILIES } from './job-families';
 import { PHRASES } from './phrases';
 import { degreesAsked, isOptional, yearsAsked } from './review/requirements';
 import { sentencesOf } from './review/sentences';
@@ -22,10 +23,16 @@ const NOT_ABOUT_THE_APPLICANT = new Set(
   ]),
 );
 
+/** An outline's own lines are too general to score anyone by. */
+const STARTERS = new Set(
+  [ANY_JOB, ...JOB_FAMILIES].flatMap(({ duties, qualities }) => [...duties, ...qualities]),
+);
+
 /** The scoring criteria that a description asks for and its request does not have yet. */
 export function newCriteria(html: string, facts: JobFacts): Partial<Criteria> {
   const sentences = sentencesOf(readBlocks(html)).filter(
-    (sentence) => !NOT_ABOUT_THE_APPLICANT.has(sentence.heading) && !isOptional(sentence),
+    (sentence) =>
+      !NOT_ABOUT_THE_APPLICANT.has(sentence.heading) && !isOptional(sentence) && !STARTERS.has(sentence.text),
   );
   const held = new Set(facts.requiredSkills?.map(skillKey));
   const skills = findSkills(sentences.map(({ text }) => text).join('\n')).filter(

@@ -23,6 +23,11 @@ export const jobFactsSchema = z.object({
 });
 export type JobFacts = Partial<z.output<typeof jobFactsSchema>>;
 
+/** Leaves out a form's other fields, so that they are not even sent. */
+export function factsAmong(values: JobFacts): JobFacts {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => name in jobFactsSchema.shape));
+}
+
 export const companyTextSchema = z.object({
   about: field.prose(3000),
   benefits: field.prose(3000),
