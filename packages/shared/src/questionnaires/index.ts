@@ -1,0 +1,3 @@
+export * from './answers';
+export * from './questionnaire';
+export * from './questionnaire-api';
