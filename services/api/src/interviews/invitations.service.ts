@@ -118,7 +118,7 @@ export class InvitationsService {
     const method = cancelled ? 'CANCEL' : 'REQUEST';
     // Calendar programs take an update only from the first invitation's organiser, so it is never a person.
     const [sender] = addressparser(this.config.settings.MAIL_FROM, { flatten: true });
-    const organizer = { name: caller.company.name, email: sender?.address };
+    const organizer = { name: caller.company.name, email: sender?.address ?? '' };
     const content = await calendarFile({ method: method as ICalCalendarMethod }, [
       { interview, title, cancelled, organizer, attendees: [{ name, email }] },
     ]);

@@ -1,0 +1,26 @@
+import { calendarApi, newBusyBlockSchema } from '@hiring/shared/calendar';
+import { instantAt } from '@hiring/shared/format';
+import type { ReactElement } from 'react';
+import { Button, InstantField, Sheet, Txt } from '@/components/ui';
+import { useSchemaForm } from '@/lib/form';
+import { useMe } from '@/lib/me';
+import { useAction } from '@/lib/queries';
+
+export function BusyBlockSheet({ day, onClose }: { day: string; onClose: () => void }): ReactElement {
+  const { timeZone } = useMe();
+  const at = (time: string): string => instantAt(day, time, timeZone).toISOString();
+  const form = useSchemaForm(newBusyBlockSchema, { start: at('09:00'), end: at('10:00') });
+  const add = useAction(calendarApi.addBusyBlock, { done: 'Busy time added' });
+  const save = form.submit((body) => add.run({ body }).then(onClose));
+  return (
+    <Sheet
+      title="When are you busy?"
+      onClose={onClose}
+      footer={<Button label="Save" grow writes busy={form.busy} onPress={save} />}
+    >
+      <InstantField label="From" {...form.bind('start')} />
+      <InstantField label="Until" {...form.bind('end')} />
+      <Txt kind="quiet">To remove it later, or to sync your own calendar, open My schedule in Settings.</Txt>
+    </Sheet>
+  );
+}

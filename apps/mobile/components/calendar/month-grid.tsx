@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Calendar, type CalendarProps } from 'react-native-calendars';
+import { Card, Icon, Row, Txt } from '@/components/ui';
+import type { Entry } from '@/lib/calendar/entries';
+import { font, space, TARGET, useColors } from '@/lib/theme';
+import { ENTRY_KINDS } from './entry-kinds';
+
+interface MonthGridProps {
+  day: string;
+  days: Map<string, Entry[]>;
+  onDay: (day: string) => void;
+}
+
+export function MonthGrid({ day, days, onDay }: MonthGridProps): ReactElement {
+  const colors = useColors();
+  const marks: NonNullable<CalendarProps['markedDates']> = {};
+  for (const [date, entries] of days) {
+    const kinds = [...new Set(entries.map(({ kind }) => kind))];
+    marks[date] = {
+      dots: kinds.map((key) => ({
+        key,
+        color: colors[ENTRY_KINDS[key].tone],
+        selectedDotColor: colors.onAction,
+      })),
+    };
+  }
+  const theme = {
+    calendarBackground: colors.card,
+    textSectionTitleColor: colors.quiet,
+    dayTextColor: colors.title,
+    todayTextColor: colors.action,
+    selectedDayBackgroundColor: colors.action,
+    selectedDayTextColor: colors.onAction,
+    textDayFontFamily: font.medium,
+    textDayHeaderFontFamily: font.medium,
+    textDayFontWeight: 'normal' as const,
+    textDayFontSize: 15,
+    weekVerticalMargin: 0,
+    'stylesheet.day.basic': {
+      base: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
+      selected: { backgroundColor: colors.action, borderRadius: TARGET / 2 },
+    },
+  };
+  return (
+    <Card style={{ padding: space.sm, gap: space.xs }}>
+      <Calendar
+        // The library reads its theme and its month only once.
+        key={`${colors.card} ${day.slice(0, 7)}`}
+        current={day}
+        firstDay={1}
+        hideArrows
+        hideExtraDays
+        renderHeader={() => null}
+        markingType="multi-dot"
+        markedDates={{ ...marks, [day]: { ...marks[day], selected: true } }}
+        onDayPress={({ dateString }) => onDay(dateString)}
+        theme={theme}
+      />
+      <Row gap="md" wrap style={{ justifyContent: 'center', paddingBottom: space.xs }}>
+        {Object.values(ENTRY_KINDS).map(({ label, tone }) => (
+          <Row key={label} gap="xs">
+            <Icon name="ellipse" color={tone} size={8} />
+            <Txt kind="quiet">{label}</Txt>
+          </Row>
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { emailApi, emailSchema } from '@hiring/shared/correspondence';
+import { DELIVERY_LABELS } from '@hiring/shared/mail';
+import type { ReactElement } from 'react';
+import { Button, Headline, Page, TextField } from '@/components/ui';
+import { useSchemaForm } from '@/lib/form';
+import { goBack, useLeaveGuard } from '@/lib/navigation';
+import { useAction } from '@/lib/queries';
+import { showDone, showFailure } from '@/lib/toast';
+
+interface EmailFormProps {
+  candidate: { id: string; name: string; email: string };
+  applicationId: string | null;
+}
+
+export function EmailForm({ candidate, applicationId }: EmailFormProps): ReactElement {
+  const form = useSchemaForm(emailSchema, {
+    subject: '',
+    body: `Hello ${candidate.name},\n\n`,
+    applicationId,
+  });
+  useLeaveGuard(form.unsaved);
+  const email = useAction(emailApi.send);
+  const send = form.submit(async (body) => {
+    const { delivery } = await email.run({ params: { id: candidate.id }, body });
+    if (delivery === 'not_set_up') showFailure(DELIVERY_LABELS[delivery]);
+    else showDone('Your email is on its way');
+    goBack();
+  });
+  return (
+    <Page
+      title="New email"
+      footer={<Button label="Send email" icon="send" grow writes busy={form.busy} onPress={send} />}
+    >
+      <Headline title={candidate.name} detail={candidate.email} />
+      <TextField label="Subject" {...form.bind('subject')} />
+      <TextField
+        label="Message"
+        multiline
+        numberOfLines={10}
+        hint={
+          applicationId
+            ? 'It joins the timeline, where the hiring team can read it.'
+            : 'It joins the timeline.'
+        }
+        {...form.bind('body')}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+import type { Permission, Reminder } from './plan';
+
+const CHANNEL = 'reminders';
+
+export const DEVICE_NOTE =
+  'Reminders are set on this phone, and brought up to date whenever you open Hiring.';
+
+/** A browser asks only after a press; a phone may ask when the first reminder is due to be set. */
+export const MAY_ASK_UNPROMPTED: boolean = true;
+
+const simplified = ({
+  granted,
+  canAskAgain,
+  status,
+}: Notifications.NotificationPermissionsStatus): Permission =>
+  granted ? 'granted' : canAskAgain && `${status}` === 'undetermined' ? 'undetermined' : 'denied';
+
+/** Android asks for permission only once a channel exists. On iOS this does nothing. */
+const ensureChannel = (): Promise<unknown> =>
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+export async function readPermission(): Promise<Permission> {
+  return simplified(await Notifications.getPermissionsAsync());
+}
+
+export async function requestPermission(): Promise<Permission> {
+  await ensureChannel();
+  return simplified(await Notifications.requestPermissionsAsync());
+}
+
+export async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (reminders.length > 0) await ensureChannel();
+  for (const { at, title, body, path } of reminders) {
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body, data: { path } },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    });
+  }
+}
+
+/** Shows reminders while the app is open too, and reports a tap, including one that started the app. */
+export function onReminderOpened(open: (path: string) => void): () => void {
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+  const follow = (response: Notifications.NotificationResponse | null): void => {
+    const path = response?.notification.request.content.data?.path;
+    if (typeof path !== 'string') return;
+    Notifications.clearLastNotificationResponse();
+    open(path);
+  };
+  follow(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+  return () => subscription.remove();
+}
