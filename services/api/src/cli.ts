@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { isRefusal } from '@hiring/shared/api';
 import { Command } from 'commander';
+import { addBackupCommands } from './commands/backup';
 import { addCalendarCommands } from './commands/calendar';
 import { addCompanyCommands } from './commands/company';
 import { addModelCommands } from './commands/model';
@@ -16,6 +17,7 @@ for (const add of [
   addStartCommand,
   addCompanyCommands,
   addOutboxCommand,
+  addBackupCommands,
   addModelCommands,
   addCalendarCommands,
 ]) {

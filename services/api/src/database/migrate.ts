@@ -6,7 +6,8 @@ import { MIGRATIONS_DIR } from '../paths';
 
 const silent = (): void => undefined;
 
-export async function migrate(databaseUrl: string): Promise<void> {
+/** Applies the migrations that the database lacks: all, or those up to the one named. */
+export async function migrate(databaseUrl: string, upTo?: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`The database at DATABASE_URL cannot be used: ${error.message || error.code}.`);
@@ -19,6 +20,7 @@ export async function migrate(databaseUrl: string): Promise<void> {
       dir: MIGRATIONS_DIR,
       migrationsTable: 'migrations',
       direction: 'up',
+      ...(upTo && { timestamp: true, count: parseInt(upTo, 10) }),
       singleTransaction: true,
       noLock: true,
       logger: { info: silent, warn: silent, error: silent },

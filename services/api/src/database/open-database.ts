@@ -9,13 +9,13 @@ export interface OpenDatabase {
 }
 
 /** Reaches the database that the settings name, or the private one, and brings it up to date. */
-export async function openDatabase(settings: Settings): Promise<OpenDatabase> {
+export async function openDatabase(settings: Settings, { migrated = true } = {}): Promise<OpenDatabase> {
   const cluster = settings.DATABASE_URL ? undefined : new PrivateCluster(settings.DATA_DIR);
   const close = async (): Promise<void> => cluster?.close();
   try {
     await cluster?.open();
     const DATABASE_URL = cluster?.url ?? settings.DATABASE_URL ?? '';
-    await migrate(DATABASE_URL);
+    if (migrated) await migrate(DATABASE_URL);
     return { config: new Config({ ...settings, DATABASE_URL }), close };
   } catch (error) {
     await close();

@@ -1,0 +1,58 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+import { installation, start } from '../../testing/installed.js';
+import { download } from '../../testing/pdf-tools.js';
+import { clientOf } from '../../testing/product.js';
+
+const undo = [];
+afterAll(async () => {
+  for (const step of undo.reverse()) await step();
+});
+
+async function newInstallation() {
+  const installed = await installation();
+  undo.push(installed.remove);
+  return installed;
+}
+
+async function signedLetter(client, candidate) {
+  const { items } = await client.get(`/candidates/${candidate.id}/documents`);
+  return download(await client.get(`/documents/${items.find(({ kind }) => kind === 'offer_signed').id}/url`));
+}
+
+test('a backup of a running server restores into an empty folder, signed offer and keys included', async () => {
+  const [first, second] = [await newInstallation(), await newInstallation()];
+  const original = await start(first);
+  undo.push(original.stop);
+  const company = await original.newCompany();
+  const requisition = await company.openRequisition();
+  const applicant = await company.applicant(requisition, { name: 'Łukasz\\ Dvořák 王' });
+  await company.signedOffer(applicant);
+
+  const archive = path.join(first.env.DATA_DIR, 'backup.tgz');
+  await first.hiring(['backup', archive]);
+  expect(fs.statSync(archive).mode & 0o077).toBe(0);
+  await expect(first.hiring(['restore', archive])).rejects.toThrow(/already in use/);
+  fs.writeFileSync(`${archive}.cut`, fs.readFileSync(archive).subarray(0, 2000));
+  await expect(second.hiring(['restore', `${archive}.cut`])).rejects.toThrow(/cannot be read/);
+  await second.hiring(['restore', archive]);
+
+  const restored = await start(second);
+  undo.push(restored.stop);
+  // The old session works only if the key came along.
+  const recruiter = clientOf(restored.origin, company.recruiter.token);
+  expect((await recruiter.get(`/candidates/${applicant.candidate.id}`)).name).toBe(applicant.candidate.name);
+  const letters = [
+    await signedLetter(recruiter, applicant.candidate),
+    await signedLetter(company.recruiter, applicant.candidate),
+  ];
+  expect(letters[0].equals(letters[1])).toBe(true);
+  await recruiter.post(`/applications/${applicant.application.id}/stage`, {
+    stageId: await company.stageId('Hired'),
+  });
+  expect(await recruiter.get(`/requisitions/${requisition.id}`)).toMatchObject({
+    status: 'closed',
+    filled: 1,
+  });
+}, 240_000);

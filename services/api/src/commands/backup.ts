@@ -1,0 +1,32 @@
+import { counted } from '@hiring/shared/format';
+import type { Command } from 'commander';
+import type { Manifest } from '../backup/manifest';
+import type { Config } from '../config/config';
+import { readSettings } from '../config/settings';
+
+async function run(
+  work: (config: Config, file: string) => Promise<Manifest>,
+  file: string,
+  done: string,
+): Promise<void> {
+  const { openDatabase } = await import('../database/open-database');
+  // A backup takes the database as it is, and a restore migrates in steps of its own.
+  const database = await openDatabase(readSettings(process.env), { migrated: false });
+  try {
+    const { files } = await work(database.config, file);
+    console.log(`${done} ${file}: the database, the keys and ${counted(files.length, 'file')}.`);
+  } finally {
+    await database.close();
+  }
+}
+
+export function addBackupCommands(program: Command): void {
+  program
+    .command('backup <file>')
+    .description('write the database, files and keys to one private archive')
+    .action(async (file: string) => run((await import('../backup/back-up')).backUp, file, 'Backed up to'));
+  program
+    .command('restore <file>')
+    .description('fill a new DATA_DIR, or an empty database, from a backup')
+    .action(async (file: string) => run((await import('../backup/restore')).restore, file, 'Restored from'));
+}
