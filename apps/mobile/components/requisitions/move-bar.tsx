@@ -1,0 +1,138 @@
+import { counted } from '@hiring/shared/format';
+import {
+  gaps,
+  requisitionApi,
+  type OpenApplications,
+  type Requisition,
+  type RequisitionAction,
+} from '@hiring/shared/requisitions';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { DecisionBar } from '@/components/approvals/decision-bar';
+import { Button, Txt, type ButtonProps } from '@/components/ui';
+import { confirm } from '@/lib/confirm';
+import { useAction } from '@/lib/queries';
+import { useOverBudget } from '@/lib/requisitions/use-over-budget';
+import { openApplicationsOf } from '@/lib/requisitions/wording';
+import { showFailure } from '@/lib/toast';
+import { CloseSheet } from './close-sheet';
+import { NoteSheet } from './note-sheet';
+import { OverBudgetSheet } from './over-budget-sheet';
+
+const IN_BAR = [
+  'withdraw',
+  'revise',
+  'submit',
+  'cancel',
+  'open',
+  'hold',
+  'close',
+  'resume',
+  'reopen',
+  'settle',
+] satisfies RequisitionAction[];
+
+export function hasMoves({ actions }: Requisition): boolean {
+  return actions.includes('approve') || IN_BAR.some((action) => actions.includes(action));
+}
+
+/** The bottom bar: what this member can do next. */
+export function MoveBar({ job }: { job: Requisition }): ReactElement {
+  const { id, version, actions, approval } = job;
+  const params = { id };
+  const [sheet, setSheet] = useState<'hold' | 'close'>();
+  const closeSheet = (): void => setSheet(undefined);
+  const { blocked, attempt } = useOverBudget();
+  const submit = useAction(requisitionApi.submit, { done: 'Submitted for approval' });
+  const approve = useAction(requisitionApi.approve, { done: 'Your approval is recorded' });
+  const reject = useAction(requisitionApi.reject, { done: 'Your rejection is recorded' });
+  const withdraw = useAction(requisitionApi.withdraw, { done: 'It is a draft again' });
+  const revise = useAction(requisitionApi.revise);
+  const open = useAction(requisitionApi.open, { done: 'It is open for applications' });
+  const hold = useAction(requisitionApi.hold, { done: 'It is on hold' });
+  const reopen = useAction(requisitionApi.reopen, { done: 'It is open again' });
+  const settle = useAction(requisitionApi.settle, { done: 'Done' });
+
+  const edit = (): void => router.push(`/requisitions/${id}/edit`);
+  async function submitDraft(): Promise<void> {
+    const [gap] = Object.values(gaps(job));
+    if (!gap)
+      return attempt((overriding) => submit.run({ params, body: { version, ...overriding } })).catch(
+        showFailure,
+      );
+    showFailure(gap);
+    edit();
+  }
+  async function settleAs(openApplications: OpenApplications): Promise<void> {
+    const question = {
+      title: `Reject ${counted(openApplicationsOf(job), 'applicant')}?`,
+      message: 'They move to Rejected. No email is sent.',
+      yes: 'Reject',
+      danger: true,
+    };
+    if (openApplications === 'keep' || (await confirm(question)))
+      await settle.press({ params, body: { openApplications } });
+  }
+
+  const buttons: Record<(typeof IN_BAR)[number], ButtonProps[]> = {
+    submit: [
+      { label: 'Edit', look: 'plain', writes: false, onPress: edit },
+      { label: 'Submit', icon: 'paper-plane', busy: submit.busy, onPress: submitDraft },
+    ],
+    withdraw: [
+      { label: 'Withdraw', look: 'plain', busy: withdraw.busy, onPress: () => withdraw.press({ params }) },
+    ],
+    revise: [
+      { label: 'Revise', busy: revise.busy, onPress: async () => (await revise.press({ params })) && edit() },
+    ],
+    cancel: [{ label: 'Cancel', look: 'danger', grow: false, onPress: () => setSheet('close') }],
+    open: [{ label: 'Open for applications', busy: open.busy, onPress: () => open.press({ params }) }],
+    hold: [{ label: 'Put on hold', look: 'plain', onPress: () => setSheet('hold') }],
+    close: [{ label: 'Close', look: 'danger', onPress: () => setSheet('close') }],
+    resume: [{ label: 'Resume', busy: open.busy, onPress: () => open.press({ params }) }],
+    reopen: [
+      {
+        label: 'Reopen',
+        busy: reopen.busy,
+        onPress: () => attempt((body) => reopen.run({ params, body })).catch(showFailure),
+      },
+    ],
+    settle: [
+      { label: 'Keep them', look: 'plain', disabled: settle.busy, onPress: () => settleAs('keep') },
+      { label: 'Reject them', look: 'danger', disabled: settle.busy, onPress: () => settleAs('reject') },
+    ],
+  };
+
+  return (
+    <>
+      {approval?.actions.includes('approve') ? (
+        <DecisionBar
+          approval={approval}
+          onApprove={(step) =>
+            attempt((overriding) => approve.run({ params, body: { version, step, ...overriding } })).catch(
+              showFailure,
+            )
+          }
+          onReject={(reason, step) => reject.run({ params, body: { version, step, reason } })}
+        />
+      ) : (
+        IN_BAR.flatMap((action) => (actions.includes(action) ? buttons[action] : [])).map((button) => (
+          <Button key={button.label} grow writes {...button} />
+        ))
+      )}
+      {blocked && <OverBudgetSheet id={id} blocked={blocked} />}
+      {sheet === 'close' && <CloseSheet job={job} onClose={closeSheet} />}
+      {sheet === 'hold' && (
+        <NoteSheet
+          title={`Put ${job.title} on hold?`}
+          label="Reason"
+          yes="Put on hold"
+          onConfirm={(reason) => hold.run({ params, body: { reason } }).then(closeSheet)}
+          onClose={closeSheet}
+        >
+          <Txt>It leaves the careers page, and keeps its seats and candidates.</Txt>
+        </NoteSheet>
+      )}
+    </>
+  );
+}
