@@ -39,3 +39,18 @@ test('an applicant finds a job, is told what is wrong, and applies', async ({ pa
   await page.reload();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('This job is not taking applications');
 });
+
+test('an admin changes the privacy notice that applicants agree to', async ({
+  page,
+  product,
+  company,
+  open,
+}) => {
+  const job = await company.openRequisition();
+  await open(company.admin, '/settings/careers');
+  await page.getByLabel('Privacy notice').fill('We keep applications for six months.');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Careers page saved')).toBeVisible();
+  await page.goto(`${product.origin}/careers/${company.slug}/${job.id}`);
+  await expect(page.getByText('We keep applications for six months.')).toBeVisible();
+});

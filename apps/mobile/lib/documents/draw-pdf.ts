@@ -3,12 +3,13 @@ import { API_PREFIX, pathOf } from '@hiring/shared/api';
 import { documentApi } from '@hiring/shared/documents';
 import type * as PdfJs from 'pdfjs-dist';
 
-/** Sharp on a phone that zooms in, and far below its limit for a canvas. */
-const PIXELS_WIDE = 1400;
-
-async function drawPage(page: PdfJs.PDFPageProxy, canvas: HTMLCanvasElement): Promise<void> {
-  const viewport = page.getViewport({ scale: PIXELS_WIDE / page.getViewport({ scale: 1 }).width });
-  Object.assign(canvas, { width: viewport.width, height: Math.min(viewport.height, PIXELS_WIDE * 4) });
+async function drawPage(
+  page: PdfJs.PDFPageProxy,
+  canvas: HTMLCanvasElement,
+  pixelsWide: number,
+): Promise<void> {
+  const viewport = page.getViewport({ scale: pixelsWide / page.getViewport({ scale: 1 }).width });
+  Object.assign(canvas, { width: viewport.width, height: Math.min(viewport.height, pixelsWide * 4) });
   await page.render({ canvas, viewport }).promise;
   // What a canvas holds is what a screen reader reads.
   const { items } = await page.getTextContent();
@@ -46,8 +47,10 @@ export async function drawPdf(
     canvas.setAttribute('aria-label', `Page ${at + 1} of ${pdf.numPages}`);
     return canvas;
   });
+  // Twice the screen's pixels stays sharp when zoomed in; more would look jagged when scaled down.
+  const pixelsWide = Math.min(Math.max(into.clientWidth, 300) * devicePixelRatio * 2, 1600);
   const draw = async (canvas: HTMLCanvasElement): Promise<void> =>
-    drawPage(await pdf.getPage(canvases.indexOf(canvas) + 1), canvas);
+    drawPage(await pdf.getPage(canvases.indexOf(canvas) + 1), canvas, pixelsWide);
   const watcher = new IntersectionObserver((entries) => {
     for (const { target } of entries.filter(({ isIntersecting }) => isIntersecting)) {
       watcher.unobserve(target);
