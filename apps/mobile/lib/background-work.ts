@@ -1,2 +1,6 @@
+import { useReminders } from './reminders/use-reminders';
+
 /** Hooks that run for as long as a member is signed in. */
-export function useBackgroundWork(): void {}
+export function useBackgroundWork(): void {
+  useReminders();
+}

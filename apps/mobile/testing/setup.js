@@ -29,3 +29,16 @@ jest.mock('expo-secure-store', () => {
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 // Every call goes to the stand-in.
 jest.mock('@hiring/shared/client', () => ({ httpApi: () => undefined }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true, status: 'undetermined' })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true, status: 'granted' })),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  scheduleNotificationAsync: jest.fn(async () => 'scheduled'),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
+  setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+}));
