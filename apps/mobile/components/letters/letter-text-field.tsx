@@ -1,10 +1,8 @@
 import { markupProblem, type OfferTemplate } from '@hiring/shared/letters';
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Column, OpenerField, Row, Txt } from '@/components/ui';
+import { Cover } from '@/components/drafting/cover';
+import { Button, Card, Column, OpenerField, Row, Txt } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
-import { space, useColors } from '@/lib/theme';
 import { LetterEditor } from './letter-editor';
 
 interface LetterTextFieldProps {
@@ -18,8 +16,7 @@ interface LetterTextFieldProps {
 /** Adjusts a template's text for one offer, in an editor that covers the screen. */
 export function LetterTextField({ template, value, onChange, error }: LetterTextFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const close = (): void => setOpen(false);
   const isAdjusted = typeof value === 'string';
   const hint = template.allowsEdits
     ? 'Changes apply to this offer only.'
@@ -45,29 +42,17 @@ export function LetterTextField({ template, value, onChange, error }: LetterText
         </Row>
       )}
       {open && (
-        <Modal aria-label="Adjust the letter" onRequestClose={() => setOpen(false)}>
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.card }}>
-            <Column gap={0} grow style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-              <Row
-                style={{
-                  paddingHorizontal: space.md,
-                  paddingVertical: space.sm,
-                  borderBottomWidth: 1,
-                  borderColor: colors.line,
-                }}
-              >
-                <Column gap={0} grow>
-                  <Txt kind="heading" role="heading">
-                    Adjust the letter
-                  </Txt>
-                  <Txt kind="quiet">{hint}</Txt>
-                </Column>
-                <Button label="Done" small onPress={() => setOpen(false)} />
-              </Row>
-              <LetterEditor value={value ?? template.bodyHtml} onChange={onChange} fields={template.fields} />
-            </Column>
-          </KeyboardAvoidingView>
-        </Modal>
+        <Cover
+          title="Letter text"
+          actions={null}
+          onClose={close}
+          footer={<Button label="Done" grow onPress={close} />}
+        >
+          <Txt kind="quiet">{hint}</Txt>
+          <Card style={{ flex: 1, padding: 0, overflow: 'hidden' }}>
+            <LetterEditor value={value ?? template.bodyHtml} onChange={onChange} fields={template.fields} />
+          </Card>
+        </Cover>
       )}
     </Column>
   );

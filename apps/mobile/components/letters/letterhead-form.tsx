@@ -104,6 +104,7 @@ function LogoButtons({ hasLogo }: { hasLogo: boolean }): ReactElement {
 
 export function LetterheadForm({ letterhead }: { letterhead: Letterhead }): ReactElement {
   const { company } = useMe();
+  const { quiet } = useColors();
   const form = useSchemaForm(letterheadSettingsSchema, letterhead);
   const update = useAction(letterheadApi.update, { done: 'Letterhead saved' });
   useLeaveGuard(form.unsaved);
@@ -139,7 +140,15 @@ export function LetterheadForm({ letterhead }: { letterhead: Letterhead }): Reac
               onPress={() => color.onChange(code)}
               style={[styles.swatch, { borderColor: code === shownColor ? code : 'transparent' }]}
             >
-              <View style={{ flex: 1, borderRadius: radius.pill, backgroundColor: code }} />
+              <View
+                style={{
+                  flex: 1,
+                  borderRadius: radius.pill,
+                  backgroundColor: code,
+                  borderWidth: 1,
+                  borderColor: quiet,
+                }}
+              />
             </Tap>
           ))}
         </Row>

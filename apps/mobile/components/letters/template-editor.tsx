@@ -21,7 +21,7 @@ export function TemplateEditor({ template }: { template?: OfferTemplate }): Reac
   const { form, save, load, revision } = useTemplateForm(template);
   const { values, formState } = form;
   const text = form.bind('bodyHtml');
-  const panes = { fields: form.bind('fields'), name: form.bind('name'), title: form.bind('title') };
+  const fields = form.bind('fields');
   const [tab, setTab] = useState<Tab>(template ? 'text' : 'options');
 
   // A refused save brings up the tab that holds the reason.
@@ -64,7 +64,7 @@ export function TemplateEditor({ template }: { template?: OfferTemplate }): Reac
       {(tab === 'fields' || tab === 'options') && (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageStyles.content}>
           {tab === 'fields' ? (
-            <OwnFields {...panes.fields} bodyHtml={values.bodyHtml} />
+            <OwnFields {...fields} bodyHtml={values.bodyHtml} />
           ) : (
             <TemplateOptions form={form} />
           )}

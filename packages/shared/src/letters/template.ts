@@ -98,9 +98,10 @@ const PART_LABELS: Record<keyof TemplateContent, string> = {
 /** The labels of the parts that differ. */
 export function templateChanges(before: TemplateContent, after: TemplateContent): string[] {
   // The database does not keep the order of a field's keys.
-  const keyOrder = Object.keys(templateFieldSchema.shape);
+  const written = (value: TemplateContent[keyof TemplateContent]): string =>
+    JSON.stringify(Array.isArray(value) ? value.map((each) => Object.entries(each).sort()) : value);
   return (Object.keys(PART_LABELS) as (keyof TemplateContent)[])
-    .filter((part) => JSON.stringify(before[part], keyOrder) !== JSON.stringify(after[part], keyOrder))
+    .filter((part) => written(before[part]) !== written(after[part]))
     .map((part) => PART_LABELS[part]);
 }
 

@@ -84,3 +84,29 @@ test("a leaver's open tasks go to an admin, and the list of them pages by due da
   const second = await company.admin.get(`/onboarding-tasks?limit=1&cursor=${first.nextCursor}`);
   expect([...first.items, ...second.items].map(({ due }) => due)).toEqual(['2020-01-01', '2020-01-02']);
 });
+
+test("tasks leave their owners' lists when the offer is void, and go with the candidate's data", async () => {
+  const own = await server.newCompany();
+  const person = await signed(own);
+  await own.recruiter.post(pathOf(person));
+  expect((await own.manager.get('/onboarding-tasks')).items).not.toEqual([]);
+  await own.admin.post(`/offers/${person.offer.id}/void`, { reason: 'The hire fell through' });
+  expect((await own.manager.get('/onboarding-tasks')).items).toEqual([]);
+
+  const { id } = await own.admin.post('/deletion-requests', { candidateId: person.candidate.id });
+  await own.admin.post(`/deletion-requests/${id}/complete`, {});
+  expect(await server.db.onboardingTask.count({ where: { companyId: own.id } })).toBe(0);
+});
+
+test('tasks follow an application that is merged into another', async () => {
+  const requisition = await company.openRequisition();
+  const [kept, duplicate] = [await company.applicant(requisition), await company.applicant(requisition)];
+  await company.signedOffer(duplicate);
+  await company.recruiter.post(pathOf(duplicate));
+  await company.move(kept, 'Offer');
+  await company.recruiter.post(`/candidates/${kept.candidate.id}/merge`, {
+    duplicateId: duplicate.candidate.id,
+  });
+  const [application] = (await company.recruiter.get(`/applications?requisitionId=${requisition.id}`)).items;
+  expect((await company.recruiter.get(pathOf({ application }))).items).toHaveLength(7);
+});

@@ -1,7 +1,7 @@
 import type { EditorColors } from '../../editor/editor-css';
 
 export function letterCss({ card, field, outline, title, quiet, action, bad }: EditorColors): string {
-  const strong = 'font-family: PlusJakartaSans_700Bold, system-ui, sans-serif';
+  const strong = 'font-family: JakartaBold, system-ui, sans-serif';
   return `
 .letter-chip { padding: 1px 8px; border-radius: 10px; background: ${action}1f; color: ${action}; font-size: 14px; white-space: nowrap; }
 .writing .tiptap section { margin: 0 0 8px; padding: 8px 12px 1px; border-left: 3px solid ${action}; border-radius: 4px 10px 10px 4px; background: ${field}; }
@@ -13,7 +13,7 @@ export function letterCss({ card, field, outline, title, quiet, action, bad }: E
 .letter-picker { position: absolute; inset: 0; z-index: 1; display: flex; flex-direction: column; background: ${card}; }
 .letter-picker header { display: flex; align-items: center; justify-content: space-between; padding: 4px 6px 4px 16px; border-bottom: 1px solid ${outline}; color: ${title}; ${strong}; }
 .letter-picker > div { overflow-y: auto; padding: 0 16px 16px; }
-.letter-picker h4 { margin: 16px 0 8px; color: ${quiet}; font-size: 12px; letter-spacing: 0.08em; text-transform: uppercase; ${strong}; font-weight: normal; }
+.letter-picker h4 { margin: 16px 0 8px; color: ${quiet}; font-size: 12px; letter-spacing: 0.08em; text-transform: uppercase; ${strong}; font-weight: 400; }
 .letter-picker ul { display: flex; flex-wrap: wrap; gap: 8px; margin: 0; padding: 0; list-style: none; }
 .writing-tools .letter-picker li button { height: auto; min-height: 44px; padding: 4px 14px; border: 1px solid ${outline}; border-radius: 22px; background: ${field}; font-size: 14px; text-align: start; }
 `;
