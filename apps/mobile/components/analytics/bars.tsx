@@ -42,7 +42,8 @@ export function Bars({ bars }: { bars: Bar[] }): ReactElement {
           stackBorderTopRightRadius={6}
           hideRules
           hideYAxisText
-          yAxisLabelWidth={0}
+          // The library reads 0 as unset, and would leave a margin.
+          yAxisLabelWidth={1}
           yAxisThickness={0}
           xAxisColor={colors.line}
           xAxisLabelTextStyle={{ color: colors.quiet, fontFamily: font.regular, fontSize: 10 }}

@@ -26,15 +26,15 @@ function Funnel({ report: { funnel, applications } }: { report: Analytics }): Re
         bars={funnel.map(({ name, count, reached }) => ({
           label: name,
           parts: [
-            { value: count, color: 'accent' },
-            { value: reached - count, color: 'line' },
+            { value: count, color: 'action' },
+            { value: reached - count, color: 'accentSoft' },
           ],
         }))}
       />
       <Legend
         keys={[
-          { label: 'In the stage now', color: 'accent' },
-          { label: 'Moved on', color: 'line' },
+          { label: 'In the stage now', color: 'action' },
+          { label: 'Moved on', color: 'accentSoft' },
         ]}
       />
       <FigureTable

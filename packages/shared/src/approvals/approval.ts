@@ -91,15 +91,19 @@ interface Standing {
   status: ApprovalSummary['status'];
   authorIds: string[];
   askedIds: string[];
+  /** Who has already approved the current step. */
+  answeredIds?: string[];
   nudgedAt: Date | null;
 }
 
 export function approvalActions(actor: Actor, approval: Standing, now = new Date()): ApprovalAction[] {
   if (approval.status !== 'pending') return [];
   const nudgedLately = now.getTime() - (approval.nudgedAt?.getTime() ?? 0) < NUDGE_AFTER_HOURS * 3_600_000;
+  const isDone = approval.answeredIds?.includes(actor.id) && !approval.askedIds.includes(actor.id);
+  const decides = mayDecide(actor, approval) && !isDone;
   const allowed: Record<ApprovalAction, boolean> = {
-    approve: mayDecide(actor, approval),
-    reject: mayDecide(actor, approval),
+    approve: decides,
+    reject: decides,
     nudge: approval.authorIds.includes(actor.id) && approval.askedIds.length > 0 && !nudgedLately,
     reassign: can(actor, 'administer'),
   };

@@ -62,11 +62,13 @@ export function summaryOf(row: Row, { nameOf }: NamedRoster): ApprovalSummary {
 }
 
 export function viewOf(row: Row, roster: NamedRoster, viewer: Actor): Approval {
+  const { steps } = requestOf(row);
+  const answeredIds = steps[stepIndex(steps)]?.decisions.map(({ memberId }) => memberId);
   return {
     ...summaryOf(row, roster),
     authorIds: row.authorIds,
     steps: describeSteps(requestOf(row), roster, row.status === 'pending' ? 'waiting' : 'not_reached'),
     nudgedAt: row.nudgedAt?.toISOString() ?? null,
-    actions: approvalActions(viewer, row),
+    actions: approvalActions(viewer, { ...row, answeredIds }),
   };
 }

@@ -83,6 +83,14 @@ test("an admin's double tap settles one step, and is recorded as stepping in", a
   ]);
 });
 
+test('an admin who has answered in an "all" step cannot answer for the others too', async () => {
+  const { admin } = company;
+  const departmentId = await departmentWith(step('Both', [admin, finance], { mode: 'all' }));
+  const { body: halfway } = await approve(admin, await submitted({ departmentId }));
+  expect(halfway.approval).toMatchObject({ askedIds: [finance.id], actions: ['reassign'] });
+  expect((await approve(admin, halfway)).body.code).toBe('already_decided');
+});
+
 test('a lone admin is told to invite an approver', async () => {
   const { admin } = company;
   const { id } = await company.draftRequisition({ approverId: null }, admin);

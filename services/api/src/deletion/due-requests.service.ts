@@ -3,6 +3,7 @@ import { isRefusal } from '@hiring/shared/api';
 import { counted, formatIn } from '@hiring/shared/format';
 import { Injectable } from '@nestjs/common';
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { Database } from '../database/database';
 import { COMPANY, type Db } from '../database/scope';
 import type { DeletionRequest } from '../generated/client';
@@ -46,6 +47,7 @@ export class DueRequestsService {
 
   private async sweep(): Promise<void> {
     const now = new Date();
+    const nextSweep = addHours(now, 1);
     const { deletionLink, deletionRequest } = this.database.unscoped;
     await deletionLink.deleteMany({ where: { expiresAt: { lt: now } } });
     const near = await deletionRequest.findMany({
@@ -53,10 +55,12 @@ export class DueRequestsService {
     });
     for (const row of near) {
       // One that fails, such as a last admin's, must not hold up the rest. The next sweep tries it again.
-      await (row.dueAt <= now ? this.erasure.complete(row, null) : this.warn(row)).catch((err: unknown) => {
-        const cause = isRefusal(err) ? { code: err.code } : { err };
-        log.error({ ...cause, id: row.id }, 'a deletion request could not be completed');
-      });
+      await (row.dueAt <= nextSweep ? this.erasure.complete(row, null) : this.warn(row)).catch(
+        (err: unknown) => {
+          const cause = isRefusal(err) ? { code: err.code } : { err };
+          log.error({ ...cause, id: row.id }, 'a deletion request could not be completed');
+        },
+      );
     }
   }
 

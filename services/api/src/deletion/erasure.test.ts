@@ -14,6 +14,7 @@ const WORDS = ['zephyrine', 'quillfeather', 'zq.private', '7700 900417', '770090
 /** Staff write names into every free-text field. */
 const ABOUT = `About ${PERSON.name}, on ${PERSON.phone}`;
 
+const statusOf = async (kind, token) => (await server.anyone.try('GET', `/public/${kind}/${token}`)).status;
 const storedFiles = () => filesOf(server).filter((file) => !file.startsWith('outbox'));
 
 async function applyWithCv(company, requisition) {
@@ -28,6 +29,29 @@ async function applyWithCv(company, requisition) {
 async function converse({ recruiter, manager }, { candidate, application }) {
   const applicationId = application.id;
   await manager.post(`/candidates/${candidate.id}/notes`, { id: randomUUID(), body: ABOUT, applicationId });
+  await recruiter.post(`/candidates/${candidate.id}/emails`, { subject: ABOUT, body: ABOUT, applicationId });
+
+  const interview = {
+    applicationId,
+    durationMin: 45,
+    interviewerIds: [manager.id],
+    location: ABOUT,
+    confirm: true,
+  };
+  const held = await recruiter.post('/interviews', { ...interview, start: inDays(0) });
+  await manager.post(`/interviews/${held.id}/feedback`, { rating: 4, text: ABOUT });
+  await recruiter.post('/interviews', { ...interview, start: inDays(3) });
+
+  const questions = [{ id: 'who', type: 'text', label: 'Who are you?' }];
+  const { id } = await recruiter.post('/questionnaires', { title: 'Basics', questions });
+  const send = () =>
+    recruiter.post(`/questionnaires/${id}/send`, { candidateId: candidate.id, applicationId });
+  await send();
+  const { token } = await server.mailedLink(PERSON.email, 'questionnaire');
+  await server.anyone.post(`/public/questionnaires/${token}/answers`, {
+    answers: [{ questionId: 'who', value: ABOUT }],
+  });
+  await send();
 }
 
 /** One offer is turned down by its approver, one waits for them, and one is signed. */
@@ -45,6 +69,8 @@ async function makeOffers(company, person, elsewhere) {
   const signed = await company.signedOffer(person);
   await company.move(person, 'Hired');
   await recruiter.post(`/applications/${person.application.id}/onboarding`, {});
+  const task = { title: ABOUT, ownerId: manager.id, due: inDays(9).slice(0, 10) };
+  await recruiter.post('/onboarding-tasks', { ...task, applicationId: person.application.id });
   return signed;
 }
 
@@ -72,12 +98,14 @@ test("a completed request leaves a candidate's name, email and phone in no table
   await server.anyone.post(`/public/companies/${company.slug}/deletion-requests`, { email: PERSON.email });
   const links = {
     offers: await server.mailedLink(PERSON.email, 'sign'),
+    questionnaires: await server.mailedLink(PERSON.email, 'questionnaire', 2),
     deletions: await server.mailedLink(PERSON.email, 'erase'),
   };
 
   const request = await recruiter.post('/deletion-requests', { candidateId: person.candidate.id });
   expect(request.signedOfferIds).toEqual([signed.id]);
   await server.jobsDone();
+  for (const [kind, { token }] of Object.entries(links)) expect(await statusOf(kind, token)).toBe(200);
   const counts = () => Promise.all([admin.get('/analytics'), admin.get('/headcount')]);
   const countsBefore = await counts();
   expect((await tracesOf(server, WORDS)).length).toBeGreaterThan(20);
@@ -91,7 +119,7 @@ test("a completed request leaves a candidate's name, email and phone in no table
   expect(await counts()).toEqual(countsBefore);
   expect((await fetch(download)).status).toBe(404);
   for (const [kind, { token }] of Object.entries(links)) {
-    expect([404, 410]).toContain((await server.anyone.try('GET', `/public/${kind}/${token}`)).status);
+    expect([404, 410]).toContain(await statusOf(kind, token));
   }
 }, 120_000);
 
