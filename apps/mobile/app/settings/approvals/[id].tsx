@@ -9,7 +9,7 @@ import { useAll } from '@/lib/queries';
 export default function PolicyRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Loaded query={useAll(policyApi.list)} title="Approval policy">
+    <Loaded query={useAll(policyApi.list, {}, { fresh: true })} title="Approval policy">
       {(policies) => (
         <PolicyEditor policies={policies} policy={policies.find((policy) => policy.id === id)} />
       )}
