@@ -69,6 +69,8 @@ export default defineConfig(
       'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
     },
   },
+  // A test arranges whatever it needs.
+  { files: TESTS, rules: { 'import-x/no-restricted-paths': 'off' } },
   { files: ['**/*.{ts,tsx}'], extends: [ts.configs.recommended] },
   {
     files: ['**/*.{ts,tsx}'],

@@ -81,7 +81,7 @@ export function OpenerField({
   return (
     <FieldFrame {...field}>
       <Tap
-        aria-label={shown ? `${field.label}: ${shown}` : field.label}
+        aria-label={`${field.label}: ${shown || placeholder}`}
         disabled={field.disabled}
         onPress={onPress}
         style={[box, { paddingRight: space.gap, paddingVertical: space.sm, gap: space.xs }]}
