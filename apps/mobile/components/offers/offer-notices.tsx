@@ -16,7 +16,9 @@ export function OfferNotices({ offer }: { offer: Offer }): ReactElement {
       {offer.needsCountersignature && !needsApproval && (
         <Notice message="An admin signs this letter for the company before it is sent." />
       )}
-      <DeliveryNotice delivery={offer.delivery} />
+      {(offer.status === 'sent' || offer.delivery !== 'not_set_up') && (
+        <DeliveryNotice delivery={offer.delivery} />
+      )}
       {ending?.note && <Notice tone="quiet" message={`Reason: ${ending.note}`} />}
       {nextId && (
         <Notice message="A newer version has replaced this one.">

@@ -12,7 +12,7 @@ export function useViewed(token: string | undefined): void {
     const record = (event: Event): void => {
       if (!event.isTrusted) return;
       listening.abort();
-      // Signing records the view too, so a lost call costs nothing.
+      // A lost call must not disturb the reader.
       api.call(signingApi.view, { params: { token } }).catch(() => undefined);
     };
     for (const name of INTERACTIONS)

@@ -217,6 +217,25 @@ test('rejecting an applicant or closing the requisition withdraws unsigned offer
   expect([await stateOf(waiting.token), (await read(signed)).status]).toEqual(['withdrawn', 'signed']);
 });
 
+test('a merge keeps an offer and its link, and waits while both records have a live one', async () => {
+  const [kept, duplicate] = [await sent(), await sent()];
+  const merge = () =>
+    recruiter.try('POST', `/candidates/${kept.person.candidate.id}/merge`, {
+      duplicateId: duplicate.person.candidate.id,
+    });
+  expect((await merge()).body.code).toBe('live_offer');
+  await act(recruiter, kept.offer, 'withdraw');
+  expect((await merge()).status).toBe(200);
+  await server.anyone.post(`/public/offers/${duplicate.token}/sign`, {
+    signerName: 'Mei Tan',
+    consent: true,
+  });
+  expect(await read(duplicate.offer)).toMatchObject({
+    status: 'signed',
+    candidateId: kept.person.candidate.id,
+  });
+});
+
 test('erasing a candidate removes the letters, the signature, the log and the link', async () => {
   const person = await company.applicant(job, { name: 'Erin Erased' });
   const offer = await company.signedOffer(person);

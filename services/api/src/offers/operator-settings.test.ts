@@ -44,6 +44,15 @@ test('with the mail server down, the offer is kept, its email shows as waiting, 
   expect((await server.anyone.get(`/public/offers/${token}`)).state).toBe('open');
 });
 
+test('an offer withdrawn while its email waits is never emailed', async () => {
+  const { server, person, recruiter, offer } = await draftOn();
+  await server.jobsDone();
+  server.app.get(Config).settings.SMTP_URL = `smtp://127.0.0.1:${await unusedPort()}`;
+  await recruiter.post(`/offers/${offer.id}/send`);
+  await recruiter.post(`/offers/${offer.id}/withdraw`, { tellCandidate: true });
+  expect(await server.db.email.count({ where: { to: person.candidate.email } })).toBe(0);
+});
+
 test("the operator's certificate seals offers, and one that cannot be read stops the sender", async () => {
   const { pkcs12, password } = newSealKey('supplied.example.com');
   const file = path.join(inject('cluster').folder, 'supplied.p12');

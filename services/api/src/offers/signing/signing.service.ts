@@ -1,4 +1,4 @@
-import { found } from '@hiring/shared/api';
+import { found, isRefusal } from '@hiring/shared/api';
 import type { Signature } from '@hiring/shared/offers';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
@@ -94,7 +94,8 @@ export class SigningService {
         return { ...offer, ...row };
       })
       .catch(async (error: unknown) => {
-        await this.files.store.remove(key).catch(() => undefined);
+        // Any other failure may have come after the commit, so the sweep of unclaimed files decides.
+        if (isRefusal(error)) await this.files.store.remove(key).catch(() => undefined);
         throw error;
       });
     return { ...opened, offer: signed, state: 'signed' };
