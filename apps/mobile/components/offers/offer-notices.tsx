@@ -1,7 +1,10 @@
+import { DELIVERY_LABELS } from '@hiring/shared/mail';
 import type { Offer } from '@hiring/shared/offers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, DeliveryNotice, Notice, Row } from '@/components/ui';
+
+const NO_MAIL = `${DELIVERY_LABELS.not_set_up}. Whoever runs the server can pass the link on from its outbox.`;
 
 /** What holds an offer up, or what became of it. */
 export function OfferNotices({ offer }: { offer: Offer }): ReactElement {
@@ -16,8 +19,9 @@ export function OfferNotices({ offer }: { offer: Offer }): ReactElement {
       {offer.needsCountersignature && !needsApproval && (
         <Notice message="An admin signs this letter for the company before it is sent." />
       )}
-      {(offer.status === 'sent' || offer.delivery !== 'not_set_up') && (
-        <DeliveryNotice delivery={offer.delivery} />
+      {offer.delivery !== 'not_set_up' && <DeliveryNotice delivery={offer.delivery} />}
+      {offer.delivery === 'not_set_up' && offer.status === 'sent' && (
+        <Notice tone="waiting" message={NO_MAIL} />
       )}
       {ending?.note && <Notice tone="quiet" message={`Reason: ${ending.note}`} />}
       {nextId && (
