@@ -150,6 +150,23 @@ test('a draft survives a closed app, and two people editing it see the differenc
     .toMatchObject({ title: 'Senior Analyst', location: 'Lisbon' });
 });
 
+test('a draft saves itself, and a restart shows it as saved, not as cached', async ({
+  page,
+  company,
+  open,
+}) => {
+  const draft = await company.draftRequisition();
+  await open(company.recruiter, `${at(draft)}/edit`);
+  await field(page, 'Required skills').fill('postgr');
+  await button(page, 'PostgreSQL').click();
+  await field(page, 'Location').fill('Porto');
+  await expect
+    .poll(() => company.admin.get(at(draft)))
+    .toMatchObject({ location: 'Porto', requiredSkills: ['SQL', 'Python', 'PostgreSQL'] });
+  await page.reload();
+  await expect(field(page, 'Location')).toHaveValue('Porto');
+});
+
 test('closing asks whether to reject or keep the open applications', async ({ page, company, open }) => {
   const job = await company.openRequisition();
   const { application } = await company.applicant(job);

@@ -37,7 +37,7 @@ export function CloseSheet({ job, onClose }: { job: Requisition; onClose: () => 
       )}
       {open > 0 && (
         <ChipField<OpenApplications>
-          label={`It has ${counted(open, 'open application')}`}
+          label={`What becomes of its ${counted(open, 'open application')}?`}
           options={[...CHOICES]}
           value={openApplications}
           onChange={choose}

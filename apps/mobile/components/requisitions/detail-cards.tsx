@@ -1,6 +1,6 @@
 import { counted, formatDay, listed } from '@hiring/shared/format';
 import { yearlyCost, type Requisition } from '@hiring/shared/requisitions';
-import { EDUCATION_LABELS, EMPLOYMENT_LABELS } from '@hiring/shared/terms';
+import { EDUCATION_LABELS, EMPLOYMENT_LABELS, PAY_PERIOD_LABELS } from '@hiring/shared/terms';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { RichTextView } from '@/components/editor/rich-text-view';
@@ -18,7 +18,7 @@ import {
   Txt,
 } from '@/components/ui';
 import { useMe } from '@/lib/me';
-import { costText, payText, placeText } from '@/lib/requisitions/wording';
+import { costText, payRange, placeText } from '@/lib/requisitions/wording';
 import { FilledMeter } from './requisition-card';
 
 interface Props {
@@ -35,7 +35,7 @@ export function TermsCard({ job }: Props): ReactElement {
           ['Department', job.departmentName],
           ['Where', placeText(job)],
           ['Start', job.targetStartDate && formatDay(job.targetStartDate)],
-          ['Pay', payText(job, locale)],
+          [`Pay ${PAY_PERIOD_LABELS[job.payPeriod]}`, payRange(job, locale)],
           ['Yearly cost', costText(yearlyCost(job), job.currency, locale)],
           ['Deadline', job.deadline && formatDay(job.deadline)],
           ['Replaces', job.replacesName],

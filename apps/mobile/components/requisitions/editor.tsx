@@ -1,4 +1,4 @@
-import { invalid } from '@hiring/shared/api';
+import { invalid, isRefusal } from '@hiring/shared/api';
 import { dayIn, listed, shiftDay } from '@hiring/shared/format';
 import {
   blankTerms,
@@ -54,8 +54,9 @@ function savingText({ base, isDirty, failure }: Draft, online: boolean): string 
 
 function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptDraft }): ReactElement {
   const [isDraft] = useState(!job || job.status === 'draft');
-  const draft = useDraft(start, isDraft);
-  const { form, base, save, clash } = draft;
+  const draft = useDraft(start, isDraft, job?.version);
+  const { form, base, save, catchUp, clash } = draft;
+  const [isResumed] = useState(draft.isDirty);
   const online = useOnline();
   const outlook = useOutlook(form.values, job);
   const [changeNote, setChangeNote] = useState('');
@@ -65,12 +66,18 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
     ? []
     : changedTerms(base.terms, { ...base.terms, ...splitEdit(base.terms, form.values).proposed });
 
+  /** Nobody submits terms that they have not seen. */
+  function showNewer(error: unknown): never {
+    if (isRefusal(error, 'stale_version')) catchUp();
+    throw error;
+  }
+
   const finish = form.submit(async (terms) => {
     const problems = { ...gaps(terms), ...contradictions(terms) };
     if (Object.keys(problems).length > 0) throw invalid(problems);
     await attempt(async (overriding) => {
       const { id = '', version } = await save(isDraft ? {} : { ...overriding, changeNote });
-      if (isDraft) await submit.run({ params: { id }, body: { version, ...overriding } });
+      if (isDraft) await submit.run({ params: { id }, body: { version, ...overriding } }).catch(showNewer);
       else showDone(proposed.length > 0 ? 'Sent for approval' : 'Saved');
       router.dismissTo(`/requisitions/${id}`);
       void refreshAll();
@@ -109,6 +116,9 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
       )}
       {!isDraft && (
         <Notice message="More seats, higher pay, or another title, department, location or kind of contract needs approval. Other edits apply when you save." />
+      )}
+      {isResumed && draft.isDirty && !(isDraft && job) && (
+        <Notice tone="waiting" message="This is what you typed earlier. It is not saved yet." />
       )}
       <RoleFields form={form} budget={outlook.budget} />
       <PayFields form={form} />

@@ -1,4 +1,4 @@
-import { suggestSkills, uniqueSkills } from '@hiring/shared/skills';
+import { skillKey, suggestSkills, uniqueSkills } from '@hiring/shared/skills';
 import { useState, type ReactElement } from 'react';
 import { Chip, Column, Row, TextField, type FieldProps } from '@/components/ui';
 
@@ -20,6 +20,11 @@ export function SkillsField({ value, onChange, ...field }: SkillsFieldProps): Re
     const parts = text.split(/[,;\n，、]/);
     add(parts.slice(0, -1), parts.at(-1));
   }
+  /** Leaving the field keeps a whole skill. Part of one waits, since the press may be on a suggestion. */
+  function leave(): void {
+    if (suggestions.length === 0 || suggestions.some((skill) => skillKey(skill) === skillKey(typed)))
+      add([typed]);
+  }
   const offered = typed.trim() ? uniqueSkills([...suggestions, typed.trim()]) : [];
   return (
     <Column gap={0}>
@@ -30,6 +35,7 @@ export function SkillsField({ value, onChange, ...field }: SkillsFieldProps): Re
         placeholder="Type a skill"
         autoCorrect={false}
         blurOnSubmit={false}
+        onBlur={leave}
         onSubmitEditing={() => add([typed])}
       />
       <Row wrap style={{ rowGap: 0 }}>

@@ -55,9 +55,18 @@ export class DraftSaver {
 
   /** Resolves once the server has every valid edit. A half-typed value stays in the form only. */
   save(extras: SaveExtras = {}): Promise<Base> {
-    const saving = this.queue.then(() => this.send(extras));
-    this.queue = saving.catch(() => undefined);
-    return saving;
+    return this.inTurn(() => this.send(extras));
+  }
+
+  /** Takes in what the server has gained since the form's terms were read. */
+  catchUp(): Promise<Base> {
+    return this.inTurn(() => this.join());
+  }
+
+  private inTurn(work: () => Promise<Base>): Promise<Base> {
+    const turn = this.queue.then(work);
+    this.queue = turn.catch(() => undefined);
+    return turn;
   }
 
   private validEdit(): Partial<Terms> {
@@ -86,13 +95,16 @@ export class DraftSaver {
       this.base = { id: saved.id, version: saved.version, terms: { ...terms, ...edit } };
       return this.base;
     } catch (error) {
-      if (!id || !isRefusal(error, 'stale_version')) throw error;
-      await this.join(await this.api.call(requisitionApi.read, { params: { id } }));
+      if (!isRefusal(error, 'stale_version')) throw error;
+      await this.join();
       return this.send(extras);
     }
   }
 
-  private async join(latest: Requisition): Promise<void> {
+  private async join(): Promise<Base> {
+    const { id, version } = this.base;
+    const latest = id && (await this.api.call(requisitionApi.read, { params: { id } }));
+    if (!latest || latest.version === version) return this.base;
     const [mine, theirs] = [this.form.read(), baseOf(latest)];
     const { merged, clashes } = mergeEdits(this.base.terms, mine, theirs.terms);
     const yielded =
@@ -100,5 +112,6 @@ export class DraftSaver {
     const joined = { ...merged, ...pickTerms(theirs.terms, yielded) };
     this.base = theirs;
     this.form.write(pickTerms(joined, changedTerms(mine, joined)));
+    return theirs;
   }
 }

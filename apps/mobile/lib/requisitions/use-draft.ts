@@ -27,10 +27,11 @@ export interface Draft {
   failure: unknown;
   clash: OpenClash | undefined;
   save: (extras?: SaveExtras) => Promise<Base>;
+  catchUp: () => void;
 }
 
 /** A requisition's form. Every keystroke is kept on the device, and with `autosave` every pause on the server. */
-export function useDraft(start: KeptDraft, autosave: boolean): Draft {
+export function useDraft(start: KeptDraft, autosave: boolean, latestVersion = 0): Draft {
   const memberId = useMe().id;
   const online = useOnline();
   const form = useSchemaForm(termsSchema, start.terms);
@@ -38,7 +39,7 @@ export function useDraft(start: KeptDraft, autosave: boolean): Draft {
   const [failure, setFailure] = useState<unknown>();
   const [clash, setClash] = useState<OpenClash>();
 
-  const [{ saver, keep, save }] = useState(() => {
+  const [{ saver, keep, save, catchUp }] = useState(() => {
     const ask = (found: Clash): Promise<Term[]> =>
       new Promise((resolve, reject) => {
         const answer: OpenClash['answer'] = (yielded) => {
@@ -50,7 +51,7 @@ export function useDraft(start: KeptDraft, autosave: boolean): Draft {
       });
     const write = (terms: Partial<Terms>): void => {
       for (const name of Object.keys(terms) as Term[]) form.setValue(name, terms[name] as never);
-      if (Object.keys(terms).length > 0) showDone("Someone else's changes were added");
+      if (Object.keys(terms).length > 0) showDone('Newer changes were added to the form');
     };
     const created = new DraftSaver(api, { read: () => form.getValues(), write, onClash: ask }, start.base);
     const keepTyped = async (): Promise<void> => {
@@ -67,8 +68,14 @@ export function useDraft(start: KeptDraft, autosave: boolean): Draft {
       setFailure(undefined);
       return saved;
     }
-    return { saver: created, keep: keepTyped, save: saveNow };
+    const catchUpNow = (): void => void created.catchUp().then(setBase).then(keepTyped, setFailure);
+    return { saver: created, keep: keepTyped, save: saveNow, catchUp: catchUpNow };
   });
+
+  // The form may have started from a cached record.
+  useEffect(() => {
+    if (latestVersion > saver.base.version) catchUp();
+  }, [latestVersion, saver, catchUp]);
 
   const typed = JSON.stringify(form.values);
   useEffect(() => {
@@ -86,5 +93,13 @@ export function useDraft(start: KeptDraft, autosave: boolean): Draft {
     [autosave, save],
   );
 
-  return { form, base, failure, clash, save, isDirty: changedTerms(base.terms, form.values).length > 0 };
+  return {
+    form,
+    base,
+    failure,
+    clash,
+    save,
+    catchUp,
+    isDirty: changedTerms(base.terms, form.values).length > 0,
+  };
 }

@@ -7,10 +7,18 @@ import {
 } from '@hiring/shared/requisitions';
 import { PAY_PERIOD_LABELS, WORKPLACE_LABELS } from '@hiring/shared/terms';
 
+export function payRange(
+  { salaryMin, salaryMax, currency }: RequisitionSummary,
+  locale: string,
+): string | null {
+  return salaryMin === null || salaryMax === null
+    ? null
+    : formatMoneyRange(salaryMin, salaryMax, currency, locale);
+}
+
 export function payText(job: RequisitionSummary, locale: string): string | null {
-  const { salaryMin, salaryMax, currency, payPeriod } = job;
-  if (salaryMin === null || salaryMax === null) return null;
-  return `${formatMoneyRange(salaryMin, salaryMax, currency, locale)} ${PAY_PERIOD_LABELS[payPeriod]}`;
+  const range = payRange(job, locale);
+  return range && `${range} ${PAY_PERIOD_LABELS[job.payPeriod]}`;
 }
 
 export function placeText({ location, workplace }: RequisitionSummary): string {
