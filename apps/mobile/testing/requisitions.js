@@ -7,6 +7,7 @@ import {
   requisitionActions,
   requisitionApi as api,
 } from '@hiring/shared/requisitions';
+import { onePage } from './stand-in';
 
 const UNSET =
   `departmentName rejectReason openedAt closedAt waitingOn replacesName closeReason budget approval override
@@ -23,6 +24,7 @@ export function withRequisitions(server) {
     );
 
   server
+    .on(api.history, () => onePage([]))
     .on(api.read, ({ caller, params }) => seenBy(caller, rowOf(params)))
     .on(api.hold, ({ caller, params }) => {
       if (!canMove(rowOf(params).status, 'hold'))

@@ -86,31 +86,15 @@ export function DescriptionCard({ job }: Props): ReactElement {
   );
 }
 
-export function PeopleCards({ job }: Props): ReactElement {
+export function TeamCard({ job }: Props): ReactElement | null {
+  if (job.team.length === 0) return null;
   return (
-    <>
-      {job.team.length > 0 && (
-        <Section title="Hiring team">
-          <RowsCard>
-            {job.team.map(({ id, name, part }) => (
-              <ListRow
-                key={id}
-                title={name ?? ''}
-                detail={part}
-                lead={<Avatar name={name ?? ''} size={40} />}
-              />
-            ))}
-          </RowsCard>
-        </Section>
-      )}
+    <Section title="Hiring team">
       <RowsCard>
-        <ListRow
-          icon="time-outline"
-          title="History"
-          detail="Every status, edit and decision"
-          onPress={() => router.push(`/requisitions/${job.id}/history`)}
-        />
+        {job.team.map(({ id, name, part }) => (
+          <ListRow key={id} title={name ?? ''} detail={part} lead={<Avatar name={name ?? ''} size={40} />} />
+        ))}
       </RowsCard>
-    </>
+    </Section>
   );
 }

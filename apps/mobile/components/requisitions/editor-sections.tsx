@@ -113,15 +113,12 @@ export function DescriptionFields({
           hint="CVs are scored on skills, years and education."
           {...form.bind('requiredSkills')}
         />
-        <Row top gap="gap">
-          <NumberField label="Minimum years" grow {...form.bind('minYears')} />
-          <ChoiceField
-            label="Education"
-            grow
-            options={optionsOf(EDUCATION_LABELS)}
-            {...form.bind('educationLevel')}
-          />
-        </Row>
+        <NumberField label="Minimum years" {...form.bind('minYears')} />
+        <ChoiceField
+          label="Education"
+          options={optionsOf(EDUCATION_LABELS)}
+          {...form.bind('educationLevel')}
+        />
       </Card>
       <Card>
         <DescriptionField

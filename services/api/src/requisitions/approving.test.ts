@@ -181,3 +181,22 @@ test('a change by the usual approver goes to an admin', async () => {
   expect(waiting.approverId).toBe(admin.id);
   expect((await approve(admin, waiting)).body.title).toBe('Senior Analyst');
 });
+
+test('when its approver is deactivated, a request waits on someone else, and says so in its history', async () => {
+  const leaver = await company.invite('hiring_manager');
+  const request = await pending({ approverId: leaver.id });
+  await admin.patch(`/members/${leaver.id}`, { active: false });
+  expect(await admin.get(at(request))).toMatchObject({ approverId: admin.id, waitingOnMe: true });
+  expect(await kinds(request)).toEqual(['create', 'submit', 'reroute']);
+});
+
+test("an admin's double tap settles one step of two", async () => {
+  const { id: departmentId } = await company.department();
+  const lee = await company.invite('hiring_manager');
+  const steps = [manager, lee].map(({ id, name }) => ({ name, memberIds: [id] }));
+  await admin.put('/approval-policies', { departmentId, steps });
+  const request = await pending({ departmentId });
+  const replies = await Promise.all([approve(admin, request), approve(admin, request)]);
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect(await lee.get(at(request))).toMatchObject({ status: 'pending_approval', approverId: lee.id });
+});

@@ -1,14 +1,10 @@
 import { dotted } from '@hiring/shared/format';
-import { HIRING_REASON_LABELS, requisitionApi } from '@hiring/shared/requisitions';
+import { HIRING_REASON_LABELS, requisitionApi, wasApproved } from '@hiring/shared/requisitions';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DecisionCards } from '@/components/requisitions/decision-cards';
-import {
-  DescriptionCard,
-  PeopleCards,
-  PipelineCard,
-  TermsCard,
-} from '@/components/requisitions/detail-cards';
+import { DescriptionCard, PipelineCard, TeamCard, TermsCard } from '@/components/requisitions/detail-cards';
+import { RecentHistory } from '@/components/requisitions/history-card';
 import { hasMoves, MoveBar } from '@/components/requisitions/move-bar';
 import { RequisitionMenu } from '@/components/requisitions/requisition-menu';
 import { StandingNotices } from '@/components/requisitions/standing-notices';
@@ -38,9 +34,11 @@ export default function RequisitionRoute(): ReactElement {
           {job.change && <DecisionCards job={job} />}
           <TermsCard job={job} />
           {job.openedAt && <PipelineCard job={job} />}
-          {!job.change && <DecisionCards job={job} />}
+          {!wasApproved(job.status) && <DecisionCards job={job} />}
           <DescriptionCard job={job} />
-          <PeopleCards job={job} />
+          <TeamCard job={job} />
+          {wasApproved(job.status) && !job.change && <DecisionCards job={job} />}
+          <RecentHistory id={id} />
         </Page>
       )}
     </Loaded>
