@@ -17,6 +17,7 @@ import { Heartbeat } from './heartbeat';
 import type { Job } from './job';
 
 const CONCURRENCY = 6;
+const RELAUNCH_MS = 2000;
 
 export interface Attempt {
   isLast: boolean;
@@ -27,7 +28,8 @@ export interface Attempt {
 export class Jobs implements BeforeApplicationShutdown {
   private readonly tasks: TaskList = {};
   private readonly schedules: CronItem[] = [];
-  private running?: { runner: Runner; pool: pg.Pool; heartbeat: Heartbeat };
+  private pool?: pg.Pool;
+  private runner?: Runner;
 
   constructor(private readonly config: Config) {}
 
@@ -53,11 +55,22 @@ export class Jobs implements BeforeApplicationShutdown {
   }
 
   async start(): Promise<void> {
-    const pool = openPool(this.config, 4);
+    this.pool = openPool(this.config, 4);
+    await this.launch(this.pool);
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    const { pool } = this;
+    this.pool = undefined;
+    await this.runner?.stop().catch(() => undefined);
+    await pool?.end();
+  }
+
+  private async launch(pool: pg.Pool): Promise<void> {
     const heartbeat = new Heartbeat(pool);
     const events = new EventEmitter() as WorkerEvents;
     events.on('pool:create', ({ workerPool }) => heartbeat.start(workerPool.id));
-    const runner = await run({
+    this.runner = await run({
       pgPool: pool,
       concurrency: CONCURRENCY,
       taskList: this.tasks,
@@ -65,14 +78,19 @@ export class Jobs implements BeforeApplicationShutdown {
       noHandleSignals: true,
       logger: new Logger(() => () => undefined),
       events,
+      // Only batched results are retried. Unbatched, one that meets a database outage ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    runner.promise.catch((err: unknown) => log.error({ err }, 'the job runner stopped'));
-    this.running = { runner, pool, heartbeat };
+    void this.runner.promise
+      .catch((err: unknown) => log.error({ err }, 'the job runner stopped'))
+      .then(() => {
+        heartbeat.stop();
+        this.relaunch();
+      });
   }
 
-  async beforeApplicationShutdown(): Promise<void> {
-    await this.running?.runner.stop().catch(() => undefined);
-    this.running?.heartbeat.stop();
-    await this.running?.pool.end();
+  /** The runner gives up in a long outage. A new one takes over, and frees the jobs that it held. */
+  private relaunch(): void {
+    setTimeout(() => this.pool && this.launch(this.pool).catch(() => this.relaunch()), RELAUNCH_MS).unref();
   }
 }
