@@ -36,14 +36,14 @@ export function Bars({ bars }: { bars: Bar[] }): ReactElement {
           maxValue={Math.max(...totals) || 1}
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          // Stacked bars are indented by this twice.
+          initialSpacing={(slot - barWidth) / 4}
           endSpacing={0}
           stackBorderTopLeftRadius={6}
           stackBorderTopRightRadius={6}
           hideRules
           hideYAxisText
-          // The library reads 0 as unset, and would leave a margin.
-          yAxisLabelWidth={1}
+          yAxisLabelWidth={0}
           yAxisThickness={0}
           xAxisColor={colors.line}
           xAxisLabelTextStyle={{ color: colors.quiet, fontFamily: font.regular, fontSize: 10 }}
