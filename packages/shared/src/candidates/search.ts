@@ -41,6 +41,7 @@ export const candidateRowSchema = profileSchema.extend({
       stageId: true,
       stageName: true,
       stageKind: true,
+      hasUnsignedOffer: true,
     })
     .extend({ appliedAt: out.instant })
     .nullable(),

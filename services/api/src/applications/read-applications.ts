@@ -9,6 +9,10 @@ import { ownRequisitionsSql } from '../requisitions/visibility';
 
 const { sql, empty } = Prisma;
 
+/** Of the application that a query calls `a`. */
+export const HAS_UNSIGNED_OFFER = sql`EXISTS (SELECT FROM "Offer" o WHERE o."companyId" = a."companyId"
+  AND o."applicationId" = a.id AND o.status IN ('sent', 'viewed') AND o."expiresAt" > now())`;
+
 export type ApplicationReply = z.input<typeof applicationSchema>;
 
 /** The applications that meet some conditions and that the actor may see, newest first. */
@@ -22,8 +26,7 @@ async function select(
   const rows = await db.sql<Omit<ApplicationReply, 'actions'> & { erased: boolean }>`
     SELECT a.*, c.name AS "candidateName", c."deletedAt" IS NOT NULL AS erased, r.title AS "requisitionTitle",
       s.name AS "stageName", s.kind AS "stageKind",
-      EXISTS (SELECT FROM "Offer" o WHERE o."companyId" = a."companyId" AND o."applicationId" = a.id
-        AND o.status IN ('sent', 'viewed')) AS "hasUnsignedOffer",
+      ${HAS_UNSIGNED_OFFER} AS "hasUnsignedOffer",
       json_build_object('requiredSkills', r."requiredSkills", 'minYears', r."minYears",
         'educationLevel', r."educationLevel") AS requirements
     FROM "Application" a

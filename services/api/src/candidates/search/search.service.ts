@@ -3,7 +3,7 @@ import { invalid, type Page } from '@hiring/shared/api';
 import type { CandidateQuery, candidateRowSchema } from '@hiring/shared/candidates';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
-import { refuseUnknownIds } from '../../applications/read-applications';
+import { HAS_UNSIGNED_OFFER, refuseUnknownIds } from '../../applications/read-applications';
 import { Database } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { COMPANY, type Db } from '../../database/scope';
@@ -54,7 +54,7 @@ function rowsOf(db: Db, search: Search, ids: string[]): Promise<Row[]> {
         (array_agg(json_build_object(
             'id', a.id, 'appliedAt', a."appliedAt", 'requisitionId', a."requisitionId",
             'requisitionTitle', (SELECT title FROM "Requisition" WHERE id = a."requisitionId"),
-            'stageId', a."stageId",
+            'stageId', a."stageId", 'hasUnsignedOffer', ${HAS_UNSIGNED_OFFER},
             'stageName', (SELECT name FROM "Stage" WHERE id = a."stageId"),
             'stageKind', (SELECT kind FROM "Stage" WHERE id = a."stageId"))
           ORDER BY a.score DESC NULLS LAST, a."appliedAt" DESC

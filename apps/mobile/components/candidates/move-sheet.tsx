@@ -1,0 +1,127 @@
+import {
+  applicationApi,
+  moveSchema,
+  REJECTION_MARKS,
+  stageApi,
+  STANDARD_REJECTION,
+} from '@hiring/shared/candidates';
+import type { Application, Move, Stage } from '@hiring/shared/candidates';
+import { counted } from '@hiring/shared/format';
+import { useState, type ReactElement } from 'react';
+import { FormSheet } from '@/components/offers/form-sheet';
+import { ChipField, Loaded, Notice, Sheet, TextField, Toggle } from '@/components/ui';
+import { useSchemaForm } from '@/lib/form';
+import { useAction, useAll } from '@/lib/queries';
+import { showDone } from '@/lib/toast';
+
+type Moving = Pick<Application, 'id' | 'candidateName' | 'stageId' | 'stageKind' | 'hasUnsignedOffer'>;
+
+interface MoveSheetProps {
+  applications: Moving[];
+  rejecting?: boolean;
+  onMoved?: () => void;
+  onClose: () => void;
+}
+
+function consequences(applications: Moving[], to: Stage | undefined): string[] {
+  if (!to) return [];
+  const offers = applications.filter(({ hasUnsignedOffer }) => hasUnsignedOffer).length;
+  const hires = applications.filter(({ stageKind }) => stageKind === 'hired').length;
+  return [
+    to.kind === 'rejected' && offers > 0 && `${counted(offers, 'unsigned offer')} will be withdrawn.`,
+    to.kind !== 'hired' &&
+      hires > 0 &&
+      `This undoes ${counted(hires, 'hire')}, and frees ${counted(hires, 'seat')}.`,
+    to.kind === 'hired' && 'Each hire fills a seat. A requisition closes when its last seat is filled.',
+  ].filter((line) => line !== false);
+}
+
+function MoveForm({
+  stages,
+  rejecting,
+  onMoved,
+  onClose,
+  ...props
+}: MoveSheetProps & { stages: Stage[] }): ReactElement {
+  // The list behind the sheet changes as soon as the move is saved.
+  const [applications] = useState(props.applications);
+  const offered = stages.filter(({ id, kind }) =>
+    rejecting ? kind === 'rejected' : applications.some(({ stageId }) => stageId !== id),
+  );
+  const form = useSchemaForm(moveSchema, { stageId: rejecting ? offered[0]?.id : '', reason: '' });
+  const { run } = useAction(applicationApi.moveMany);
+  const to = offered.find(({ id }) => id === form.values.stageId);
+  const rejects = to?.kind === 'rejected';
+  const who =
+    applications.length === 1 ? applications[0]?.candidateName : counted(applications.length, 'candidate');
+
+  async function save({ stageId, reason, email }: Move): Promise<void> {
+    const applicationIds = applications.map(({ id }) => id);
+    await run({ body: { applicationIds, stageId, ...(rejects && { reason, email }) } });
+    showDone(`Moved to ${to?.name}`);
+    onMoved?.();
+    onClose();
+  }
+  return (
+    <FormSheet
+      title={`${rejecting ? 'Reject' : 'Move'} ${who}`}
+      lead={
+        rejects ? 'They leave the pipeline. You can move them back later.' : 'The move goes on the timeline.'
+      }
+      form={{ busy: form.busy, unsaved: form.unsaved && Boolean(form.values.reason || form.values.email) }}
+      action={{
+        label: rejects ? 'Reject' : to ? `Move to ${to.name}` : 'Move',
+        disabled: !to,
+        onPress: form.submit(save),
+      }}
+      onClose={onClose}
+    >
+      {(!rejecting || offered.length > 1) && (
+        <ChipField
+          label="New stage"
+          options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+          {...form.bind('stageId')}
+        />
+      )}
+      {consequences(applications, to).map((message) => (
+        <Notice key={message} tone={to?.kind === 'hired' ? 'action' : 'waiting'} message={message} />
+      ))}
+      {rejects && (
+        <>
+          <TextField
+            label="Reason"
+            hint="Optional. Only your team sees it."
+            multiline
+            {...form.bind('reason')}
+          />
+          <Toggle
+            label="Send an email"
+            value={Boolean(form.values.email)}
+            onChange={(on) => form.setValue('email', on ? { ...STANDARD_REJECTION } : undefined)}
+          />
+        </>
+      )}
+      {rejects && form.values.email && (
+        <>
+          <TextField label="Subject" {...form.bind('email.subject')} />
+          <TextField
+            label="Message"
+            hint={`${REJECTION_MARKS.name} and ${REJECTION_MARKS.job} are filled in for each person.`}
+            multiline
+            {...form.bind('email.body')}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+export function MoveSheet(props: MoveSheetProps): ReactElement {
+  const stages = useAll(stageApi.list);
+  if (stages.data) return <MoveForm {...props} stages={stages.data} />;
+  return (
+    <Sheet title="Move" onClose={props.onClose}>
+      <Loaded query={stages}>{() => null}</Loaded>
+    </Sheet>
+  );
+}
