@@ -39,7 +39,7 @@ function daysShown(view: View, day: string): { first: string; last: string } {
 export function CalendarScreen({ view, onView }: { view: View; onView: (view: View) => void }): ReactElement {
   const { timeZone: zone, can } = useMe();
   const today = dayIn(new Date(), zone);
-  // Each view starts on today, so Home's count always leads to today's interviews.
+  // Each view starts on today.
   const [chosen, setChosen] = useState<{ view: View; day: string }>();
   const day = chosen?.view === view ? chosen.day : today;
   const onDay = (next: string): void => setChosen({ view, day: next });
