@@ -11,6 +11,21 @@ interface MonthGridProps {
   onDay: (day: string) => void;
 }
 
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** In place of the library's header, which tells screen readers that it is a slider. */
+function Weekdays(): ReactElement {
+  return (
+    <Row gap={0} style={{ paddingVertical: space.sm }}>
+      {WEEKDAYS.map((name) => (
+        <Txt key={name} kind="label" color="quiet" center grow>
+          {name}
+        </Txt>
+      ))}
+    </Row>
+  );
+}
+
 export function MonthGrid({ day, days, onDay }: MonthGridProps): ReactElement {
   const colors = useColors();
   const marks: NonNullable<CalendarProps['markedDates']> = {};
@@ -26,13 +41,11 @@ export function MonthGrid({ day, days, onDay }: MonthGridProps): ReactElement {
   }
   const theme = {
     calendarBackground: colors.card,
-    textSectionTitleColor: colors.quiet,
     dayTextColor: colors.title,
     todayTextColor: colors.action,
     selectedDayBackgroundColor: colors.action,
     selectedDayTextColor: colors.onAction,
     textDayFontFamily: font.medium,
-    textDayHeaderFontFamily: font.medium,
     textDayFontWeight: 'normal' as const,
     textDayFontSize: 15,
     weekVerticalMargin: 0,
@@ -48,9 +61,8 @@ export function MonthGrid({ day, days, onDay }: MonthGridProps): ReactElement {
         key={`${colors.card} ${day.slice(0, 7)}`}
         current={day}
         firstDay={1}
-        hideArrows
         hideExtraDays
-        renderHeader={() => null}
+        customHeader={Weekdays}
         markingType="multi-dot"
         markedDates={{ ...marks, [day]: { ...marks[day], selected: true } }}
         onDayPress={({ dateString }) => onDay(dateString)}
