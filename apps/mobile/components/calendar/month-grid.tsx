@@ -50,7 +50,7 @@ export function MonthGrid({ day, days, onDay }: MonthGridProps): ReactElement {
     textDayFontSize: 15,
     weekVerticalMargin: 0,
     'stylesheet.day.basic': {
-      base: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
+      base: { width: TARGET, height: TARGET, alignItems: 'center', paddingTop: space.sm },
       selected: { backgroundColor: colors.action, borderRadius: TARGET / 2 },
     },
   };
