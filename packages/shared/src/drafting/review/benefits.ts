@@ -34,7 +34,7 @@ const BENEFITS = [
 ].map(words);
 
 const OFFERS = words(
-  "we(?:'ll| will| also)? (?:offer|provide|give|cover|pay|sponsor)|you(?:'ll| will| also)? (?:also )?(?:get|receive|enjoy|have|earn)|enjoy|receives?|gets|entitled|when you (?:start|join)|eligible|comes? with|includes?|included|plus|on top|as well as|salary|remuneration|perks?|benefits(?=:)|generous|available|provided|offered|package|free|unlimited",
+  "we(?:'ll| will| also)? (?:offer|provide|give|cover|pay|sponsor)|you(?:'ll| will| also)? (?:also )?(?:get|receive|enjoy|have|earn)|enjoy|receives?|gets|entitled|when you (?:start|join)|eligible|comes? with|includes?|included|plus|on top|as well as|(?<=, )with an?|salary|remuneration|perks?|benefits(?=:)|generous|available|provided|offered|package|free|unlimited",
 );
 const OFFER_HEADING = words(
   "offer|benefits|perks|pay|compensation|rewards?|in it for you|you(?:'ll)? get|why join|package",

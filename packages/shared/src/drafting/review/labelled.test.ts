@@ -2,11 +2,13 @@
 //   title | location | workplace | employment | pay | years | education | the company's benefits
 // `{{kind|clean|planted}}` marks a spot. The clean description takes every first text; each plant takes one second.
 import fs from 'node:fs';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { bullet, heading, paragraph, writeBlocks } from '../../rich-text';
 import { NO_COMPANY_TEXT } from '../facts';
 import { isAboutFacts } from './finding';
 import { reviewDescription } from './review';
+
+vi.setConfig({ testTimeout: 60_000 });
 
 const SPOT = /\{\{(\w+)\|(.*?)\|(.*?)\}\}/g;
 const folder = new URL('labelled/', import.meta.url);

@@ -32,7 +32,7 @@ const WORKPLACE_WORDS: Record<Workplace, RegExp> = {
   ),
   on_site: said(
     'on_site',
-    `(?:fully|100%|entirely) (?:on(?: )?site|in (?:the )?office)|(?:on(?: )?site|in office|in person)(?= ${JOB})|office based|(?:five|5) days (?:a|per) week (?:in|at|on)|(?:office|on(?: )?site) (?:(?:five|5) days|every day|full time)`,
+    `(?:fully|100%|entirely) (?:on(?: )?site|in (?:the )?office)|(?:on(?: )?site|in office|in person)(?= ${JOB})|(?<=\\b(?:work|be|based) )on(?: )?site(?= (?:at|in)\\b)|office based|(?:five|5) days (?:a|per) week (?:in|at|on)|(?:office|on(?: )?site) (?:(?:five|5) days|every day|full time)`,
   ),
 };
 
@@ -51,7 +51,7 @@ const EMPLOYMENT_WORDS: Record<EmploymentType, RegExp> = {
 const NAME = String.raw`\p{Lu}[\p{L}'’-]+(?:\s(?:de\s|am\s)?\p{Lu}[\p{L}'’-]+){0,2}`;
 const PLACE = new RegExp(
   String.raw`(?<=^(?:${inAnyLanguage(({ labels }) => labels.location)}):\s)${NAME}|` +
-    String.raw`(?<=\b(?:[Bb]ased|[Ll]ocated|[Rr]elocate|[Oo]n-?site|[Ww]ork|(?:[Jj]oin|with) us|role|position|job|post|office|studio|team)\s(?:in|to|out of)\s(?:central\s|downtown\s)?)${NAME}|` +
+    String.raw`(?<=\b(?:[Bb]ased|[Ll]ocated|[Rr]elocate|[Oo]n-?site|[Ww]ork|(?:[Jj]oin|with) us|role|position|job|post|office|studio|team)(?:\sis)?\s(?:in|to|out of)\s(?:central\s|downtown\s)?)${NAME}|` +
     String.raw`(?<=\b(?:in|at|from|of)\s(?:our|the)\s(?:new\s)?)${NAME}(?=\s(?:office|headquarters|HQ|studio|campus|warehouse|site|store|shop|clinic|branch|hub|plant|depot|factory|lab|hospital|school|restaurant|hotel|centre|center)\b)`,
   'gu',
 );

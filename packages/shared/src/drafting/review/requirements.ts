@@ -26,7 +26,7 @@ const DEGREES: [EducationLevel, RegExp][] = [
   [
     'secondary',
     words(
-      '(?:high|secondary) school(?: diploma| education| certificate)?|ged|a-levels|schulabschluss|abitur|(?:diplôme d\')?études secondaires|educación secundaria|ensino secundário|middelbareschooldiploma',
+      "(?<!(?:at|for|in|our) (?:a |an |the )?)(?:high|secondary) school(?: diploma| education| certificate)?|ged|a-levels|schulabschluss|abitur|(?:diplôme d')?études secondaires|educación secundaria|ensino secundário|middelbareschooldiploma",
     ),
   ],
   [
@@ -44,7 +44,7 @@ const DEGREES: [EducationLevel, RegExp][] = [
   ['doctorate', words('ph\\.?d|doctorate|doctoral degree|doktortitel|doctoraa?t|doctorado|doutoramento')],
 ];
 const OTHER_PEOPLE =
-  /^\s(?:students?|candidates?|programmes?|programs?|teachers?|pupils?|researchers|scientists|thes[ie]s)/i;
+  /^\s(?:students?|interns?|candidates?|programmes?|programs?|teachers?|pupils?|researchers|scientists|thes[ie]s)/i;
 const ABOUT_US =
   /\b(?:we|our \w+|whose \w+|who|company|team|founders?)(?:['’]ve|\s(?:has|have|holds?|brings?|combines?))\b/i;
 
@@ -58,6 +58,7 @@ export function yearsAsked(sentences: Sentence[]): (Mention & { years: number })
     const isAsked =
       has(sentence.text, ABOUT_EXPERIENCE) ||
       has(sentence.heading, ASKS) ||
+      /^Your?\b/.test(sentence.text) ||
       has(/^[^:]{1,30}:/.exec(sentence.text)?.[0], ASKS) ||
       /^['’]?\s(?:in|as|of|\w+ing)\s/.test(after(mention));
     const isOtherSpan =

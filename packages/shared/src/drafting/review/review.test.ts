@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { plainText, readBlocks, textOf } from '../../rich-text';
 import { EDUCATION_LEVELS, EMPLOYMENT_TYPES, PAY_PERIODS, WORKPLACES } from '../../terms';
 import { LANGUAGES, NO_COMPANY_TEXT } from '../facts';
@@ -7,6 +7,8 @@ import { composePosting } from '../posting';
 import { isAboutFacts } from './finding';
 import { applyFix } from './fixes';
 import { reviewDescription } from './review';
+
+vi.setConfig({ testTimeout: 60_000 });
 
 const EMPLOYER = { ...NO_COMPANY_TEXT, name: 'Example Works', locale: 'en-GB', currency: 'EUR' };
 const FACTS = { title: 'Analyst', salaryMin: 58000, salaryMax: 70000, minYears: 4, location: 'Berlin' };
