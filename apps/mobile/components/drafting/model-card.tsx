@@ -43,7 +43,7 @@ function Model({ status }: { status: ModelStatus }): ReactElement {
     <Card title="Model" aside={<Badge {...STATES[tested?.problem ? 'failing' : state]} />}>
       <Facts
         facts={[
-          ['Model', model],
+          ['Name', model],
           ['Runs', backend === 'embedded' ? 'On this server' : 'On your model server'],
         ]}
       />

@@ -17,7 +17,7 @@ function Point({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <Row style={{ minHeight: TARGET - space.sm, paddingVertical: 2 }}>
+    <Row style={{ minHeight: TARGET - space.sm, paddingVertical: space.xs }}>
       <Icon name={TONE_ICONS[tone]} color={tone} size={18} />
       <Txt kind="quiet" color="body" grow>
         {message}

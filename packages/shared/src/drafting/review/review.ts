@@ -3,7 +3,7 @@ import type { Employer, JobFacts } from '../facts';
 import { languageOf } from '../phrases';
 import { checkBenefits } from './benefits';
 import { checkCompleteness } from './completeness';
-import type { Finding } from './finding';
+import { isAboutFacts, type Finding } from './finding';
 import { checkPay } from './pay';
 import { checkPlace } from './place';
 import { checkEducation, checkYears } from './requirements';
@@ -37,7 +37,9 @@ export function reviewDescription(html: string, facts: JobFacts, employer: Emplo
     ...[checkPay, checkYears, checkEducation, checkPlace, checkBenefits].flatMap((check) => check(aboutJob)),
     ...checkWording(sentences),
     ...checkCompleteness(subject),
-  ].slice(0, MAX_FINDINGS);
+  ]
+    .sort((a, b) => Number(isAboutFacts(b)) - Number(isAboutFacts(a)))
+    .slice(0, MAX_FINDINGS);
   return findings.filter(
     (finding, index) => !findings.slice(0, index).some((earlier) => overlap(earlier, finding)),
   );
