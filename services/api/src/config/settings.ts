@@ -4,6 +4,7 @@ import envPaths from 'env-paths';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { keptSecret } from './kept-secret';
+import { isLoopback } from './loopback';
 import { OperatorError } from './operator-error';
 
 const address = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>
@@ -27,7 +28,10 @@ const variables = z.object({
   DATA_DIR: z.string().default(envPaths('hiring', { suffix: '' }).data),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgresql://user:password@host/hiring'),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
-  STORAGE_URL: address(/^https?$/, 'https://KEY:SECRET@s3.example.com/bucket'),
+  STORAGE_URL: address(/^https?$/, 'https://KEY:SECRET@s3.example.com/bucket').refine(
+    (url) => !url?.startsWith('http:') || !URL.canParse(url) || isLoopback(new URL(url).hostname),
+    'must use https, unless the store is on this machine',
+  ),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
   IMAP_URL: address(/^imaps?$/, 'imaps://user:password@mail.example.com/INBOX'),
