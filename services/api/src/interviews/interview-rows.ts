@@ -31,14 +31,15 @@ export function withAnyOf(memberIds: string[]): Prisma.Sql {
 
 /** `rest` is a condition on interview `i`, application `a`, candidate `c` and requisition `r`, with any order. */
 export function interviewRows(db: Db, reader: Actor, rest: Prisma.Sql): Promise<InterviewRow[]> {
+  // OFFSET 0 keeps each join a look-up by key: `rest` always narrows the interviews, and planning is then quick.
   return db.sql<InterviewRow>`
     SELECT i.id, i."applicationId", i.start, i."durationMin", i."interviewerIds"::text[], i.location, i.sequence,
       i.status::text, a."candidateId", a."requisitionId", c.name AS "candidateName", r.title AS "requisitionTitle",
       ${ownRequisitionsSql(reader)} AS visible
     FROM "Interview" i
-    JOIN "Application" a ON a.id = i."applicationId"
-    JOIN "Candidate" c ON c.id = a."candidateId"
-    JOIN "Requisition" r ON r.id = a."requisitionId"
+    CROSS JOIN LATERAL (SELECT * FROM "Application" WHERE id = i."applicationId" OFFSET 0) a
+    CROSS JOIN LATERAL (SELECT * FROM "Candidate" WHERE id = a."candidateId" OFFSET 0) c
+    CROSS JOIN LATERAL (SELECT * FROM "Requisition" WHERE id = a."requisitionId" OFFSET 0) r
     WHERE i."companyId" = ${COMPANY} AND ${rest}`;
 }
 

@@ -52,8 +52,12 @@ export class InterviewsService {
     const last = readCursor(query, z.tuple([z.iso.datetime(), z.guid()]));
     const conditions = [
       Prisma.sql`TRUE`,
-      ...(candidateId ? [Prisma.sql`a."candidateId" = ${candidateId}::uuid`] : []),
-      ...(applicationId ? [Prisma.sql`a.id = ${applicationId}::uuid`] : []),
+      ...(candidateId
+        ? [
+            Prisma.sql`i."applicationId" = ANY (ARRAY(SELECT id FROM "Application" WHERE "candidateId" = ${candidateId}::uuid))`,
+          ]
+        : []),
+      ...(applicationId ? [Prisma.sql`i."applicationId" = ${applicationId}::uuid`] : []),
       ...(last ? [Prisma.sql`(i.start, i.id) < (${last[0]}::timestamptz, ${last[1]}::uuid)`] : []),
     ];
     const rows = await visibleInterviews(
