@@ -63,11 +63,18 @@ export class OfferPromptsService {
       { ...ACCEPTED, AND: [theirs, unsettled] },
       { status: 'draft', OR: drafts },
     ];
-    const offers = await db.offer.findMany({
+    // Ids first: most visits to Home find none, and each include is a query even then.
+    const due = await db.offer.findMany({
       where: { OR, pdfKey: { not: null }, application: { stage: { kind: { not: 'rejected' } } } },
-      include: WITH_APPLICATION,
+      select: { id: true },
       orderBy: { id: 'desc' },
       take: MOST,
+    });
+    if (due.length === 0) return {};
+    const offers = await db.offer.findMany({
+      where: { id: { in: due.map(({ id }) => id) } },
+      include: WITH_APPLICATION,
+      orderBy: { id: 'desc' },
     });
     const started = await onboardingStarted(
       db,
