@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { space, TARGET, useColors } from '@/lib/theme';
 import { Tap } from './layout';
 import { Txt } from './txt';
+
+/** How much of the tabs before the chosen one stays in view. */
+const LEAD_IN = 120;
 
 interface TabStripProps<Key extends string> {
   tabs: Record<Key, string>;
@@ -13,8 +16,13 @@ interface TabStripProps<Key extends string> {
 /** Switches between the parts of one screen. */
 export function TabStrip<Key extends string>({ tabs, value, onChange }: TabStripProps<Key>): ReactElement {
   const colors = useColors();
+  const strip = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Partial<Record<Key, number>>>({});
+  const start = starts[value] ?? 0;
+  useEffect(() => void strip.current?.scrollTo({ x: Math.max(0, start - LEAD_IN) }), [start]);
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -31,6 +39,7 @@ export function TabStrip<Key extends string>({ tabs, value, onChange }: TabStrip
         <Tap
           key={key}
           role="tab"
+          onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [key]: layout.x }))}
           aria-selected={key === value}
           onPress={() => onChange(key)}
           style={{
