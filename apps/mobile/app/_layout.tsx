@@ -8,6 +8,8 @@ import { Providers } from '@/components/shell/providers';
 import { restoreSession, useSession } from '@/lib/session';
 import { FONT_FILES } from '@/lib/theme';
 
+export { Crashed as ErrorBoundary } from '@/components/shell/crashed';
+
 export default function RootLayout(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const restored = useSession((session) => session.restored);

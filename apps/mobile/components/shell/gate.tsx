@@ -8,6 +8,7 @@ import { useConnectionWatch } from '@/lib/connection-watch';
 import { IdentityContext } from '@/lib/me';
 import { useRead } from '@/lib/queries';
 import { useSession } from '@/lib/session';
+import { useScreensAhead } from './screens-ahead';
 
 function AwaitingIdentity(): ReactNode {
   return <Loaded query={useRead(authApi.me, {}, { fresh: true })}>{() => null}</Loaded>;
@@ -28,6 +29,7 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
 
 function MemberWork(): null {
   useBackgroundWork();
+  useScreensAhead();
   return null;
 }
 
