@@ -1,6 +1,5 @@
 import type { AnyInput, Api, Endpoint } from '@hiring/shared/api';
 import { timelineApi } from '@hiring/shared/candidates';
-import { unreachable } from '@hiring/shared/client';
 import { useEffect } from 'react';
 import { api } from '../api';
 import { queryClient } from '../cache';
@@ -22,7 +21,7 @@ function apiAs(memberId: string): Api {
   const call = (endpoint: Endpoint, input: AnyInput): Promise<unknown> =>
     useSession.getState().identity?.member.id === memberId
       ? api.call(endpoint, input as never)
-      : Promise.reject(unreachable());
+      : Promise.reject(new Error('Another member is signed in'));
   return { call } as Api;
 }
 
