@@ -7,8 +7,7 @@ type Element = ReturnType<typeof DomUtils.getElementsByTagName>[number];
 type StyleSizes = (style: string | undefined) => number;
 
 const isTag = (node: Element['children'][number]): node is Element => 'attribs' in node;
-const parse = (xml: string): Element[] =>
-  parseDocument(xml, { xmlMode: true }).children.filter(isTag);
+const parse = (xml: string): Element[] => parseDocument(xml, { xmlMode: true }).children.filter(isTag);
 const inside = (element: Element): Element[] => element.children.filter(isTag);
 
 function child(element: Element | undefined, ...path: string[]): Element | undefined {
