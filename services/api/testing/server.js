@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { newCompanySchema } from '@hiring/shared/accounts';
+import bcrypt from 'bcrypt';
 import pg from 'pg';
 import { inject } from 'vitest';
 import { CompaniesService } from '../src/companies/companies.service';
@@ -13,6 +14,10 @@ import { startApp } from '../src/server/start-app';
 import { productAt, until } from './product.js';
 
 export { address, inDays, PASSWORD, until } from './product.js';
+
+// At full cost, hashing test members' passwords would take a third of the run.
+const { hash } = bcrypt;
+bcrypt.hash = (password) => hash(password, 4);
 
 export async function newDatabase(template = 'migrated') {
   const { url } = inject('cluster');
