@@ -99,10 +99,13 @@ test('acceptance 11: offline, cached candidates show and notes wait, through a r
     (await company.recruiter.get(`/candidates/${candidate.id}/timeline`)).items
       .filter(({ type }) => type === 'note')
       .map(({ body }) => body);
+  const loading = new Set();
+  page.on('request', (request) => request.resourceType() === 'script' && loading.add(request));
+  for (const end of ['requestfinished', 'requestfailed']) page.on(end, (request) => loading.delete(request));
   await open(company.recruiter, '/candidates');
   await expect(text(page, 'Mei Tan')).toBeVisible();
 
-  await page.waitForLoadState('networkidle');
+  await expect.poll(() => loading.size).toBe(0);
   await context.setOffline(true);
   await text(page, 'Mei Tan').click();
   await expect(text(page, /^Offline/)).toBeVisible();

@@ -2,15 +2,11 @@ import { ctx as screens } from 'expo-router/_ctx';
 import { useEffect } from 'react';
 
 const LISTS_AND_RECORDS = /^\.\/(\(tabs\)\/(?!calendar)|(requisitions|candidates)\/\[id\](\/index)?\.tsx$)/;
-const IDLE_MS = 1500;
 
 /** The browser fetches a screen's script on its first visit. These come early, so that they open offline too. */
 export function useScreensAhead(): void {
   useEffect(() => {
-    const timer = setTimeout(() => {
-      const wanted = screens.keys().filter((file) => LISTS_AND_RECORDS.test(file));
-      void Promise.allSettled(wanted.map((file) => screens<unknown>(file)));
-    }, IDLE_MS);
-    return () => clearTimeout(timer);
+    const wanted = screens.keys().filter((file) => LISTS_AND_RECORDS.test(file));
+    void Promise.allSettled(wanted.map((file) => screens<unknown>(file)));
   }, []);
 }
