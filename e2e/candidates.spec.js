@@ -1,7 +1,6 @@
 import { cvLines, docxCv } from '../services/api/testing/cv-files.js';
-import { address, button, choose, expect, test, text, until } from './support/test.js';
+import { address, button, choose, expect, field, test, text, until } from './support/test.js';
 
-const field = (scope, label) => scope.getByRole('textbox', { name: label, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const dialog = (page) => page.getByRole('dialog').last();
 

@@ -1,7 +1,6 @@
-import { button, choose, expect, test, text } from './support/test.js';
+import { button, choose, expect, field, test, text } from './support/test.js';
 
 const at = ({ id }) => `/requisitions/${id}`;
-const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
 const dialog = (page) => page.getByRole('dialog');
 
 async function pending(company, fields, by = company.recruiter) {

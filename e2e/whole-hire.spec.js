@@ -1,7 +1,6 @@
 import { docxCv } from '../services/api/testing/cv-docx.js';
-import { address, button, choose, expect, test, text } from './support/test.js';
+import { address, button, choose, expect, field, test, text } from './support/test.js';
 
-const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
 const dialog = (page) => page.getByRole('dialog');
 const tab = (page, name) => page.getByRole('tab', { name });
 

@@ -22,6 +22,8 @@ export async function choose(page, label, option) {
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
 
+export const field = (scope, label) => scope.getByRole('textbox', { name: label, exact: true });
+
 /** Screens below the top of the stack stay in the page, hidden. */
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true }).first();
 

@@ -1,29 +1,21 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { ImapFlow } from 'imapflow';
 import which from 'which';
 import { until } from './product.js';
+import { unusedPort } from './installed.js';
 
 export const DOVECOT = which.sync('dovecot', { nothrow: true, path: `${process.env.PATH}:/usr/sbin` });
-
-async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** A real IMAP server (Dovecot 2.3) on loopback, with one empty mailbox and no TLS. */
 export async function startDovecot() {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'dovecot-'));
   fs.chmodSync(folder, 0o777);
   const { uid, gid, username } = os.userInfo();
-  const port = await freePort();
+  const port = await unusedPort();
   const accounts = uid
     ? `default_login_user = ${username}\ndefault_internal_user = ${username}\ndefault_internal_group = ${gid}`
     : '';
