@@ -1,8 +1,7 @@
 import { noteSchema, type Note } from '@hiring/shared/candidates';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { FormSheet } from '@/components/offers/form-sheet';
-import { Button, TextField, Toggle } from '@/components/ui';
+import { Button, FormSheet, TextField, Toggle } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
 import { queueNote } from '@/lib/notes/note-queue';

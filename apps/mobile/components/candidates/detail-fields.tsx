@@ -1,8 +1,7 @@
 import { SOURCE_LABELS, type NewCandidate } from '@hiring/shared/candidates';
 import { EDUCATION_LABELS } from '@hiring/shared/terms';
 import type { ReactElement } from 'react';
-import { SkillsField } from '@/components/requisitions/skills-field';
-import { Card, ChoiceField, NumberField, optionsOf, TextField } from '@/components/ui';
+import { Card, ChoiceField, NumberField, optionsOf, SkillsField, TextField } from '@/components/ui';
 import type { Form } from '@/lib/form';
 
 const LEVELS = [{ value: null, label: 'Not known' }, ...optionsOf(EDUCATION_LABELS)];

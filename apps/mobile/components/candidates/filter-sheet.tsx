@@ -8,8 +8,7 @@ import {
 import { EDUCATION_LABELS, EDUCATION_LEVELS } from '@hiring/shared/terms';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { SkillsField } from '@/components/requisitions/skills-field';
-import { Button, ChipField, NumberField, optionsOf, Row, Sheet } from '@/components/ui';
+import { Button, ChipField, NumberField, optionsOf, Row, Sheet, SkillsField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 
 const schema = z

@@ -8,8 +8,7 @@ import {
 import type { Application, Move, Stage } from '@hiring/shared/candidates';
 import { counted } from '@hiring/shared/format';
 import { useState, type ReactElement } from 'react';
-import { FormSheet } from '@/components/offers/form-sheet';
-import { ChipField, Loaded, Notice, Sheet, TextField, Toggle } from '@/components/ui';
+import { ChipField, FormSheet, Loaded, Notice, Sheet, TextField, Toggle } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useAction, useAll } from '@/lib/queries';
 import { showDone } from '@/lib/toast';

@@ -6,10 +6,10 @@ import {
   type Stage,
 } from '@hiring/shared/candidates';
 import { useState, type ReactElement } from 'react';
-import { FormSheet } from '@/components/offers/form-sheet';
 import {
   Button,
   ChipField,
+  FormSheet,
   IconButton,
   ListRow,
   optionsOf,

@@ -2,11 +2,10 @@ import { formatInstant } from '@hiring/shared/format';
 import { offerApi, suggestedExpiry, type Offer } from '@hiring/shared/offers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { InstantField, TextField, Toggle } from '@/components/ui';
+import { FormSheet, InstantField, TextField, Toggle } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
 import { useAction } from '@/lib/queries';
-import { FormSheet } from './form-sheet';
 
 export interface OfferSheetProps {
   offer: Offer;

@@ -27,13 +27,13 @@ import {
   Row,
   RowsCard,
   Section,
+  SkillsField,
   TextField,
   Toggle,
 } from '@/components/ui';
 import { useMe } from '@/lib/me';
 import { useAll } from '@/lib/queries';
 import type { TermsForm } from '@/lib/requisitions/use-draft';
-import { SkillsField } from './skills-field';
 
 interface Props {
   form: TermsForm;

@@ -1,6 +1,9 @@
 import { skillKey, suggestSkills, uniqueSkills } from '@hiring/shared/skills';
 import { useState, type ReactElement } from 'react';
-import { Chip, Column, Row, TextField, type FieldProps } from '@/components/ui';
+import type { FieldProps } from './field-frame';
+import { Column, Row } from './layout';
+import { Chip } from './pill';
+import { TextField } from './text-field';
 
 interface SkillsFieldProps extends FieldProps {
   value: string[];
