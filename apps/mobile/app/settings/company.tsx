@@ -2,18 +2,16 @@ import { companyApi, companySettingsSchema } from '@hiring/shared/accounts';
 import { formatDay } from '@hiring/shared/format';
 import type { ReactElement } from 'react';
 import {
-  Button,
   Card,
   ChoiceField,
   CurrencyField,
+  FormPage,
   LocaleField,
-  Page,
   TextField,
   TimeZoneField,
 } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
-import { useLeaveGuard } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => ({
@@ -24,20 +22,8 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => ({
 export default function CompanyRoute(): ReactElement {
   const form = useSchemaForm(companySettingsSchema, useMe().company);
   const update = useAction(companyApi.update, { done: 'Company saved' });
-  useLeaveGuard(form.unsaved);
   return (
-    <Page
-      title="Company"
-      footer={
-        <Button
-          label="Save"
-          grow
-          writes
-          busy={form.busy}
-          onPress={form.submit((body) => update.run({ body }))}
-        />
-      }
-    >
+    <FormPage title="Company" form={form} onSave={(body) => update.run({ body })}>
       <Card>
         <TextField label="Name" kind="name" {...form.bind('name')} />
         <TimeZoneField label="Time zone" {...form.bind('timeZone')} />
@@ -50,6 +36,6 @@ export default function CompanyRoute(): ReactElement {
           {...form.bind('planYearStartMonth')}
         />
       </Card>
-    </Page>
+    </FormPage>
   );
 }

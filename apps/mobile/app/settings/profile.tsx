@@ -1,18 +1,8 @@
 import { memberApi, profileSchema } from '@hiring/shared/accounts';
 import { useState, type ReactElement } from 'react';
 import { PasswordSheet } from '@/components/settings/password-sheet';
-import {
-  Button,
-  Card,
-  ListRow,
-  LocaleField,
-  Page,
-  RowsCard,
-  TextField,
-  TimeZoneField,
-} from '@/components/ui';
+import { Card, FormPage, ListRow, LocaleField, RowsCard, TextField, TimeZoneField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
-import { useLeaveGuard } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 import { useSession } from '@/lib/session';
 
@@ -27,20 +17,8 @@ export default function ProfileRoute(): ReactElement {
   });
   const update = useAction(memberApi.updateProfile, { done: 'Profile saved' });
   const [changingPassword, setChangingPassword] = useState(false);
-  useLeaveGuard(form.unsaved);
   return (
-    <Page
-      title="Profile"
-      footer={
-        <Button
-          label="Save"
-          grow
-          writes
-          busy={form.busy}
-          onPress={form.submit((body) => update.run({ body }))}
-        />
-      }
-    >
+    <FormPage title="Profile" form={form} onSave={(body) => update.run({ body })}>
       <Card>
         <TextField label="Name" kind="name" {...form.bind('name')} />
         <TimeZoneField label="Time zone" none={AS_COMPANY} {...form.bind('timeZone')} />
@@ -60,6 +38,6 @@ export default function ProfileRoute(): ReactElement {
         />
       </RowsCard>
       {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
-    </Page>
+    </FormPage>
   );
 }

@@ -4,6 +4,7 @@ export * from './card';
 export * from './choice-field';
 export * from './date-fields';
 export * from './field-frame';
+export * from './form-page';
 export * from './form-sheet';
 export * from './icon';
 export * from './layout';
