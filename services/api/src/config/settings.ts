@@ -21,6 +21,7 @@ const isProxyAddress = (text: string): boolean =>
 const variables = z.object({
   PORT: whole(1, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
+  PROCESSES: whole(1, 64).default(1),
   PUBLIC_URL: address(/^https?$/, 'https://hiring.example.com').refine(
     (url) => !url || !URL.canParse(url) || new URL(url).pathname === '/',
     'must not have a path',

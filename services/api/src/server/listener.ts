@@ -24,24 +24,31 @@ function createServer({ TLS_CERT, TLS_KEY }: Pick<Settings, 'TLS_CERT' | 'TLS_KE
 
 /** The port. It is taken first, so that a clash is reported before anything else starts, and answers 503 until ready. */
 export class Listener {
-  handler = starting;
-
-  private constructor(private readonly server: http.Server) {
+  private constructor(
+    private readonly server: http.Server,
+    public handler: http.RequestListener,
+  ) {
     server.on('request', (request, response) => this.handler(request, response));
     // Longer than a proxy's usual 60 s, so that the proxy is the one to close an idle connection.
     server.keepAliveTimeout = 65_000;
   }
 
-  static async open(settings: Pick<Settings, 'HOST' | 'PORT' | 'TLS_CERT' | 'TLS_KEY'>): Promise<Listener> {
-    const { HOST, PORT } = settings;
-    const listener = new Listener(createServer(settings));
-    await once(listener.server.listen(PORT, HOST), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
-      throw new OperatorError(
-        code === 'EADDRINUSE'
-          ? `Port ${PORT} is in use. Stop the other program, or set PORT.`
-          : `Cannot listen on ${HOST} port ${PORT} (${code}). Check HOST and PORT.`,
-      );
-    });
+  static async open(
+    settings: Pick<Settings, 'HOST' | 'PORT' | 'TLS_CERT' | 'TLS_KEY'>,
+    handler = starting,
+  ): Promise<Listener> {
+    const { HOST: host, PORT: port } = settings;
+    const listener = new Listener(createServer(settings), handler);
+    // Under node:cluster, workers share a port that is named. A port of the system's choosing is each one's own.
+    await once(listener.server.listen({ host, port, exclusive: port === 0 }), 'listening').catch(
+      ({ code }: NodeJS.ErrnoException) => {
+        throw new OperatorError(
+          code === 'EADDRINUSE'
+            ? `Port ${port} is in use. Stop the other program, or set PORT.`
+            : `Cannot listen on ${host} port ${port} (${code}). Check HOST and PORT.`,
+        );
+      },
+    );
     return listener;
   }
 

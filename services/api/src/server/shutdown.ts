@@ -25,3 +25,15 @@ export class Shutdown {
     }
   }
 }
+
+/** Starts things, waits for a signal, undoes what was started and ends the process. */
+export async function untilStopped(start: (shutdown: Shutdown) => Promise<void>): Promise<never> {
+  const shutdown = new Shutdown();
+  try {
+    await start(shutdown);
+    await shutdown.asked;
+  } finally {
+    await shutdown.run();
+  }
+  process.exit(0);
+}

@@ -21,8 +21,7 @@ export async function startApp(config: Config): Promise<RunningApp> {
   const app = await createApp(AppModule.with(config), config);
   await app.get(Jobs).start();
 
-  const inner = await Listener.open({ HOST: '127.0.0.1', PORT: 0 });
-  inner.handler = app.getHttpAdapter().getInstance();
+  const inner = await Listener.open({ HOST: '127.0.0.1', PORT: 0 }, app.getHttpAdapter().getInstance());
   const innerOrigin = `http://127.0.0.1:${inner.port}`;
   // The applicants' pages render in this process, and read it.
   process.env.HIRING_INNER_ORIGIN = innerOrigin;
