@@ -36,15 +36,22 @@ export function checkedValues(fields: TemplateField[], given: FieldValues): Reco
   return values;
 }
 
+/** By locale. Making a formatter costs far more than using one. */
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
 /** `1 March 2027`, in the locale's words and always by the Gregorian calendar. */
 export function letterDay(day: string, locale: string): string {
-  return new Date(`${day}T12:00:00Z`).toLocaleDateString(locale, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-    calendar: 'gregory',
-  });
+  const format =
+    dayFormats.get(locale) ??
+    new Intl.DateTimeFormat(locale, {
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+      timeZone: 'UTC',
+      calendar: 'gregory',
+    });
+  dayFormats.set(locale, format);
+  return format.format(new Date(`${day}T12:00:00Z`));
 }
 
 export function wordValue(type: FieldType, value: FieldValue, currency: string, locale: string): string {

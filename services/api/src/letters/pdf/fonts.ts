@@ -1,46 +1,38 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font, type GlyphRun } from 'fontkit';
-import { LRUCache } from 'lru-cache';
+import { codePointsOf, openFace, type Face, type Writing } from './face';
 
 export interface Weight {
   bold?: boolean;
   italic?: boolean;
 }
 
-export interface Face {
-  font: Font;
-  /** Its words are shaped from right to left. */
-  rtl: boolean;
-  /** Its glyphs merge or change places, so they do not spell the text one by one. */
-  complex: boolean;
-  /** At a size of one point. */
-  widthOf: (word: string) => number;
-}
-
-interface Family {
-  folder: string;
+interface Family extends Writing {
+  /** As Google Fonts names it. */
   name: string;
   /** Saves opening a font for a character of another script. */
   script?: RegExp;
-  rtl?: boolean;
-  complex?: boolean;
+  boldStyle?: string;
 }
 
-const INTER: Family = { folder: 'inter', name: 'Inter' };
+const noto = (script: string, writing: Writing = {}): Family => ({
+  name: `Noto Sans ${script}`,
+  script: new RegExp(`\\p{scx=${script}}`, 'u'),
+  ...writing,
+});
+
+const INTER: Family = { name: 'Inter' };
+const SOUTH_ASIAN = 'Devanagari Bengali Gujarati Gurmukhi Kannada Malayalam Oriya Sinhala Tamil Telugu';
+const SOUTHEAST_ASIAN = 'Khmer Lao Myanmar Thai';
 
 /** A character is set in the first family that has it. */
 const FAMILIES: Family[] = [
   INTER,
-  { folder: 'noto-sans-arabic', name: 'NotoSansArabic', script: /\p{scx=Arabic}/u, rtl: true, complex: true },
-  { folder: 'noto-sans-hebrew', name: 'NotoSansHebrew', script: /\p{scx=Hebrew}/u, rtl: true, complex: true },
-  {
-    folder: 'noto-sans-devanagari',
-    name: 'NotoSansDevanagari',
-    script: /\p{scx=Devanagari}/u,
-    complex: true,
-  },
-  { folder: 'noto-sans-sc', name: 'NotoSansSC' },
+  ...['Arabic', 'Hebrew'].map((script) => noto(script, { rtl: true, complex: true })),
+  ...`${SOUTH_ASIAN} ${SOUTHEAST_ASIAN}`.split(' ').map((script) => noto(script, { complex: true })),
+  ...['Armenian', 'Ethiopic', 'Georgian'].map((script) => noto(script)),
+  // It has every Hangul syllable, at a ninth of the size of Noto Sans KR's package.
+  { name: 'Nanum Gothic', script: /\p{sc=Hangul}/u, boldStyle: '700Bold' },
+  { name: 'Noto Sans SC' },
 ];
 
 /** Direction marks, joiners and line ends steer the layout, and need no glyph. */
@@ -49,42 +41,23 @@ export const UNSEEN = /[\p{Default_Ignorable_Code_Point}\n]/gu;
 const { resolve } = createRequire(import.meta.url);
 const faces = new Map<string, Face>();
 
-/** pdfkit scales the positions that it is given in place, so it gets a copy. */
-function copyOf({ glyphs, positions }: GlyphRun): GlyphRun {
-  const copies = positions.map((position) => ({ ...position }));
-  const run = {
-    glyphs,
-    positions: copies,
-    get advanceWidth(): number {
-      return copies.reduce((sum, { xAdvance }) => sum + xAdvance, 0);
-    },
-  };
-  return run as GlyphRun;
-}
-
-function openFace({ folder, name, rtl = false, complex = false }: Family, style: string): Face {
-  const font = create(
-    readFileSync(resolve(`@expo-google-fonts/${folder}/${style}/${name}_${style}.ttf`)),
-  ) as Font;
-  // Shaping is most of the cost of a letter, and letters share most of their words.
-  const shape = font.layout.bind(font);
-  const runs = new LRUCache<string, GlyphRun>({ max: 5000, memoMethod: (word) => shape(word) });
-  font.layout = (word) => copyOf(runs.memo(word));
-  return { font, rtl, complex, widthOf: (word) => runs.memo(word).advanceWidth / font.unitsPerEm };
+function fileOf({ name }: Family, style: string): string {
+  const folder = name.toLowerCase().replaceAll(' ', '-');
+  return resolve(`@expo-google-fonts/${folder}/${style}/${name.replaceAll(' ', '')}_${style}.ttf`);
 }
 
 function faceOf(family: Family, { bold, italic }: Weight): Face {
-  const style = (bold ? '600SemiBold' : '400Regular') + (italic && family === INTER ? '_Italic' : '');
-  const key = family.name + style;
-  const face = faces.get(key) ?? openFace(family, style);
-  faces.set(key, face);
+  const { name, boldStyle = '600SemiBold' } = family;
+  const style = (bold ? boldStyle : '400Regular') + (italic && family === INTER ? '_Italic' : '');
+  const face = faces.get(name + style) ?? openFace(fileOf(family, style), family);
+  faces.set(name + style, face);
   return face;
 }
 
 export const mainFace = (weight: Weight = {}): Face => faceOf(INTER, weight);
 
 function findFace(character: string, weight: Weight): Face | undefined {
-  const points = Array.from(character.replace(UNSEEN, ''), (each) => each.codePointAt(0) ?? 0);
+  const points = codePointsOf(character.replace(UNSEEN, ''));
   for (const family of FAMILIES) {
     if (family.script && !family.script.test(character)) continue;
     const face = faceOf(family, weight);

@@ -48,25 +48,45 @@ test.each(STANDARD_LETTERS)(
   },
 );
 
-test.each(['Łukasz Dvořák', 'Nguyễn Thị Ánh', 'Γιώργος', 'Ірина Шевченко', '王芳', '山田 さくら', 'שרה כהן'])(
-  'the name %s can be read back from the PDF',
-  async (candidateName) => {
-    const { texts, unprintable } = await print(STANDARD_LETTERS[0], {
-      candidateName: candidateName.normalize('NFD'),
-    });
-    expect(unprintable).toEqual([]);
-    expect(texts[0]).toContain(candidateName);
-  },
-);
+test.each([
+  'Łukasz Dvořák',
+  'Nguyễn Thị Ánh',
+  'Γιώργος',
+  'Ірина Шевченко',
+  '王芳',
+  '山田 さくら',
+  'שרה כהן',
+  '김민준',
+  'สมชาย ใจดี',
+  'გიორგი',
+  'Արամ',
+  'ኃይሌ',
+])('the name %s can be read back from the PDF', async (candidateName) => {
+  const { texts, unprintable } = await print(STANDARD_LETTERS[0], {
+    candidateName: candidateName.normalize('NFD'),
+  });
+  expect(unprintable).toEqual([]);
+  expect(texts[0]).toContain(candidateName);
+});
 
 test('Arabic letters join, and Devanagari puts its short i before the consonant', () => {
   const shaped = (text) => {
     const [{ face }] = typeset([{ text }], 10, 400).lines[0].pieces;
-    return { font: face.font, glyphs: face.font.layout(text).glyphs };
+    return { font: face.font, glyphs: face.shape(text).glyphs };
   };
   const arabic = shaped('حسن');
   expect(arabic.glyphs.map(({ id }) => id)).not.toContain(arabic.font.glyphForCodePoint(0x633).id);
   expect(shaped('कि').glyphs.map(({ codePoints }) => codePoints[0])).toEqual([0x93f, 0x915]);
+});
+
+test('each major script of South and Southeast Asia has a font, in bold too', () => {
+  const languages = 'hi bn gu pa kn ml or si ta te ur km lo my th'.split(' ');
+  const text = languages.map((tag) => new Intl.DisplayNames(tag, { type: 'language' }).of(tag)).join(' ');
+  for (const bold of [false, true]) expect(typeset([{ text, bold }], 10, 400).unprintable).toEqual([]);
+});
+
+test('Thai, which has no spaces, breaks between its words', () => {
+  expect(drawn('บริษัทยินดีต้อนรับพนักงาน', 70)).toEqual(['บริษัทยินดี', 'ต้อนรับพนักงาน']);
 });
 
 test('right-to-left words are drawn from the right, and leave the text around them in place', () => {
@@ -76,8 +96,8 @@ test('right-to-left words are drawn from the right, and leave the text around th
 
 test('a character that no font has is named, once', async () => {
   expect(unprintable('Zoë\u200b 王\tक्षि\r\nليلى')).toEqual([]);
-  expect((await print(STANDARD_LETTERS[0], { candidateName: 'Mei 🦄 ก' })).unprintable.sort()).toEqual([
-    'ก',
+  expect((await print(STANDARD_LETTERS[0], { candidateName: 'Mei 🦄 ᚠ' })).unprintable.sort()).toEqual([
+    'ᚠ',
     '🦄',
   ]);
 });

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { Span } from '@hiring/shared/rich-text';
 import { mainFace, type Weight } from './fonts';
-import { SpelledDocument } from './spelled-document';
+import { ShapedDocument } from './shaped-document';
 import { typeset, type Line, type Paragraph, type Piece } from './typeset';
 
 export const INK = { title: '#1a2744', body: '#334155', quiet: '#5b6b82', rule: '#d4dce8', tint: '#f4f7fb' };
@@ -38,7 +38,7 @@ function merged(pieces: Piece[]): Piece[] {
 
 /** A PDF on which text of any supported script can be written. Positions are in points from the top left. */
 export class Sheet {
-  readonly doc: SpelledDocument;
+  readonly doc: ShapedDocument;
   /** The characters met so far that no font has. Each is drawn as a question mark. */
   readonly unprintable = new Set<string>();
 
@@ -51,7 +51,7 @@ export class Sheet {
     title: string;
     author?: string;
   }) {
-    this.doc = new SpelledDocument({
+    this.doc = new ShapedDocument({
       size,
       margin: 0,
       bufferPages: true,
@@ -104,14 +104,7 @@ export class Sheet {
 
   private draw({ text, face, href, width }: Piece, x: number, baseline: number, size: number): void {
     const { doc } = this;
-    // Given features, pdfkit shapes the text whole, and not word by word from the left.
-    const features = face.rtl ? [] : undefined;
-    // Readers take right-to-left text from a page in the order that it is drawn, and turn it round themselves.
-    if (face.complex) doc.spelling = face.rtl ? Array.from(text).reverse().join('') : text;
-    doc
-      .font(face.font as unknown as string)
-      .text(text, x, baseline, { lineBreak: false, baseline: 'alphabetic', features });
-    doc.spelling = undefined;
+    doc.drawText(text, face, x, baseline);
     if (!href) return;
     doc.rect(x, baseline + 1.5, width, 0.4).fill();
     doc.link(x, baseline - size, width, size * 1.3, href);

@@ -3,9 +3,14 @@
 import type { Span } from '@hiring/shared/rich-text';
 import bidiFactory from 'bidi-js';
 import { LineBreaker } from 'linebreak';
-import { CHARACTER, faceFor, mainFace, tidy, UNSEEN, type Face } from './fonts';
+import { LRUCache } from 'lru-cache';
+import type { Face } from './face';
+import { CHARACTER, faceFor, mainFace, tidy, UNSEEN } from './fonts';
 
 const bidi = bidiFactory();
+/** Scripts with no spaces between words, whose breaks annex 14 leaves to a dictionary. */
+const UNSPACED = /[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+/gu;
+const dictionary = new Intl.Segmenter('th', { granularity: 'word' });
 
 /** Text in one face, style and direction, which is never split across lines. */
 export interface Piece {
@@ -43,6 +48,9 @@ function breaksOf(text: string): Set<number> {
   const breaker = new LineBreaker(text);
   const positions = new Set<number>();
   for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) positions.add(next.position);
+  for (const run of text.matchAll(UNSPACED))
+    for (const { index, isWordLike } of dictionary.segment(run[0]))
+      if (index > 0 && isWordLike) positions.add(run.index + index);
   return positions;
 }
 
@@ -86,7 +94,7 @@ function readWords(
     }
   }
   for (const piece of words.flatMap(({ pieces }) => pieces))
-    piece.width = piece.face.widthOf(piece.text) * size;
+    piece.width = (piece.face.shape(piece.text).advanceWidth * size) / 1000;
   return { words, unprintable, rtl: paragraphs[0]?.level === 1 };
 }
 
@@ -103,7 +111,7 @@ function inVisualOrder(pieces: Piece[]): Piece[] {
   return order;
 }
 
-export function typeset(spans: Span[], size: number, maxWidth: number): Paragraph {
+function setAnew(spans: Span[], size: number, maxWidth: number): Paragraph {
   const { words, ...rest } = readWords(
     spans.map((span) => ({ ...span, text: tidy(span.text) })),
     size,
@@ -127,4 +135,14 @@ export function typeset(spans: Span[], size: number, maxWidth: number): Paragrap
   }
   if (open.length > 0) endLine();
   return { lines, ...rest };
+}
+
+/** A template's paragraphs recur in every letter, and most text is measured before it is written. */
+const recent = new LRUCache<string, Paragraph>({ maxSize: 100_000, sizeCalculation: (_, key) => key.length });
+
+export function typeset(spans: Span[], size: number, maxWidth: number): Paragraph {
+  const key = JSON.stringify([spans, size, maxWidth]);
+  const paragraph = recent.get(key) ?? setAnew(spans, size, maxWidth);
+  recent.set(key, paragraph);
+  return paragraph;
 }
