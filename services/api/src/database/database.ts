@@ -1,11 +1,15 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { PrismaPg } from '@prisma/adapter-pg';
 import { LRUCache } from 'lru-cache';
-import pg from 'pg';
+import type pg from 'pg';
 import { Config } from '../config/config';
 import { PrismaClient, type Prisma } from '../generated/client';
-import { log } from '../logging/log';
-import { companyClient, type CompanyClient, type Db } from './scope';
+import { transactionOver } from './errors';
+import { loans, openPool, type Loan } from './pool';
+import { companyModels, withStatements, type CompanyModels, type Db } from './scope';
+import type { Runner } from './statements';
+
+export { openPool };
 
 /** Anything that belongs to a company: a caller, a record or a job's payload. */
 export interface InCompany {
@@ -15,47 +19,53 @@ export interface InCompany {
 /** A client or transaction that sees every company. */
 export type UnscopedDb = Prisma.TransactionClient;
 
-export function openPool(config: Config, max: number): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: config.settings.DATABASE_URL,
-    max,
-    connectionTimeoutMillis: 20_000,
-    idleTimeoutMillis: 300_000,
-    // Prisma reads instants as UTC, and compiling short queries costs more than it saves.
-    options: '-c TimeZone=UTC -c jit=off',
-  });
-  // An unheard error on a dropped connection would end the process.
-  pool.on('error', (err) => log.warn({ err }, 'a database connection was lost'));
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  return pool;
-}
+const TRANSACTION_MS = 60_000;
 
 @Injectable()
 export class Database implements OnApplicationShutdown {
   readonly pool: pg.Pool;
   /** For the few steps that come before a company is known: signing in, opening a link, a timed sweep. */
   readonly unscoped: PrismaClient;
-  private readonly clients: LRUCache<string, CompanyClient>;
+  private readonly companies: LRUCache<string, { models: CompanyModels; db: Db }>;
 
   constructor(config: Config) {
-    this.pool = openPool(config, 16);
+    // Statements that a transaction starts together are sent together.
+    this.pool = openPool(config, 16, { pipeline: true });
     this.unscoped = new PrismaClient({
       adapter: new PrismaPg(this.pool),
-      transactionOptions: { maxWait: 20_000, timeout: 60_000 },
+      // Any other format takes a stack trace for every query.
+      errorFormat: 'minimal',
+      transactionOptions: { maxWait: 20_000, timeout: TRANSACTION_MS },
     });
-    this.clients = new LRUCache({
+    this.companies = new LRUCache({
       max: 500,
-      memoMethod: (companyId) => companyClient(this.unscoped, companyId),
+      memoMethod: (companyId) => {
+        const models = companyModels(this.unscoped, companyId);
+        return { models, db: withStatements(models, companyId, (query) => this.pool.query(query)) };
+      },
     });
   }
 
   of({ companyId }: InCompany): Db {
-    return this.clients.memo(companyId);
+    return this.companies.memo(companyId).db;
   }
 
   /** One user action: the change, its history and the jobs that it queues stand or fall together. */
   transaction<Result>({ companyId }: InCompany, work: (db: Db) => Promise<Result>): Promise<Result> {
-    return this.clients.memo(companyId).$transaction(work);
+    const loan: Loan = {};
+    let end = performance.now() + TRANSACTION_MS;
+    // Once Prisma has ended the transaction, a late statement would run outside it, or inside another.
+    const run: Runner = (query) =>
+      loan.connection && performance.now() < end
+        ? loan.connection.query(query)
+        : Promise.reject(transactionOver());
+    return loans.run(loan, () =>
+      this.companies
+        .memo(companyId)
+        .models.$transaction((models) =>
+          work(withStatements(models, companyId, run)).finally(() => (end = 0)),
+        ),
+    );
   }
 
   async onApplicationShutdown(): Promise<void> {

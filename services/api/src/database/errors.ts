@@ -25,6 +25,10 @@ export const isUnknownReference = (error: unknown): boolean => hasCode(error, /^
 
 export const isRetryable = (error: unknown): boolean => hasCode(error, /^(P2034|40001|40P01)$/);
 
+/** With the code that Prisma gives its own late statements. */
+export const transactionOver = (): Error =>
+  Object.assign(new Error('The transaction is over'), { code: 'P2028' });
+
 export function isOutage(error: unknown): boolean {
   // node-postgres gives its own connection errors no code.
   const lost = /Connection terminated|not queryable|timeout exceeded when trying to connect/;

@@ -1,21 +1,18 @@
 import type { ITXClientDenyList } from '@prisma/client/runtime/client';
 import { Prisma, type PrismaClient } from '../generated/client';
+import { statementsOn, type Runner, type Statements } from './statements';
 
-/** Stands for the company's id in raw SQL: `WHERE "companyId" = ${COMPANY}`. */
-export const COMPANY = Object.freeze({ stands: 'for the company' });
+export { COMPANY } from './statements';
+
+type Models = Omit<PrismaClient, ITXClientDenyList | `$${'query' | 'execute'}Raw${'' | 'Unsafe'}`>;
 
 /** One company's part of the database, inside a transaction or not. */
-export interface Db extends Omit<
-  PrismaClient,
-  ITXClientDenyList | `$${'query' | 'execute'}Raw${'' | 'Unsafe'}`
-> {
+export interface Db extends Models, Statements {
   readonly companyId: string;
-  /** Raw SQL, which must name `${COMPANY}`. Compose it from `Prisma.sql` pieces. */
-  sql<Row>(strings: TemplateStringsArray, ...values: unknown[]): Promise<Row[]>;
 }
 
-export interface CompanyClient extends Db {
-  $transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+export interface CompanyModels extends Models {
+  $transaction<Result>(work: (models: Models) => Promise<Result>): Promise<Result>;
 }
 
 /** The column that ties a model's rows to a company. */
@@ -40,7 +37,7 @@ function scoped(args: Arguments, operation: string, scope: object): Arguments {
   return { ...args, where, ...(operation === 'upsert' && { create: stamp(args.create) }) };
 }
 
-export function companyClient(prisma: PrismaClient, companyId: string): CompanyClient {
+export function companyModels(prisma: PrismaClient, companyId: string): CompanyModels {
   const client = prisma.$extends({
     query: {
       $allModels: {
@@ -52,18 +49,12 @@ export function companyClient(prisma: PrismaClient, companyId: string): CompanyC
         },
       },
     },
-    client: {
-      companyId,
-      sql(strings: TemplateStringsArray, ...values: unknown[]): Promise<unknown[]> {
-        const query = Prisma.sql(strings, ...values);
-        if (!query.values.includes(COMPANY)) throw new Error('Raw SQL must name ${COMPANY}');
-        const bound = query.values.map((value) => (value === COMPANY ? companyId : value));
-        return (Prisma.getExtensionContext(this) as unknown as PrismaClient).$queryRawUnsafe(
-          query.text,
-          ...bound,
-        );
-      },
-    },
   });
-  return client as unknown as CompanyClient;
+  return client as unknown as CompanyModels;
+}
+
+export function withStatements(models: Models, companyId: string, run: Runner): Db {
+  // Prisma's client is a proxy, which cannot be copied or assigned to.
+  const own = Object.getOwnPropertyDescriptors({ companyId, ...statementsOn(run, companyId) });
+  return Object.create(models, own) as Db;
 }
