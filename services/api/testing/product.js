@@ -90,6 +90,18 @@ export function productAt({ origin, dataDir, createCompany }) {
     email: member.email,
   });
 
+  async function invite(admin, role, name = `Test ${role}`) {
+    const { email } = await admin.post('/members', { name, email: address(role), role });
+    const { token } = await mailedLink(email, 'invite');
+    return signedIn(await anyone.post('/auth/accept-invite', { token, password: PASSWORD }));
+  }
+
+  const withSteps = (company) => ({
+    ...company,
+    invite: (...details) => invite(company.admin, ...details),
+    ...hiringSteps(company, { anyone, mailedLink, address, inDays, until }),
+  });
+
   /** A company with an admin, a recruiter and a hiring manager. */
   async function newCompany(fields = {}) {
     const adminEmail = address('ada');
@@ -102,18 +114,24 @@ export function productAt({ origin, dataDir, createCompany }) {
     };
     const { id, slug } = await createCompany({ ...details, adminEmail, password: PASSWORD });
     const admin = signedIn(await anyone.post('/auth/login', { email: adminEmail, password: PASSWORD }));
-    async function invite(role, name = `Test ${role}`) {
-      const { email } = await admin.post('/members', { name, email: address(role), role });
-      const { token } = await mailedLink(email, 'invite');
-      return signedIn(await anyone.post('/auth/accept-invite', { token, password: PASSWORD }));
-    }
     const [recruiter, manager] = await Promise.all([
-      invite('recruiter', 'Rita Recruiter'),
-      invite('hiring_manager', 'Max Manager'),
+      invite(admin, 'recruiter', 'Rita Recruiter'),
+      invite(admin, 'hiring_manager', 'Max Manager'),
     ]);
-    const company = { id, slug, admin, recruiter, manager, invite };
-    return { ...company, ...hiringSteps(company, { anyone, mailedLink, address, inDays, until }) };
+    return withSteps({ id, slug, admin, recruiter, manager });
   }
 
-  return { origin, dataDir, anyone, mailsTo, mailedLink, signedIn, newCompany };
+  /** The company that `JSON.stringify` saved, on a server that has kept its data. */
+  function savedCompany({ id, slug, ...members }) {
+    const again = (name) => signedIn({ token: members[name].token, member: members[name] });
+    return withSteps({
+      id,
+      slug,
+      admin: again('admin'),
+      recruiter: again('recruiter'),
+      manager: again('manager'),
+    });
+  }
+
+  return { origin, dataDir, anyone, mailsTo, mailedLink, signedIn, newCompany, savedCompany };
 }

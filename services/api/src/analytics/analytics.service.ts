@@ -10,6 +10,7 @@ import { Prisma } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { Jobs } from '../jobs/jobs';
 import { ownRequisitions } from '../requisitions/visibility';
+import { allStages } from '../stages/pipeline';
 import { foldTallies, funnelCells, type Cell } from './funnel-tally';
 
 /** The requisitions to count, or nothing for all of the company's. */
@@ -47,7 +48,7 @@ export class AnalyticsService {
     );
 
     const [stages, cells, [speed]] = await Promise.all([
-      db.stage.findMany({ orderBy: { order: 'asc' } }),
+      allStages(db),
       funnelCells(db, scope, { from, to }),
       db.sql<Pick<Analytics, 'hires' | 'medianTimeToHireDays'>>`
         SELECT count(*)::int AS hires, percentile_cont(0.5) WITHIN GROUP (

@@ -23,7 +23,8 @@ async function select(
   limit?: number,
 ): Promise<ApplicationReply[]> {
   const recruits = can(actor, 'recruit');
-  const rows = await db.sql<Omit<ApplicationReply, 'actions'> & { erased: boolean }>`
+  // A page's best plan depends on the size of its requisition or stage; a look-up by key has only one.
+  const rows = await (limit ? db.sql : db.prepared)<Omit<ApplicationReply, 'actions'> & { erased: boolean }>`
     SELECT a.*, c.name AS "candidateName", c."deletedAt" IS NOT NULL AS erased, r.title AS "requisitionTitle",
       s.name AS "stageName", s.kind AS "stageKind",
       ${HAS_UNSIGNED_OFFER} AS "hasUnsignedOffer",

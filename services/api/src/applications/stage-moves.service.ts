@@ -8,7 +8,7 @@ import { Events } from '../events/events';
 import type { Stage } from '../generated/client';
 import { Mail } from '../mail/mail';
 import { SeatsService } from '../requisitions/seats.service';
-import { firstStage } from '../stages/pipeline';
+import { allStages, firstStage } from '../stages/pipeline';
 import { addToTimeline } from '../timeline/add-to-timeline';
 
 interface Standing {
@@ -26,11 +26,11 @@ type Moving = Standing & { from: Stage };
 
 /** Locks requisitions, then candidates, then applications, as every other change does. */
 async function lockApplications(db: Db, ids: string[]): Promise<Standing[]> {
-  await db.sql`
+  await db.prepared`
     SELECT 1 FROM "Requisition" WHERE "companyId" = ${COMPANY}
       AND id IN (SELECT "requisitionId" FROM "Application" WHERE id = ANY(${ids}::uuid[]))
     ORDER BY id FOR NO KEY UPDATE`;
-  return db.sql<Standing>`
+  return db.prepared<Standing>`
     SELECT a.id, a."candidateId", a."requisitionId", a."stageId", c.name, c.email, c."deletedAt",
       (SELECT title FROM "Requisition" WHERE id = a."requisitionId") AS job
     FROM "Candidate" c JOIN "Application" a ON a."candidateId" = c.id
@@ -54,7 +54,7 @@ async function saveMoves(
     body: deletedAt ? null : `Moved from ${from.name} to ${to.name}.${reason ? `\nReason: ${reason}` : ''}`,
   }));
   const now = new Date();
-  await db.sql`
+  await db.prepared`
     WITH moving AS (
       SELECT * FROM jsonb_to_recordset(${JSON.stringify(rows)}::jsonb)
         AS m(id uuid, "candidateId" uuid, "moveId" uuid, "fromId" uuid, body text)
@@ -109,7 +109,7 @@ export class StageMovesService {
   }
 
   private async apply(db: Db, actorId: string, applications: Standing[], move: Move): Promise<number> {
-    const stages = await db.stage.findMany();
+    const stages = await allStages(db);
     const stageOf = (id: string): Stage =>
       found(
         stages.find((stage) => stage.id === id),

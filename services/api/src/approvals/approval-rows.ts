@@ -3,10 +3,11 @@ import { conflict, found } from '@hiring/shared/api';
 import type { Request, Step, Subject } from '@hiring/shared/approvals';
 import type { Database } from '../database/database';
 import { COMPANY, type Db } from '../database/scope';
-import type { Approval, Prisma } from '../generated/client';
+import { Prisma, type Approval } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { log } from '../logging/log';
-import { readableRequisitions } from '../requisitions/visibility';
+import { lockRequisition } from '../requisitions/rows';
+import { readableRequisitionsSql } from '../requisitions/visibility';
 
 declare module '../events/domain-events' {
   interface DomainEvents {
@@ -32,7 +33,7 @@ export function subjectOf(row: Approval): Subject {
   return { kind: row.kind, id: row[SUBJECT_COLUMNS[row.kind]] as string };
 }
 
-export function requestOf({ steps, authorIds }: Approval): Request {
+export function requestOf({ steps, authorIds }: Pick<Approval, 'steps' | 'authorIds'>): Request {
   return { steps: steps as unknown as Step[], authorIds };
 }
 
@@ -46,36 +47,32 @@ export function asking(row: Approval, askedIds: string[]): Pick<Approval, 'asked
 export const noLongerPending = (): Error =>
   conflict('not_pending', 'This is no longer waiting for a decision.');
 
-async function lockedPending(db: Db, id: string): Promise<Approval | null> {
-  await db.sql`SELECT id FROM "Approval" WHERE "companyId" = ${COMPANY} AND id = ${id}::uuid FOR NO KEY UPDATE`;
-  return db.approval.findFirst({ where: { id, status: 'pending' } });
+async function lockPending(db: Db, condition: Prisma.Sql): Promise<Approval | null> {
+  const [row] = await db.prepared<Approval>`
+    SELECT * FROM "Approval" WHERE "companyId" = ${COMPANY} AND status = 'pending' AND ${condition} FOR NO KEY UPDATE`;
+  return row ?? null;
 }
 
-export async function lockPendingOf(db: Db, subject: Subject): Promise<Approval | null> {
-  const [row] = await db.sql<{ id: string }>`
-    SELECT id FROM "Approval"
-    WHERE "companyId" = ${COMPANY} AND status = 'pending'
-      AND coalesce("offerId", "changeId", "requisitionId") = ${subject.id}::uuid
-    FOR NO KEY UPDATE`;
-  return row ? db.approval.findUnique({ where: row }) : null;
+export function lockPendingOf(db: Db, { id }: Subject): Promise<Approval | null> {
+  return lockPending(db, Prisma.sql`coalesce("offerId", "changeId", "requisitionId") = ${id}::uuid`);
 }
 
 /** For changes that start from the approval. Its requisition is locked first, as a decision does. */
 export async function lockWithRequisition(db: Db, { id, requisitionId }: Approval): Promise<Approval | null> {
-  await db.sql`
-    SELECT id FROM "Requisition" WHERE "companyId" = ${COMPANY} AND id = ${requisitionId}::uuid FOR NO KEY UPDATE`;
-  return lockedPending(db, id);
+  await lockRequisition(db, requisitionId);
+  return lockPending(db, Prisma.sql`id = ${id}::uuid`);
 }
 
 /** An approval whose subject the caller may read, or a 404. */
 export async function visibleApproval(db: Db, caller: Caller, id: string): Promise<Approval> {
   const row = found(await db.approval.findUnique({ where: { id } }), 'approval');
   if (can(caller, 'recruit') || row.everAskedIds.includes(caller.id)) return row;
-  const readable = row.kind === 'offer' ? { hiringManagerId: caller.id } : readableRequisitions(caller);
-  const requisition = await db.requisition.findFirst({
-    where: { AND: [{ id: row.requisitionId }, readable] },
-    select: { id: true },
-  });
+  const readable =
+    row.kind === 'offer'
+      ? Prisma.sql`r."hiringManagerId" = ${caller.id}::uuid`
+      : readableRequisitionsSql(caller);
+  const [requisition] = await db.sql<object>`
+    SELECT FROM "Requisition" r WHERE "companyId" = ${COMPANY} AND id = ${row.requisitionId}::uuid AND ${readable}`;
   return found(requisition && row, 'approval');
 }
 

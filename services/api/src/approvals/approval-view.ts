@@ -9,9 +9,29 @@ import {
   type Request,
   type Step,
 } from '@hiring/shared/approvals';
-import type { Approval as Row } from '../generated/client';
+import type { Approval as Stored } from '../generated/client';
 import { requestOf } from './approval-rows';
 import type { NamedRoster } from './roster';
+
+type Instant = Date | string;
+
+/** An approval's row, as it is stored or as JSON. */
+export type ApprovalRow = Omit<Stored, 'askedAt' | 'createdAt' | 'nudgedAt'> & {
+  askedAt: Instant;
+  createdAt: Instant;
+  nudgedAt: Instant | null;
+};
+
+const isoOf = (instant: Instant): string => new Date(instant).toISOString();
+
+/** The members whom an approval names. */
+export function peopleIn(row: ApprovalRow): string[] {
+  const inSteps = requestOf(row).steps.flatMap(({ memberIds, decisions }) => [
+    ...memberIds,
+    ...decisions.flatMap(({ memberId, forIds }) => [memberId, ...forIds]),
+  ]);
+  return [row.requesterId, ...row.authorIds, ...row.askedIds, ...inSteps];
+}
 
 function askedOn(step: Step, request: Request, roster: NamedRoster): ApprovalStep['asked'] {
   const turns = openTurns(step, request, roster);
@@ -48,7 +68,7 @@ export function describeSteps(
   });
 }
 
-export function summaryOf(row: Row, { nameOf }: NamedRoster): ApprovalSummary {
+export function summaryOf(row: ApprovalRow, { nameOf }: NamedRoster): ApprovalSummary {
   const { steps } = requestOf(row);
   return {
     ...row,
@@ -56,19 +76,20 @@ export function summaryOf(row: Row, { nameOf }: NamedRoster): ApprovalSummary {
     step: stepIndex(steps),
     stepCount: steps.length,
     askedNames: row.askedIds.map(nameOf),
-    askedAt: row.askedAt.toISOString(),
-    createdAt: row.createdAt.toISOString(),
+    askedAt: isoOf(row.askedAt),
+    createdAt: isoOf(row.createdAt),
   };
 }
 
-export function viewOf(row: Row, roster: NamedRoster, viewer: Actor): Approval {
+export function viewOf(row: ApprovalRow, roster: NamedRoster, viewer: Actor): Approval {
   const { steps } = requestOf(row);
   const answeredIds = steps[stepIndex(steps)]?.decisions.map(({ memberId }) => memberId);
+  const nudgedAt = row.nudgedAt === null ? null : new Date(row.nudgedAt);
   return {
     ...summaryOf(row, roster),
     authorIds: row.authorIds,
     steps: describeSteps(requestOf(row), roster, row.status === 'pending' ? 'waiting' : 'not_reached'),
-    nudgedAt: row.nudgedAt?.toISOString() ?? null,
-    actions: approvalActions(viewer, { ...row, answeredIds }),
+    nudgedAt: nudgedAt?.toISOString() ?? null,
+    actions: approvalActions(viewer, { ...row, nudgedAt, answeredIds }),
   };
 }

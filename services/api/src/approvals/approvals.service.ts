@@ -18,7 +18,7 @@ import type { Approval as Row } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { ApprovalNoticesService } from './approval-notices.service';
 import { asJson, asking, lockPendingOf, noLongerPending, ofSubject, requestOf } from './approval-rows';
-import { describeSteps, viewOf } from './approval-view';
+import { describeSteps, peopleIn, viewOf } from './approval-view';
 import { deadEnd, planSteps, type Asking } from './plan-steps';
 import { readRoster } from './roster';
 
@@ -113,7 +113,7 @@ export class ApprovalsService {
   async decide(db: Db, caller: Caller, subject: Subject, choice: Choice): Promise<Result> {
     const before = await lockPendingOf(db, subject);
     if (!before) throw noLongerPending();
-    const roster = await readRoster(db);
+    const roster = await readRoster(db, [caller.id, ...peopleIn(before)]);
     const request = requestOf(before);
     refuseDecision({ ...before, askedIds: askedNow(request, roster) }, caller, choice);
 
@@ -155,7 +155,7 @@ export class ApprovalsService {
   /** The subject's latest approval, for a caller who may read the subject. */
   async read(db: Db, caller: Caller, subject: Subject): Promise<Approval | null> {
     const row = await db.approval.findFirst({ where: ofSubject(subject), orderBy: { id: 'desc' } });
-    return row && viewOf(row, await readRoster(db), caller);
+    return row && viewOf(row, await readRoster(db, peopleIn(row)), caller);
   }
 
   /** Who gave the last approval of the terms in force. */

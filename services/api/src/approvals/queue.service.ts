@@ -11,7 +11,7 @@ import type { Approval as Row, Prisma } from '../generated/client';
 import { HomeService, type HomePart } from '../home/home.service';
 import type { Caller } from '../http/caller';
 import { visibleApproval } from './approval-rows';
-import { summaryOf, viewOf } from './approval-view';
+import { peopleIn, summaryOf, viewOf } from './approval-view';
 import { readRoster } from './roster';
 
 const TODOS_ON_HOME = 5;
@@ -45,11 +45,12 @@ export class QueueService {
 
   async read(caller: Caller, id: string): Promise<Approval> {
     const db = this.database.of(caller);
-    return viewOf(await visibleApproval(db, caller, id), await readRoster(db), caller);
+    const row = await visibleApproval(db, caller, id);
+    return viewOf(row, await readRoster(db, peopleIn(row)), caller);
   }
 
   private async onHome(db: Db, caller: Caller): Promise<HomePart> {
-    const rows = await db.sql<
+    const rows = await db.prepared<
       Pick<Row, 'kind' | 'title' | 'detail' | 'path' | 'askedAt'> & { total: number }
     >`
       SELECT kind::text, title, detail, path, "askedAt", (count(*) OVER ())::int AS total FROM "Approval"

@@ -41,7 +41,7 @@ export class CalendarService {
         caller,
         Prisma.sql`${overlapping(from, to)} AND ${forPeople(withAnyOf)} ORDER BY i.start`,
       ),
-      db.sql<Calendar['deadlines'][number]>`
+      db.prepared<Calendar['deadlines'][number]>`
         SELECT r.id AS "requisitionId", r.title, r.deadline FROM "Requisition" r
         WHERE r."companyId" = ${COMPANY} AND r.status IN ('approved', 'open', 'on_hold')
           AND r.deadline BETWEEN ${dayIn(from, caller.timeZone)}::date
@@ -52,7 +52,7 @@ export class CalendarService {
               Prisma.sql`r."teamIds" || ARRAY[r."requesterId", r."recruiterId", r."hiringManagerId"] && ${ids}::uuid[]`,
           )}
         ORDER BY r.deadline`,
-      db.sql<BusyBlock>`
+      db.prepared<BusyBlock>`
         SELECT id, "memberId", start, "end" FROM "BusyBlock"
         WHERE "companyId" = ${COMPANY} AND "end" > ${from} AND start < ${to}
           AND ${forPeople((ids) => Prisma.sql`"memberId" = ANY (${ids}::uuid[])`)}

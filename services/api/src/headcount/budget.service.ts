@@ -12,7 +12,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { COMPANY, type Db } from '../database/scope';
 import type { Caller } from '../http/caller';
-import { readableRequisitions } from '../requisitions/visibility';
+import { readableRequisitionsSql } from '../requisitions/visibility';
 import { SEAT_SUMS, seatRows } from './seat-sql';
 
 type Holder = SeatHolders['items'][number];
@@ -30,16 +30,13 @@ export class BudgetService {
   /** Makes whoever would take or cut these departments' seats take turns, until the transaction ends. */
   async lock(db: Db, ...departmentIds: (string | null | undefined)[]): Promise<void> {
     const ids = departmentIds.filter((id) => typeof id === 'string');
-    await db.sql`
+    await db.prepared`
       SELECT id FROM "Department" WHERE "companyId" = ${COMPANY} AND id = ANY(${ids}::uuid[])
       ORDER BY id FOR NO KEY UPDATE`;
   }
 
-  async effect(db: Db, demand: Demand): Promise<BudgetEffect> {
-    const company = await db.company.findFirstOrThrow({
-      select: { timeZone: true, planYearStartMonth: true },
-    });
-    const [row] = await db.sql<HeadcountRow>`
+  async effect(db: Db, { company }: Caller, demand: Demand): Promise<BudgetEffect> {
+    const [row] = await db.prepared<HeadcountRow>`
       SELECT d.id AS "departmentId", d.name, d."budgetHeadcount" AS budgeted, seats.*
       FROM "Department" d,
         (SELECT ${SEAT_SUMS} FROM (${seatRows(planYearAt(new Date(), company), demand)}) s) seats
@@ -61,17 +58,12 @@ export class BudgetService {
   async holders(db: Db, caller: Caller, departmentId: string, column?: SeatColumn): Promise<SeatHolders> {
     const seatsOf = (row: Holder): number => (column ? row[column] : seatsUsed(row));
     const total = (rows: Holder[]): number => rows.reduce((sum, row) => sum + seatsOf(row), 0);
-    const rows = await db.sql<Holder>`
-      SELECT r.id, r.title, r.status::text, ${SEAT_SUMS}
+    const rows = await db.sql<Holder & { readable: boolean }>`
+      SELECT r.id, r.title, r.status, ${SEAT_SUMS}, ${readableRequisitionsSql(caller)} AS readable
       FROM (${seatRows(planYearAt(new Date(), caller.company), { departmentId })}) s
       JOIN "Requisition" r ON r.id = s."requisitionId" GROUP BY r.id ORDER BY r.id DESC`;
     const holding = rows.filter((row) => seatsOf(row) > 0);
-    const readable = await db.requisition.findMany({
-      where: { AND: [{ id: { in: holding.map(({ id }) => id) } }, readableRequisitions(caller)] },
-      select: { id: true },
-    });
-    const readableIds = new Set(readable.map(({ id }) => id));
-    const shown = holding.filter(({ id }) => readableIds.has(id));
+    const shown = holding.filter(({ readable }) => readable);
     return {
       items: shown.slice(0, LIMITS.pageRows),
       hidden: total(holding) - total(shown),

@@ -6,9 +6,9 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { takeTurns } from '../database/locks';
 import { pageById } from '../database/paging';
-import type { Db } from '../database/scope';
+import { COMPANY, type Db } from '../database/scope';
 import type { BudgetChange, Department } from '../generated/client';
-import { HomeService } from '../home/home.service';
+import { HomeService, type HomePart } from '../home/home.service';
 import type { Caller } from '../http/caller';
 import { memberNames, requireActiveMembers } from '../members/directory';
 import { BudgetService } from './budget.service';
@@ -48,6 +48,12 @@ async function recordBudget(
   });
 }
 
+async function firstDepartmentTodo(db: Db, caller: Caller): Promise<HomePart> {
+  if (!can(caller, 'administer')) return {};
+  const some = await db.prepared`SELECT FROM "Department" WHERE "companyId" = ${COMPANY} LIMIT 1`;
+  return some.length > 0 ? {} : { todos: [FIRST_DEPARTMENT] };
+}
+
 @Injectable()
 export class DepartmentsService {
   constructor(
@@ -55,11 +61,7 @@ export class DepartmentsService {
     private readonly budget: BudgetService,
     home: HomeService,
   ) {
-    home.include(async (db, caller) =>
-      can(caller, 'administer') && !(await db.department.findFirst({ select: { id: true } }))
-        ? { todos: [FIRST_DEPARTMENT] }
-        : {},
-    );
+    home.include(firstDepartmentTodo);
   }
 
   list(caller: Caller, query: PageQuery): Promise<Page<Department>> {

@@ -27,7 +27,7 @@ export class HeadcountController {
 
   @Route(api.effect)
   effect({ caller, params, query }: Call<typeof api.effect>): Reply<typeof api.effect> {
-    return this.budget.effect(this.database.of(caller), { departmentId: params.id, ...query });
+    return this.budget.effect(this.database.of(caller), caller, { departmentId: params.id, ...query });
   }
 
   @Route(api.holders)

@@ -32,8 +32,8 @@ export function withAnyOf(memberIds: string[]): Prisma.Sql {
 /** `rest` is a condition on interview `i`, application `a`, candidate `c` and requisition `r`, with any order. */
 export function interviewRows(db: Db, reader: Actor, rest: Prisma.Sql): Promise<InterviewRow[]> {
   // OFFSET 0 keeps each join a look-up by key: `rest` always narrows the interviews, and planning is then quick.
-  return db.sql<InterviewRow>`
-    SELECT i.id, i."applicationId", i.start, i."durationMin", i."interviewerIds"::text[], i.location, i.sequence,
+  return db.prepared<InterviewRow>`
+    SELECT i.id, i."applicationId", i.start, i."durationMin", to_json(i."interviewerIds") AS "interviewerIds", i.location, i.sequence,
       i.status::text, a."candidateId", a."requisitionId", c.name AS "candidateName", r.title AS "requisitionTitle",
       ${ownRequisitionsSql(reader)} AS visible
     FROM "Interview" i

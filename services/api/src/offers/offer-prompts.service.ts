@@ -3,11 +3,10 @@ import { dotted } from '@hiring/shared/format';
 import { nextDraftStep } from '@hiring/shared/offers';
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
-import type { Db } from '../database/scope';
-import type { Prisma } from '../generated/client';
+import { COMPANY, type Db } from '../database/scope';
+import { Prisma } from '../generated/client';
 import { HomeService, type HomePart } from '../home/home.service';
 import type { Caller } from '../http/caller';
-import { ACCEPTED } from './live';
 import { onboardingStarted } from './onboarding-started';
 import { readinessOf } from './readiness';
 import { offerPath, WITH_APPLICATION, type OfferRow } from './rows';
@@ -38,6 +37,25 @@ function signedPrompt({ application }: OfferRow, isOnboarding: boolean): Prompt 
   return [title, isOnboarding ? 'Mark as hired' : 'Mark as hired and start onboarding'];
 }
 
+/** Ids alone, since most visits to Home find none. */
+function dueOffers(db: Db, caller: Caller): Promise<{ id: string }[]> {
+  const isAdmin = can(caller, 'administer');
+  const me = Prisma.sql`${caller.id}::uuid`;
+  const signed = Prisma.sql`o.status = 'signed' AND o."voidedAt" IS NULL
+    AND (a."hiredAt" IS NULL OR o."signedAt" > ${subDays(new Date(), ONBOARDING_PROMPT_DAYS)})
+    AND (${isAdmin} OR o."senderId" = ${me} OR (SELECT "recruiterId" FROM "Requisition" WHERE id = a."requisitionId") = ${me})`;
+  const cleared = Prisma.sql`${me} = ANY (o."authorIds") AND (o.approval <> 'none' OR o."countersignedAt" IS NOT NULL)`;
+  const toCountersign = Prisma.sql`${isAdmin} AND o."countersignedAt" IS NULL
+    AND o.letter -> 'requiresCountersignature' = 'true'`;
+  return db.prepared`
+    SELECT o.id FROM "Offer" o,
+      LATERAL (SELECT * FROM "Application" WHERE id = o."applicationId" OFFSET 0) a
+    WHERE o."companyId" = ${COMPANY} AND o.status IN ('signed', 'draft') AND o."pdfKey" IS NOT NULL
+      AND (${signed} OR o.status = 'draft' AND (${cleared} OR ${toCountersign}))
+      AND (SELECT kind FROM "Stage" WHERE id = a."stageId") <> 'rejected'
+    ORDER BY o.id DESC LIMIT ${MOST}`;
+}
+
 /** What offers ask of a recruiter or an admin on Home. */
 @Injectable()
 export class OfferPromptsService {
@@ -47,29 +65,7 @@ export class OfferPromptsService {
 
   private async promptsFor(db: Db, caller: Caller): Promise<HomePart> {
     if (!can(caller, 'recruit')) return {};
-    const isAdmin = can(caller, 'administer');
-    const theirs = isAdmin
-      ? {}
-      : { OR: [{ senderId: caller.id }, { application: { requisition: { recruiterId: caller.id } } }] };
-    const recently = { gt: subDays(new Date(), ONBOARDING_PROMPT_DAYS) };
-    const unsettled = { OR: [{ application: { hiredAt: null } }, { signedAt: recently }] };
-    const toCountersign = {
-      countersignedAt: null,
-      letter: { path: ['requiresCountersignature'], equals: true },
-    };
-    const cleared = { OR: [{ approval: { not: 'none' as const } }, { countersignedAt: { not: null } }] };
-    const drafts = [{ authorIds: { has: caller.id }, ...cleared }, ...(isAdmin ? [toCountersign] : [])];
-    const OR: Prisma.OfferWhereInput[] = [
-      { ...ACCEPTED, AND: [theirs, unsettled] },
-      { status: 'draft', OR: drafts },
-    ];
-    // Ids first: most visits to Home find none, and each include is a query even then.
-    const due = await db.offer.findMany({
-      where: { OR, pdfKey: { not: null }, application: { stage: { kind: { not: 'rejected' } } } },
-      select: { id: true },
-      orderBy: { id: 'desc' },
-      take: MOST,
-    });
+    const due = await dueOffers(db, caller);
     if (due.length === 0) return {};
     const offers = await db.offer.findMany({
       where: { id: { in: due.map(({ id }) => id) } },

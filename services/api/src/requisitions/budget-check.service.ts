@@ -8,8 +8,8 @@ import type { Db } from '../database/scope';
 import type { Requisition } from '../generated/client';
 import { BudgetService } from '../headcount/budget.service';
 import type { Caller } from '../http/caller';
-import type { Standing } from './guards';
 import { addHistory } from './record';
+import type { Standing } from './rows';
 
 interface Cleared {
   seats: number;
@@ -39,7 +39,7 @@ export class BudgetCheckService {
     const hires =
       departmentId !== row.departmentId && row.filled > 0 ? await this.hiresThisYear(db, caller, row) : 0;
     const requested = seatsWanted(row, terms, hires);
-    return this.budget.effect(db, { departmentId, requested, replacesApplicationId });
+    return this.budget.effect(db, caller, { departmentId, requested, replacesApplicationId });
   }
 
   /** Refuses terms that overrun the budget without an override. The caller holds the department's lock. */

@@ -3,13 +3,12 @@ import { termChanges, type Overriding, type Terms } from '@hiring/shared/requisi
 import { Injectable } from '@nestjs/common';
 import { ApprovalsService } from '../approvals/approvals.service';
 import type { Db } from '../database/scope';
-import type { Requisition, RequisitionChange } from '../generated/client';
+import type { Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { BudgetCheckService } from './budget-check.service';
-import type { Standing } from './guards';
 import { NEXT_VERSION, record, type Entry } from './record';
 import { NOBODY_ASKED, RoutingService } from './routing.service';
-import { columnsOf, termsAfter, termsOf } from './rows';
+import { columnsOf, termsAfter, termsOf, type Change, type Standing } from './rows';
 import { SeatsService } from './seats.service';
 
 interface ChangeRequest extends Overriding {
@@ -65,7 +64,7 @@ export class ChangesService {
     db: Db,
     caller: Caller,
     before: Requisition,
-    change: RequisitionChange,
+    change: Change,
     note: string | null,
   ): Promise<Requisition> {
     await db.requisitionChange.update({ where: { id: change.id }, data: { status: 'approved' } });
@@ -94,7 +93,7 @@ export class ChangesService {
     return this.drop(db, row, row.change, { kind: 'withdraw_change', actorId: caller.id });
   }
 
-  async drop(db: Db, row: Requisition, change: RequisitionChange, entry: Entry): Promise<Requisition> {
+  async drop(db: Db, row: Requisition, change: Change, entry: Entry): Promise<Requisition> {
     const status = entry.kind === 'reject_change' ? 'rejected' : 'withdrawn';
     await db.requisitionChange.update({ where: { id: change.id }, data: { status } });
     const changes = termChanges(termsOf(row), termsAfter(row, change));

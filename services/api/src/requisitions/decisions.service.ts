@@ -7,11 +7,11 @@ import type { Caller } from '../http/caller';
 import { BudgetCheckService, keepOverride } from './budget-check.service';
 import { ChangesService } from './changes.service';
 import type { Detail } from './detail.service';
-import { requireAction, requireVersion, type Standing } from './guards';
+import { requireAction, requireVersion } from './guards';
 import { NoticesService, peopleOf } from './notices.service';
 import { record, recordMove } from './record';
 import { asking, NOBODY_ASKED, RoutingService } from './routing.service';
-import { termsAfter } from './rows';
+import { termsAfter, type Standing } from './rows';
 import { noteSighting } from './sightings';
 import { WorkbenchService } from './workbench.service';
 

@@ -8,16 +8,18 @@ import {
 } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
+import { peopleIn, viewOf } from '../approvals/approval-view';
+import { readRoster } from '../approvals/roster';
 import { Database } from '../database/database';
-import type { Requisition } from '../generated/client';
+import type { Db } from '../database/scope';
+import { Prisma, type Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { BudgetCheckService, overrideOf } from './budget-check.service';
 import { changeWording } from './change-wording';
-import { readableRequisition } from './guards';
-import { RoutingService } from './routing.service';
-import { changeOn, termsAfter, termsOf } from './rows';
+import { readDetailRow, type DetailRow } from './detail-row';
+import { termsAfter, termsOf } from './rows';
 import { changesSinceLastSeen } from './sightings';
-import { readSurroundings } from './surroundings';
+import { readableRequisitionsSql } from './visibility';
 
 export type Detail = z.input<typeof requisitionSchema>;
 
@@ -37,20 +39,23 @@ export class DetailService {
   constructor(
     private readonly database: Database,
     private readonly budget: BudgetCheckService,
-    private readonly routing: RoutingService,
   ) {}
 
   async read(caller: Caller, id: string): Promise<Detail> {
-    return this.present(caller, await readableRequisition(this.database.of(caller), caller, id));
+    const db = this.database.of(caller);
+    return this.present(db, caller, await readDetailRow(db, caller, id, readableRequisitionsSql(caller)));
   }
 
-  async present(caller: Caller, row: Requisition): Promise<Detail> {
-    const db = this.database.of(caller);
+  /** For the member who has just changed it, even where that took it out of their sight. */
+  async afterChange(db: Db, caller: Caller, id: string): Promise<Detail> {
+    return this.present(db, caller, await readDetailRow(db, caller, id, Prisma.sql`TRUE`));
+  }
+
+  private async present(db: Db, caller: Caller, row: DetailRow): Promise<Detail> {
+    const { change, approval } = row;
     const isRequest = !wasApproved(row.status);
-    const change = await changeOn(db, row);
-    const standing = { ...row, change };
-    const actions = requisitionActions(caller, standing);
-    const override = overrideOf(standing);
+    const actions = requisitionActions(caller, row);
+    const override = overrideOf(row);
     const team = teamOf(row);
     const isOwn = isOwnRequisition(caller, row);
     const people = [
@@ -59,30 +64,26 @@ export class DetailService {
       override?.adminId,
       change?.authorId,
       ...team.map(({ id }) => id),
+      ...(approval ? peopleIn(approval) : []),
     ];
-    const wanted = {
-      memberIds: people.filter((id) => id !== undefined),
-      withCandidates: isOwn && !isRequest,
-    };
 
-    const [around, unseen, budget, approval] = await Promise.all([
-      readSurroundings(db, caller, row, wanted),
+    const [roster, unseen, budget] = await Promise.all([
+      readRoster(db, people),
       isRequest && actions.includes('approve') ? changesSinceLastSeen(db, caller, row) : null,
       isRequest || change ? this.budget.effect(db, caller, row, termsAfter(row, change)) : null,
-      this.routing.read(db, caller, standing),
     ]);
     const proposed = change && termChanges(termsOf(row), termsAfter(row, change));
     const describe = await changeWording(db, caller.locale, [unseen, proposed]);
-    const nameOf = (id: string | undefined): string | null => around.names?.[id ?? ''] ?? null;
-    const stages = around.stages ?? [];
+    const nameOf = (id: string | undefined): string | null => (id ? roster.nameOf(id) : null);
+    const { stages, unsignedOffers } = isOwn && !isRequest ? row : { stages: [], unsignedOffers: 0 };
 
     return {
       ...row,
-      ...around,
+      unsignedOffers,
       actions,
       stages,
       budget,
-      approval,
+      approval: approval && viewOf(approval, roster, caller),
       requesterName: nameOf(row.requesterId),
       waitingOn: nameOf(row.askedIds[0]),
       waitingOnMe: row.askedIds.includes(caller.id),

@@ -33,7 +33,7 @@ export class DraftsService {
 
   async create(caller: Caller, given: Partial<Terms>, note?: string): Promise<Detail> {
     const terms = edited(blankTerms(caller.company.currency), given);
-    const row = await this.database.transaction(caller, async (db) => {
+    return this.database.transaction(caller, async (db) => {
       await checkReferences(db, caller, terms, TERMS);
       const created = await db.requisition.create({
         data: {
@@ -44,9 +44,8 @@ export class DraftsService {
         },
       });
       await addHistory(db, created, { kind: 'create', actorId: caller.id, note }, null);
-      return created;
+      return this.detail.afterChange(db, caller, created.id);
     });
-    return this.detail.present(caller, row);
   }
 
   /** Copies the job, but not its dates, its approver or the hire that it replaced. */

@@ -1,4 +1,4 @@
-import { conflict, forbidden, found, invalid } from '@hiring/shared/api';
+import { conflict, forbidden, invalid } from '@hiring/shared/api';
 import {
   isPermitted,
   isPossible,
@@ -8,16 +8,13 @@ import {
   type TermProblems,
 } from '@hiring/shared/requisitions';
 import type { Db } from '../database/scope';
-import type { Requisition, RequisitionChange } from '../generated/client';
+import type { Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
-import { readableRequisitions } from './visibility';
+import { readStanding, type Standing } from './rows';
+import { readableRequisitionsSql } from './visibility';
 
-/** A requisition, with the change request that waits on it. */
-export type Standing = Requisition & { change: RequisitionChange | null };
-
-export async function readableRequisition(db: Db, caller: Caller, id: string): Promise<Requisition> {
-  const where = { id, ...readableRequisitions(caller) };
-  return found(await db.requisition.findFirst({ where }), 'requisition');
+export function readableRequisition(db: Db, caller: Caller, id: string): Promise<Standing> {
+  return readStanding(db, id, readableRequisitionsSql(caller));
 }
 
 function whyNotPermitted(caller: Caller, standing: Standing, action: RequisitionAction): string | undefined {

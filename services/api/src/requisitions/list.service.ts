@@ -17,7 +17,7 @@ import { COMPANY } from '../database/scope';
 import { Prisma } from '../generated/client';
 import type { Caller } from '../http/caller';
 import type { Reply } from '../http/route';
-import { involvingSql, ownRequisitionsSql } from './visibility';
+import { involvingSql, readableRequisitionsSql } from './visibility';
 
 type Api = typeof requisitionApi;
 type Filters = Partial<ParsedInputOf<Api['list']>['query']>;
@@ -32,16 +32,18 @@ const COLUMNS = Prisma.raw(
 
 const waitsOn = ({ id }: Caller): Prisma.Sql => Prisma.sql`${id}::uuid = ANY (r."askedIds")`;
 
+const containing = (word: string): string => `%${word.replace(/[%_\\]/g, '\\$&')}%`;
+
 function matching(caller: Caller, { q = '', departmentId, scope, status }: Filters): Prisma.Sql {
   const words = fold(q).split(/\s+/).filter(Boolean);
   const conditions = [
     Prisma.sql`r."companyId" = ${COMPANY}`,
-    Prisma.sql`(${ownRequisitionsSql(caller)} OR ${caller.id}::uuid = ANY (r."readerIds"))`,
+    readableRequisitionsSql(caller),
     departmentId && Prisma.sql`r."departmentId" = ${departmentId}::uuid`,
     status && Prisma.sql`r.status = ANY (${status}::"RequisitionStatus"[])`,
     scope === 'mine' && Prisma.sql`(${involvingSql(caller)} OR r."recruiterId" = ${caller.id}::uuid)`,
     scope === 'waiting' && waitsOn(caller),
-    ...words.map((word) => Prisma.sql`strpos(r."searchText", ${word}) > 0`),
+    words.length > 0 && Prisma.sql`r."searchText" LIKE ALL (${words.map(containing)}::text[])`,
   ];
   return Prisma.join(conditions.filter(Boolean), ' AND ');
 }
@@ -53,12 +55,12 @@ export class ListService {
   /** One statement, with each row as JSON: decoding a page column by column costs more than reading it. */
   async list(caller: Caller, query: ParsedInputOf<Api['list']>['query']): Reply<Api['list']> {
     const last = readCursor(query, z.guid());
-    const rows = await this.database.of(caller).sql<{ json: string }>`
+    const rows = await this.database.of(caller).prepared<{ json: string }>`
       SELECT row_to_json(page)::text AS json FROM (
         SELECT r.*,
           (SELECT name FROM "Department" WHERE id = r."departmentId") AS "departmentName",
           (SELECT name FROM "Member" WHERE id = r."askedIds"[1]) AS "waitingOn",
-          (SELECT count(*) FROM "Application" WHERE "companyId" = ${COMPANY} AND "requisitionId" = r.id) AS applicants,
+          (SELECT coalesce(sum(count), 0) FROM "StageTally" WHERE "requisitionId" = r.id) AS applicants,
           (SELECT json_build_object('authorId', "authorId") FROM "RequisitionChange"
            WHERE "requisitionId" = r.id AND status = 'pending') AS change
         FROM (
@@ -78,7 +80,7 @@ export class ListService {
   }
 
   async counts(caller: Caller, filters: Filters): Reply<Api['counts']> {
-    const groups = await this.database.of(caller).sql<{
+    const groups = await this.database.of(caller).prepared<{
       status: RequisitionStatus;
       all: number;
       waiting: number;

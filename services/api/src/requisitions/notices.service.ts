@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import type { Db } from '../database/scope';
-import type { Requisition } from '../generated/client';
+import { COMPANY, type Db } from '../database/scope';
+import type { Member, Requisition } from '../generated/client';
 import { NotifierService, type Notice } from '../notifications/notifier.service';
 
 type Words = Pick<Notice, 'title' | 'body' | 'quote' | 'facts'> &
@@ -27,10 +27,8 @@ export class NoticesService {
 
   /** Whoever runs the search: its recruiter, or else every recruiter, or else the admins. */
   async recruitersOf(db: Db, { recruiterId }: Requisition): Promise<string[]> {
-    const able = await db.member.findMany({
-      where: { active: true, role: { in: ['recruiter', 'admin'] } },
-      select: { id: true, role: true },
-    });
+    const able = await db.prepared<Pick<Member, 'id' | 'role'>>`
+      SELECT id, role FROM "Member" WHERE "companyId" = ${COMPANY} AND active AND role IN ('recruiter', 'admin')`;
     const groups = [
       able.filter(({ id }) => id === recruiterId),
       able.filter(({ role }) => role === 'recruiter'),

@@ -1,4 +1,4 @@
-import type { Approval, Subject } from '@hiring/shared/approvals';
+import type { Subject } from '@hiring/shared/approvals';
 import { counted, dotted } from '@hiring/shared/format';
 import { requestersOf } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
@@ -8,9 +8,8 @@ import { Events } from '../events/events';
 import type { Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { overrideOf } from './budget-check.service';
-import type { Standing } from './guards';
 import { record } from './record';
-import { termsAfter } from './rows';
+import { termsAfter, type Standing } from './rows';
 
 /** Kept on the requisition, so that lists and access checks need no join. */
 type Asked = Pick<Requisition, 'approverId' | 'askedIds' | 'readerIds'>;
@@ -62,9 +61,5 @@ export class RoutingService {
 
   cancel(db: Db, caller: Caller, row: Standing): Promise<void> {
     return this.approvals.cancel(db, subjectOf(row), caller.id);
-  }
-
-  async read(db: Db, caller: Caller, row: Standing): Promise<Approval | null> {
-    return row.readerIds.length > 0 ? this.approvals.read(db, caller, subjectOf(row)) : null;
   }
 }

@@ -1,6 +1,6 @@
 import { termChanges, type TermChanges, type Terms } from '@hiring/shared/requisitions';
-import type { Db } from '../database/scope';
-import type { Requisition } from '../generated/client';
+import { COMPANY, type Db } from '../database/scope';
+import type { Requisition, RequisitionSighting } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { termsOf } from './rows';
 
@@ -22,11 +22,10 @@ export async function changesSinceLastSeen(
   caller: Caller,
   row: Requisition,
 ): Promise<TermChanges | null> {
-  const sightings = await db.requisitionSighting.findMany({
-    where: { requisitionId: row.id, memberId: caller.id },
-    orderBy: { submittedAt: 'desc' },
-    take: 2,
-  });
+  const sightings = await db.prepared<RequisitionSighting>`
+    SELECT * FROM "RequisitionSighting"
+    WHERE "companyId" = ${COMPANY} AND "requisitionId" = ${row.id}::uuid AND "memberId" = ${caller.id}::uuid
+    ORDER BY "submittedAt" DESC LIMIT 2`;
   const earlier = sightings.find(({ submittedAt }) => submittedAt < row.movedAt);
   if (sightings[0] === earlier) await noteSighting(db, caller, row);
   return earlier ? termChanges(earlier.terms as Terms, decidedTerms(row)) : null;

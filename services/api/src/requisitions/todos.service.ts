@@ -1,25 +1,27 @@
 import { can } from '@hiring/shared/access';
 import { counted, dotted } from '@hiring/shared/format';
 import { Injectable } from '@nestjs/common';
-import type { Db } from '../database/scope';
-import type { Prisma, Requisition } from '../generated/client';
+import { subDays } from 'date-fns/subDays';
+import { COMPANY, type Db } from '../database/scope';
+import { Prisma, type Requisition } from '../generated/client';
 import { HomeService, type HomePart } from '../home/home.service';
 import type { Caller } from '../http/caller';
-import { readableRequisitions } from './visibility';
+import { readableRequisitionsSql } from './visibility';
 
 const MOST = 10;
-const REJECTION_SHOWN_MS = 14 * 86_400_000;
+const REJECTION_SHOWN_DAYS = 14;
 
-type Row = Pick<Requisition, 'title' | 'status' | 'headcount' | 'unsettled' | 'overrideAskedAt'>;
+type Row = Pick<Requisition, 'id' | 'title' | 'status' | 'headcount' | 'unsettled' | 'overrideAskedAt'>;
 
-function needing(caller: Caller): Prisma.RequisitionWhereInput[] {
-  const runsIt = { OR: [{ recruiterId: caller.id }, { recruiterId: null }] };
-  const since = new Date(Date.now() - REJECTION_SHOWN_MS);
-  return [
-    { status: 'rejected', requesterId: caller.id, movedAt: { gt: since } },
-    ...(can(caller, 'recruit') ? [{ unsettled: true }, { status: 'approved' as const, ...runsIt }] : []),
-    ...(can(caller, 'administer') ? [{ overrideAskedAt: { not: null } }] : []),
+function needing(caller: Caller): Prisma.Sql {
+  const conditions = [
+    Prisma.sql`status = 'rejected' AND "requesterId" = ${caller.id}::uuid
+      AND "movedAt" > ${subDays(new Date(), REJECTION_SHOWN_DAYS)}`,
+    can(caller, 'recruit') &&
+      Prisma.sql`unsettled OR status = 'approved' AND coalesce("recruiterId" = ${caller.id}::uuid, TRUE)`,
+    can(caller, 'administer') && Prisma.sql`"overrideAskedAt" IS NOT NULL`,
   ];
+  return Prisma.join(conditions.filter(Boolean), ' OR ');
 }
 
 function wording(caller: Caller, row: Row): { title: string; detail: string } {
@@ -41,24 +43,17 @@ export class TodosService {
   }
 
   private async read(db: Db, caller: Caller): Promise<HomePart> {
-    const [openRequisitions, rows] = await Promise.all([
-      db.requisition.count({ where: { status: 'open', ...readableRequisitions(caller) } }),
-      db.requisition.findMany({
-        where: { OR: needing(caller) },
-        select: {
-          id: true,
-          title: true,
-          status: true,
-          headcount: true,
-          unsettled: true,
-          overrideAskedAt: true,
-        },
-        orderBy: [{ unsettled: 'desc' }, { movedAt: 'desc' }],
-        take: MOST,
-      }),
+    const [[open], rows] = await Promise.all([
+      db.prepared<{ count: number }>`
+        SELECT count(*)::int FROM "Requisition" r
+        WHERE "companyId" = ${COMPANY} AND status = 'open' AND ${readableRequisitionsSql(caller)}`,
+      db.prepared<Row>`
+        SELECT id, title, status, headcount, unsettled, "overrideAskedAt" FROM "Requisition"
+        WHERE "companyId" = ${COMPANY} AND (${needing(caller)})
+        ORDER BY unsettled DESC, "movedAt" DESC LIMIT ${MOST}`,
     ]);
     return {
-      counts: { openRequisitions },
+      counts: { openRequisitions: open?.count },
       todos: rows.map((row) => ({
         kind: 'requisition',
         path: `/requisitions/${row.id}`,

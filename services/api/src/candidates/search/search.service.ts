@@ -10,7 +10,7 @@ import { COMPANY, type Db } from '../../database/scope';
 import { Prisma } from '../../generated/client';
 import { HomeService } from '../../home/home.service';
 import type { Caller } from '../../http/caller';
-import { ownRequisitions } from '../../requisitions/visibility';
+import { ownRequisitionIds, ownRequisitions, ownRequisitionsSql } from '../../requisitions/visibility';
 import { firstStage } from '../../stages/pipeline';
 import { findPage } from './find-page';
 import { inScope, inStage, type Search } from './listing-sql';
@@ -22,12 +22,6 @@ const CURSOR_KEYS = {
   score: z.object({ key: z.int().min(-1).max(100), id: z.guid() }),
 };
 
-async function ownIdsOf(db: Db, caller: Caller): Promise<string[] | null> {
-  if (can(caller, 'recruit')) return null;
-  const own = await db.requisition.findMany({ where: ownRequisitions(caller), select: { id: true } });
-  return own.map(({ id }) => id);
-}
-
 function isOwn(ownIds: string[] | null): Prisma.Sql {
   return ownIds ? Prisma.sql`a."requisitionId" = ANY(${ownIds}::uuid[])` : Prisma.sql`TRUE`;
 }
@@ -36,7 +30,7 @@ async function searchFor(db: Db, caller: Caller, query: CandidateQuery): Promise
   const { requisitionId, scoreMin = 0, scoreMax = 100 } = query;
   if (scoreMin > scoreMax) throw invalid({ scoreMin: 'The lowest score is above the highest.' });
   const [ownIds, stage] = await Promise.all([
-    ownIdsOf(db, caller),
+    ownRequisitionIds(db, caller),
     query.stageId === 'first' ? firstStage(db) : undefined,
   ]);
   const named = requisitionId && [requisitionId].filter((id) => ownIds?.includes(id) ?? true);
@@ -44,7 +38,7 @@ async function searchFor(db: Db, caller: Caller, query: CandidateQuery): Promise
 }
 
 function rowsOf(db: Db, search: Search, ids: string[]): Promise<Row[]> {
-  return db.sql<Row>`
+  return db.prepared<Row>`
     SELECT c.id, c."companyId", c.name, c.email, c.phone, c.source, c.skills, c."yearsExperience",
       c."educationLevel", c."createdAt", c."deletedAt", theirs.*
     FROM unnest(${ids}::uuid[]) WITH ORDINALITY AS page(id, place)
@@ -92,13 +86,18 @@ export class SearchService {
       .candidate.count({ where: { deletedAt: null, ...(!can(caller, 'recruit') && own) } });
   }
 
-  /** Erased candidates are few, so they are taken off the total, which then needs only an index. */
+  /** The tally counts erased candidates too, for the analytics. They are taken off it here. */
   private async newApplicants(db: Db, caller: Caller): Promise<number> {
-    const isNew = Prisma.sql`${isOwn(await ownIdsOf(db, caller))} AND a."stageId" = (SELECT id FROM first)`;
-    const [row] = await db.sql<{ count: number }>`
+    const isNew = Prisma.sql`a."stageId" = (SELECT id FROM first) ${
+      can(caller, 'recruit')
+        ? Prisma.empty
+        : Prisma.sql`AND a."requisitionId" IN (SELECT id FROM "Requisition" r WHERE ${ownRequisitionsSql(caller)})`
+    }`;
+    const [row] = await db.prepared<{ count: number }>`
       WITH first AS (SELECT id FROM "Stage" WHERE "companyId" = ${COMPANY} ORDER BY "order" LIMIT 1)
-      SELECT ((SELECT count(*) FROM "Application" a WHERE ${isNew}) - (
-        SELECT count(*) FROM "Candidate" c JOIN "Application" a ON a."candidateId" = c.id
+      SELECT ((SELECT coalesce(sum(count), 0) FROM "StageTally" a WHERE ${isNew}) - (
+        SELECT count(*) FROM "Candidate" c,
+          LATERAL (SELECT * FROM "Application" WHERE "candidateId" = c.id OFFSET 0) a
         WHERE c."companyId" = ${COMPANY} AND c."deletedAt" IS NOT NULL AND ${isNew}))::int AS count`;
     return row?.count ?? 0;
   }
