@@ -4,3 +4,4 @@ export * as out from './reply-fields';
 export * from './paging';
 export * from './refusal';
 export * from './limits';
+export * from './validated';

@@ -60,14 +60,3 @@ export function found<T>(record: T | null | undefined, what: string): T {
 export function isRefusal(error: unknown, code?: string): error is Refusal {
   return error instanceof Refusal && (code === undefined || error.code === code);
 }
-
-/** Plain words for a missing value, where zod would name types. */
-export const plainMessages: z.core.$ZodErrorMap = (issue) =>
-  issue.input === undefined || issue.input === null ? 'This is required.' : undefined;
-
-export function validated<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
-  const result = schema.safeParse(value, { error: plainMessages });
-  if (result.success) return result.data;
-  const issues = result.error.issues.slice(0, 50).reverse();
-  throw invalid(Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message])));
-}
