@@ -27,7 +27,7 @@ async function printBusyTimes(file: string, options: object): Promise<void> {
   } catch (error) {
     throw error instanceof FeedProblem ? new OperatorError(`${file}: ${error.message}`) : error;
   } finally {
-    await reader.onApplicationShutdown();
+    reader.onApplicationShutdown();
   }
 }
 

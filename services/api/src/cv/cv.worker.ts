@@ -1,4 +1,5 @@
 import { cleanHtml } from '../rich-text/clean-html';
+import { serveTasks } from '../sandbox/serve-tasks';
 import type { Reading } from './facts/facts';
 import { docxAsHtml, readCv } from './read-file';
 import { Unreadable, type Reason } from './unreadable';
@@ -8,7 +9,7 @@ export interface Task {
   mime: string;
 }
 
-/** An error loses its class between threads, so a refusal travels as a value. */
+/** An error loses its class between processes, so a refusal travels as a value. */
 export type Outcome<Value> = { value: Value } | { reason: Reason };
 
 async function attempt<Value>(work: Promise<Value>): Promise<Outcome<Value>> {
@@ -23,7 +24,8 @@ async function attempt<Value>(work: Promise<Value>): Promise<Outcome<Value>> {
 
 const bufferOf = ({ bytes }: Task): Buffer => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
-export const read = (task: Task): Promise<Outcome<Reading>> => attempt(readCv(bufferOf(task), task.mime));
+const read = (task: Task): Promise<Outcome<Reading>> => attempt(readCv(bufferOf(task), task.mime));
 
-export const html = (task: Task): Promise<Outcome<string>> =>
-  attempt(docxAsHtml(bufferOf(task)).then(cleanHtml));
+const html = (task: Task): Promise<Outcome<string>> => attempt(docxAsHtml(bufferOf(task)).then(cleanHtml));
+
+serveTasks({ read, html });

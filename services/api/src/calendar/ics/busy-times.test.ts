@@ -120,5 +120,5 @@ test('a rule that would run for hours is stopped, and the next calendar is still
   expect(await reader.read(Buffer.from(ics(event('a', 'DTSTART;VALUE=DATE:20270302'))), march)).toHaveLength(
     1,
   );
-  await reader.onApplicationShutdown();
+  reader.onApplicationShutdown();
 });

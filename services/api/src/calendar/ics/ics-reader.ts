@@ -1,34 +1,30 @@
-import type { Piscina } from 'piscina';
-import { workerFile } from '../../paths';
+import { Overrun, Sandbox } from '../../sandbox/sandbox';
 import type { BusyTime, Reading } from './busy-times';
 import { FEED_LIMITS, FeedProblem, TOO_LARGE } from './feed-problem';
 import type { Outcome } from './read-calendar.worker';
 
-/** Reads calendars in worker threads, under a time and a memory limit. */
+const IDLE_MS = 60_000;
+const OVERRUNS = {
+  time: 'The calendar takes more than 20 seconds to read.',
+  memory: 'The calendar needs too much memory to read.',
+};
+
+/** Reads calendars outside the server's process, under a time and a memory limit. */
 export class IcsReader {
-  private pool?: Piscina;
+  private readonly sandbox = new Sandbox('read-calendar', IDLE_MS);
 
   async read(bytes: Uint8Array, reading: Reading, limitMs: number = FEED_LIMITS.ms): Promise<BusyTime[]> {
     if (bytes.length > FEED_LIMITS.bytes) throw new FeedProblem(TOO_LARGE);
-    const { Piscina } = await import('piscina');
-    this.pool ??= new Piscina({
-      filename: workerFile('read-calendar'),
-      minThreads: 0,
-      maxThreads: 2,
-      idleTimeout: 30_000,
-      resourceLimits: { maxOldGenerationSizeMb: 512 },
-    });
-    const signal = AbortSignal.timeout(limitMs);
-    const outcome = (await this.pool.run({ bytes, ...reading }, { signal }).catch((error: unknown) => {
-      if (signal.aborted) return { problem: 'The calendar takes more than 20 seconds to read.' };
-      if ((error as { code?: string }).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-      return { problem: 'The calendar needs too much memory to read.' };
-    })) as Outcome;
+    const outcome = await this.sandbox
+      .run<Outcome>('read', { bytes, ...reading }, limitMs)
+      .catch((error: unknown) => {
+        throw error instanceof Overrun ? new FeedProblem(OVERRUNS[error.limit]) : error;
+      });
     if ('problem' in outcome) throw new FeedProblem(outcome.problem);
     return outcome.times;
   }
 
-  async onApplicationShutdown(): Promise<void> {
-    await this.pool?.destroy();
+  onApplicationShutdown(): void {
+    this.sandbox.close();
   }
 }

@@ -1,9 +1,10 @@
+import { serveTasks } from '../../sandbox/serve-tasks';
 import { busyTimes, type BusyTime, type Reading } from './busy-times';
 import { FeedProblem } from './feed-problem';
 
 export type Outcome = { times: BusyTime[] } | { problem: string };
 
-export default function readCalendar({ bytes, ...reading }: Reading & { bytes: Uint8Array }): Outcome {
+function read({ bytes, ...reading }: Reading & { bytes: Uint8Array }): Outcome {
   try {
     return { times: busyTimes(bytes, reading) };
   } catch (error) {
@@ -11,3 +12,5 @@ export default function readCalendar({ bytes, ...reading }: Reading & { bytes: U
     throw error;
   }
 }
+
+serveTasks({ read });
