@@ -1,6 +1,7 @@
 import { LOGO_LIMITS } from '@hiring/shared/letters';
 import { LRUCache } from 'lru-cache';
 import { Sheet } from './sheet';
+import { requireWhole } from './whole-picture';
 
 interface Size {
   width: number;
@@ -48,8 +49,10 @@ export function drawLogo(sheet: Sheet, logo: string, x: number, middle: number):
 /** Throws for a damaged picture. One that is too large is measured without being unpacked. */
 export async function logoSize(logo: string): Promise<Size> {
   const sheet = new Sheet({ size: 'A4', title: 'Logo' });
-  const { width, height } = open(sheet, logo);
+  const picture = open(sheet, logo);
+  const { width, height } = picture;
   if (Math.max(width, height) <= LOGO_LIMITS.side) {
+    requireWhole(picture);
     drawLogo(sheet, logo, 0, BOX.height);
     await sheet.bytes();
   }
