@@ -49,9 +49,9 @@ export type Session = z.output<typeof sessionSchema>;
 
 export const serverApi = {
   health: endpoint('GET', '/health', {
-    summary: 'Answers 200 once everything is ready',
+    summary: 'Answers 200 once everything is ready, and names a file store or mail server that is away',
     public: true,
-    reply: z.object({ status: z.literal('ok') }),
+    reply: z.object({ status: z.literal('ok'), unavailable: z.array(z.string()).optional() }),
   }),
   timeZones: endpoint('GET', '/public/time-zones', {
     summary: 'The names of the time zones',

@@ -31,9 +31,12 @@ export const transactionOver = (): Error =>
 
 export function isOutage(error: unknown): boolean {
   // node-postgres gives its own connection errors no code.
-  const lost = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+  const lost =
+    /Connection terminated|not queryable|timeout exceeded when trying to connect|^timeout expired$/;
   return (
-    hasCode(error, /^(P100\d|P1017|P2028|P2037|08...|53300|57P0.|ECONNREFUSED|ECONNRESET|EPIPE)$/) ||
-    lost.test((error as DatabaseError | null)?.message ?? '')
+    hasCode(
+      error,
+      /^(P100\d|P1017|P2028|P2037|08...|25006|53[13]00|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/,
+    ) || lost.test((error as DatabaseError | null)?.message ?? '')
   );
 }

@@ -9,10 +9,12 @@ import { Events } from '../events/events';
 import type { Document, Prisma } from '../generated/client';
 import type { Upload } from '../http/route';
 import { enqueue } from '../jobs/job';
-import { Jobs } from '../jobs/jobs';
+import { Jobs, type Attempt } from '../jobs/jobs';
 import { Files } from '../storage/files';
 import { readCvJob } from './documents.service';
 import { identify } from './uploads.service';
+
+const TRIES = 4;
 
 type Result = Pick<Prisma.DocumentUpdateInput, 'parseStatus' | 'parseError' | 'parsed' | 'text'>;
 
@@ -29,7 +31,7 @@ export class CvReadingService {
     private readonly events: Events,
     jobs: Jobs,
   ) {
-    jobs.handle(readCvJob, (job, { isLast }) => this.readStored(job, job.documentId, isLast));
+    jobs.handle(readCvJob, (job, attempt) => this.readStored(job, job.documentId, attempt));
   }
 
   async preview(upload: Upload): Promise<CvFacts> {
@@ -49,11 +51,11 @@ export class CvReadingService {
     });
   }
 
-  private async readStored(company: InCompany, id: string, isLastTry: boolean): Promise<void> {
+  private async readStored(company: InCompany, id: string, attempt: Attempt): Promise<void> {
     const where = { id, parseStatus: 'pending' } as const;
     const document = await this.database.of(company).document.findFirst({ where });
     if (!document) return;
-    const result = await this.resultOf(document, isLastTry);
+    const result = await this.resultOf(document, attempt);
     await this.database.transaction(company, async (db) => {
       // The candidate may have been merged or erased while the file was read.
       const current = await db.document.findFirst({ where, select: { candidateId: true } });
@@ -66,14 +68,16 @@ export class CvReadingService {
   }
 
   /** A fault of the server's is tried again; a fault of the file's is not. */
-  private async resultOf({ fileKey, mime }: Document, isLastTry: boolean): Promise<Result> {
+  private async resultOf({ fileKey, mime }: Document, { number, isLast }: Attempt): Promise<Result> {
+    const givenUp = { parseStatus: 'failed', parseError: REASONS.server } as const;
+    // Checked first, since a try that ends the process reaches no `catch`.
+    if (number > TRIES) return givenUp;
     try {
       const { text, facts } = await this.pool.read(await this.files.read(fileKey), mime);
       return { parseStatus: 'done', parsed: facts, text };
     } catch (error) {
       if (error instanceof Unreadable) return { parseStatus: 'failed', parseError: error.message };
-      if (isLastTry || isRefusal(error, 'not_found'))
-        return { parseStatus: 'failed', parseError: REASONS.server };
+      if (isLast || isRefusal(error, 'not_found')) return givenUp;
       throw error;
     }
   }

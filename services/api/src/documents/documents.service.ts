@@ -5,7 +5,7 @@ import type { Document } from '../generated/client';
 import { defineJob, enqueue } from '../jobs/job';
 import { Files } from '../storage/files';
 
-export const readCvJob = defineJob<{ companyId: string; documentId: string }>('read-cv', 4);
+export const readCvJob = defineJob<{ companyId: string; documentId: string }>('read-cv');
 
 /** A file that `Files.put` has written. */
 export interface StoredUpload {

@@ -1,7 +1,11 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import * as awkward from '../../testing/awkward-files.js';
 import { cvLines, docxCv, pdfCv } from '../../testing/cv-files.js';
 import { upload } from '../../testing/hiring-steps.js';
+import { MB, pdf } from '../../testing/packed-files.js';
+import { download } from '../../testing/pdf-tools.js';
 import { until } from '../../testing/product.js';
 import { startServer } from '../../testing/server.js';
 
@@ -205,4 +209,30 @@ test("the viewer's scripts are served, and nothing outside their folder", async 
     'web/viewer.css',
   ];
   expect(await Promise.all(files.map(status))).toEqual([200, 404, 404, 404]);
+});
+
+test('while the disk is not mounted, calls say so, and a queued CV waits for it however long that takes', async () => {
+  const person = await company.applicant(job);
+  const { id } = await company.readCv(person, CV);
+  const { url } = await recruiter.get(`/documents/${id}/url`);
+  await server.db.document.update({ where: { id }, data: { parseStatus: 'failed' } });
+  const root = path.join(server.dataDir, 'files');
+  fs.renameSync(root, `${root}-away`);
+
+  expect(await (await fetch(url)).json()).toMatchObject({ code: 'storage_unavailable' });
+  await recruiter.post(`/documents/${id}/retry`);
+  for (let tries = 0; tries < 6; tries++) await server.hurry('read-cv').then(server.jobsDone);
+  fs.renameSync(`${root}-away`, root);
+  await server.hurry('read-cv').then(server.jobsDone);
+  expect(await recruiter.get(`/documents/${id}`)).toMatchObject({ parseStatus: 'done' });
+});
+
+test('large files that arrive together are each stored whole', async () => {
+  const person = await company.applicant(job);
+  const files = [1, 2, 3, 4, 5, 6].map((extra) => pdf({ bytes: MB + extra }));
+  const stored = files.map(async (bytes) => {
+    const { body } = await add(person, bytes, 'large.pdf');
+    return (await download(await recruiter.get(`/documents/${body.id}/url`))).equals(bytes);
+  });
+  expect(await Promise.all(stored)).toEqual(files.map(() => true));
 });

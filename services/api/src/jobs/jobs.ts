@@ -11,15 +11,20 @@ import {
 } from 'graphile-worker';
 import type pg from 'pg';
 import { Config } from '../config/config';
+import { CONNECTIONS } from '../config/connections';
 import { openPool } from '../database/database';
 import { log } from '../logging/log';
+import { meetsOutage } from './outside-service';
 import { Heartbeat } from './heartbeat';
 import type { Job } from './job';
+import { patienceOf } from './patience';
 
 const CONCURRENCY = 6;
 const RELAUNCH_MS = 2000;
 
 export interface Attempt {
+  /** Counts from 1. Tries that a crash ended count, and those that met an outage do not. */
+  number: number;
   isLast: boolean;
 }
 
@@ -37,10 +42,14 @@ export class Jobs implements BeforeApplicationShutdown {
     job: Job<Payload>,
     handler: (payload: Payload, attempt: Attempt) => Promise<unknown>,
   ): void {
-    this.tasks[job.name] = async (payload, { job: { id, attempts, max_attempts } }) => {
+    this.tasks[job.name] = async (stored, helpers) => {
+      const { id, attempts, max_attempts } = helpers.job;
+      const { payload, isOverdue, putOff } = patienceOf<Payload>(stored, helpers);
+      const isLast = attempts >= max_attempts || isOverdue;
       try {
-        await handler(payload as Payload, { isLast: attempts >= max_attempts });
+        await handler(payload, { number: attempts, isLast });
       } catch (err) {
+        if (!isLast && meetsOutage(err)) return putOff();
         log.warn({ err, job: job.name, id, attempts }, 'a job failed');
         // The queue stores the message, and the original may quote personal data.
         throw new Error('See the log', { cause: err });
@@ -55,7 +64,7 @@ export class Jobs implements BeforeApplicationShutdown {
   }
 
   async start(): Promise<void> {
-    this.pool = openPool(this.config, 4);
+    this.pool = openPool(this.config, CONNECTIONS.jobs);
     await this.launch(this.pool);
   }
 

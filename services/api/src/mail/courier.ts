@@ -5,10 +5,14 @@ import addressparser from 'nodemailer/lib/addressparser';
 import { Config } from '../config/config';
 import { isLoopback } from '../config/loopback';
 import { log } from '../logging/log';
+import { OutsideService } from '../jobs/outside-service';
 import { Files } from '../storage/files';
 import { toHtml, toText } from './layout';
 import type { Message } from './message';
 import { Outbox } from './outbox';
+
+/** SMTP's answer from a server that is shutting down. */
+const CLOSING = 421;
 
 /** The id of our email that a Message-ID, In-Reply-To or References value names. */
 export function emailIdIn(header: string): string | undefined {
@@ -34,16 +38,27 @@ export function smtpOptions(smtpUrl: string): object {
   };
 }
 
-/** A refusal of this recipient or message is final. One of our own login or sender can be mended, so it is retried. */
-function isFinal(error: unknown): boolean {
-  const { responseCode = 0, command } = error as { responseCode?: number; command?: string };
-  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+interface SmtpError extends Error {
+  responseCode?: number;
+}
+
+/** Gives back a refusal of this recipient or message. Any other failure, of our own login too, stops every email. */
+async function handOver(smtpUrl: string, email: SendMailOptions): Promise<SmtpError | undefined> {
+  try {
+    await nodemailer.createTransport(smtpOptions(smtpUrl)).sendMail(email);
+    return undefined;
+  } catch (error) {
+    const { command = '', responseCode } = error as SmtpError & { command?: string };
+    if (['API', 'RCPT TO', 'DATA'].includes(command) && responseCode !== CLOSING) return error as SmtpError;
+    throw error;
+  }
 }
 
 /** Hands one email to the mail server, or to the outbox folder if there is none. */
 @Injectable()
 export class Courier {
   readonly outbox: Outbox;
+  readonly service = new OutsideService('mail_unavailable', 'mail server');
 
   constructor(
     private readonly config: Config,
@@ -57,14 +72,11 @@ export class Courier {
     const { SMTP_URL } = this.config.settings;
     const email = await this.compose(id, message);
     if (!SMTP_URL) return this.keep(id, email, message);
-    try {
-      await nodemailer.createTransport(smtpOptions(SMTP_URL)).sendMail(email);
-      return 'sent';
-    } catch (err) {
-      if (!isFinal(err)) throw err;
-      log.warn({ err, emailId: id }, 'the mail server refused an email');
-      return 'failed';
-    }
+    const err = await this.service.call(() => handOver(SMTP_URL, email));
+    if (!err) return 'sent';
+    if ((err.responseCode ?? 0) < 500) throw err;
+    log.warn({ err, emailId: id }, 'the mail server refused an email');
+    return 'failed';
   }
 
   private async keep(id: string, email: SendMailOptions, { to, action }: Message): Promise<Delivery> {

@@ -12,7 +12,7 @@ function factTable(facts: [string, string][]): string {
   const cell = 'padding:10px 0;border-top:1px solid #d4dce8;font-size:14px;vertical-align:top';
   const rows = facts.map(
     ([label, value]) =>
-      `<tr><td style="${cell};color:#5b6b82;padding-right:16px;overflow-wrap:normal">${lines(label)}</td>` +
+      `<tr><td style="${cell};color:#5b6b82;padding-right:16px;${label.length <= 20 ? 'white-space:nowrap' : 'overflow-wrap:normal'}">${lines(label)}</td>` +
       `<td align="right" style="${cell};color:#1a2744;font-weight:700">${lines(value)}</td></tr>`,
   );
   return `<table ${TABLE} width="100%" style="margin:0 0 16px;border-bottom:1px solid #d4dce8">${rows.join('')}</table>`;

@@ -1,25 +1,18 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { gateTo } from '../../testing/gate.js';
+import { startMailServer } from '../../testing/mail-server.js';
 import { PASSWORD, startServer, until } from '../../testing/server.js';
 import { CompaniesService } from '../companies/companies.service';
 import { smtpOptions } from './courier';
 
-const received = [];
-let refusal, server, admin;
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo: (_, __, done) => done(refusal && Object.assign(new Error('No'), { responseCode: refusal })),
-  onData: (stream, _, done) => simpleParser(stream).then((mail) => received.push(mail) && done()),
-});
+let smtp, gate, server, admin;
 
 beforeAll(async () => {
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  smtp = await startMailServer();
+  gate = await gateTo(smtp.url);
   server = await startServer({
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    SMTP_URL: gate.url,
+    LOG_LEVEL: 'silent',
     MAIL_FROM: 'jobs@example.com',
   });
   const account = { adminName: 'Ada', adminEmail: 'ada@example.com', password: PASSWORD };
@@ -30,31 +23,42 @@ beforeAll(async () => {
     await server.anyone.post('/auth/login', { email: account.adminEmail, password: PASSWORD }),
   );
 });
-afterAll(() => server.stop().then(() => smtp.close()));
+afterAll(() => server.stop().then(gate.refuse).then(smtp.stop));
 
 const invite = (email, name = 'Noor') => admin.post('/members', { name, email, role: 'recruiter' });
 const deliveryOf = async ({ id }) =>
   (await admin.get('/members')).items.find((member) => member.id === id).invitationDelivery;
 
 test('an email that is put off waits, goes out later, and keeps names as text', async () => {
-  refusal = 451;
+  smtp.refusal = 451;
   const member = await invite('noor@example.com', '<b>Noor</b>');
   await until(
     'a failed try',
     async () => (await server.sql('SELECT 1 FROM graphile_worker.jobs WHERE last_error IS NOT NULL')).length,
   );
   expect(await deliveryOf(member)).toBe('waiting');
-  refusal = undefined;
+  smtp.refusal = undefined;
   await server.hurry('send-email');
   await until('delivery', async () => (await deliveryOf(member)) === 'sent');
-  expect(received).toHaveLength(1);
-  expect(received[0].html).toContain('&lt;b&gt;Noor');
-  expect(received[0].text).toMatch(/\/invite\/[\w-]{16,}/);
+  expect(smtp.received).toHaveLength(1);
+  expect(smtp.received[0].html).toContain('&lt;b&gt;Noor');
+  expect(smtp.received[0].text).toMatch(/\/invite\/[\w-]{16,}/);
   expect(await server.db.email.count({ where: { content: { not: null } } })).toBe(0);
 });
 
+test('an email outwaits a mail server that is away without using up its tries, and /health says so', async () => {
+  gate.refuse();
+  const member = await invite('ivo@example.com');
+  const waiting = `SELECT FROM graphile_worker.jobs WHERE task_identifier = 'send-email' AND attempts = 0 AND run_at > now()`;
+  await until('the email to wait', async () => (await server.sql(waiting)).length);
+  expect(await server.anyone.get('/health')).toEqual({ status: 'ok', unavailable: ['mail server'] });
+  await gate.reopen();
+  await until('delivery', async () => (await deliveryOf(member)) === 'sent');
+  expect(await server.anyone.get('/health')).toEqual({ status: 'ok' });
+});
+
 test('an address that the mail server refuses for good is shown as not delivered', async () => {
-  refusal = 550;
+  smtp.refusal = 550;
   const member = await invite('nobody@example.com');
   await expect.poll(() => deliveryOf(member), { timeout: 20_000 }).toBe('failed');
 });

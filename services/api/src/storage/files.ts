@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { API_PREFIX, found, gone, Refusal } from '@hiring/shared/api';
+import { API_PREFIX, found, gone } from '@hiring/shared/api';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../config/config';
 import { Database, type InCompany } from '../database/database';
 import type { Db } from '../database/scope';
 import { defineJob, enqueue } from '../jobs/job';
 import { Jobs } from '../jobs/jobs';
-import { log } from '../logging/log';
+import { OutsideService } from '../jobs/outside-service';
 import { Vault } from '../secrets/vault';
 import { openFileStore, type FileStore } from './file-store';
 
@@ -21,11 +21,6 @@ export interface Download {
   mime: string;
 }
 
-function unavailable(err: unknown): never {
-  log.error({ err }, 'the file store failed');
-  throw new Refusal(503, 'storage_unavailable', 'The file store is not available. Try again shortly.');
-}
-
 /**
  * Private files. A file is written before the transaction that refers to it, and claimed inside it,
  * so no record points to a missing file, and a file whose record was never saved is swept away.
@@ -33,6 +28,7 @@ function unavailable(err: unknown): never {
 @Injectable()
 export class Files {
   readonly store: FileStore;
+  readonly service = new OutsideService('storage_unavailable', 'file store');
 
   constructor(
     private readonly config: Config,
@@ -49,7 +45,7 @@ export class Files {
   async put({ companyId }: InCompany, bytes: Uint8Array): Promise<string> {
     const key = `${companyId}/${randomUUID()}`;
     await this.database.of({ companyId }).storedFile.createMany({ data: { companyId, key } });
-    await this.store.write(key, bytes).catch(unavailable);
+    await this.service.call(() => this.store.write(key, bytes));
     return key;
   }
 
@@ -58,7 +54,7 @@ export class Files {
   }
 
   async read(key: string): Promise<Buffer> {
-    return found(await this.store.read(key).catch(unavailable), 'file');
+    return found(await this.service.call(() => this.store.read(key)), 'file');
   }
 
   /** Removes the files once the transaction is saved. */
@@ -92,11 +88,20 @@ export class Files {
       where: { claimed: false, createdAt: { lt: new Date(Date.now() - UNCLAIMED_MS) } },
       take: 5000,
     });
-    await this.removeNow(unclaimed.map(({ key }) => key));
+    // One that cannot go must not keep the others. The next sweep meets it again.
+    for (const { key } of unclaimed) await this.forget(key, this.store.remove(key)).catch(() => undefined);
   }
 
   private async removeNow(keys: string[]): Promise<void> {
-    for (const key of keys) await this.store.remove(key);
-    await this.database.unscoped.storedFile.deleteMany({ where: { key: { in: keys } } });
+    for (const key of keys)
+      await this.forget(
+        key,
+        this.service.call(() => this.store.remove(key)),
+      );
+  }
+
+  private async forget(key: string, removal: Promise<void>): Promise<void> {
+    await removal;
+    await this.database.unscoped.storedFile.deleteMany({ where: { key } });
   }
 }

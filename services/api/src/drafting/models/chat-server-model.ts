@@ -60,8 +60,15 @@ export class ChatServerModel implements LanguageModel {
 
   async write({ system, user, schema, maxTokens }: Task, listening: Listening): Promise<void> {
     const silence = watchSilence(this.patience);
-    const signal = AbortSignal.any([listening.signal, silence.signal]);
+    const frozen = new AbortController();
+    const signal = AbortSignal.any([listening.signal, silence.signal, frozen.signal]);
     let answered = false;
+    // A working server may be silent for minutes while it loads a model, but it still answers other calls.
+    const knocking = setInterval(() => {
+      void this.answersAtAll().then(
+        (alive) => alive || answered || frozen.abort(new ModelError('unreachable')),
+      );
+    }, this.patience.nextMs / 3);
     try {
       const reply = await this.request('/chat/completions', signal, {
         model: this.server.model ?? (await this.models(signal))[0],
@@ -75,12 +82,14 @@ export class ChatServerModel implements LanguageModel {
         stream: true,
       });
       answered = true;
+      clearInterval(knocking);
       await this.relay(reply, listening.onText, silence.heard);
     } catch (error) {
       signal.throwIfAborted();
       throw error instanceof ModelError ? error : new ModelError(answered ? 'cut_off' : 'unreachable');
     } finally {
       silence.end();
+      clearInterval(knocking);
     }
   }
 
@@ -94,6 +103,14 @@ export class ChatServerModel implements LanguageModel {
   }
 
   close(): void {}
+
+  private answersAtAll(): Promise<boolean> {
+    const options = { redirect: 'manual', signal: AbortSignal.timeout(2 * LOOK_MS) } as const;
+    return fetch(this.server.baseUrl, options).then(
+      ({ body }) => (void body?.cancel(), true),
+      () => false,
+    );
+  }
 
   private async relay(reply: Response, onText: Listening['onText'], heard: () => void): Promise<void> {
     let finish: string | undefined;
