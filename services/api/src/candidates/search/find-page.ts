@@ -1,11 +1,10 @@
 // The fastest way to a page depends on how common its words are. PostgreSQL cannot tell that for a prefix,
-// and the wrong way costs a hundred times more. So the first rows of the list are tested, and their hits decide:
-//   many:  go on down the list, testing each candidate's words;
-//   some:  take every match from the word index, and go down the list keeping those;
-//   none:  take the few matches from the word index, and sort them.
+// and the wrong way costs a hundred times more. So the first rows of the list are tested. If many are hits,
+// the testing goes on down the list. Otherwise every match is taken from the word index: a few are looked up
+// and sorted, and more become a filter on the list.
 import type { Db } from '../../database/scope';
 import { Prisma } from '../../generated/client';
-import { listingSql, readableSql, type Position, type Search } from './listing-sql';
+import { listingSql, placeSql, readableSql, type Position, type Search } from './listing-sql';
 import { wordQuery } from './words';
 
 const { sql } = Prisma;
@@ -13,6 +12,10 @@ const { sql } = Prisma;
 const SAMPLE_ROWS = 120;
 /** Testing goes on if, at the sample's hit rate, the page is full within this many rows. */
 const MAX_TESTED_ROWS = 250;
+
+/** Up to this many matches are looked up one by one. A list of some requisitions is longer to go down. */
+const FEW = 500;
+const FEW_IN_SCOPE = 1500;
 
 interface Wanted {
   search: Search;
@@ -43,15 +46,20 @@ async function testRows(db: Db, wanted: Wanted, rows: number): Promise<Tested> {
   return stoppedAt ? { hits, rest: { ...wanted, count: count - hits.length, after: stoppedAt } } : { hits };
 }
 
-function askWordIndex(db: Db, { search, words, count, after }: Wanted, isRare: boolean): Promise<Position[]> {
+function askWordIndex(db: Db, { search, words, count, after }: Wanted): Promise<Position[]> {
+  const pageOf = (rows: Prisma.Sql, condition: Prisma.Sql): Prisma.Sql => sql`
+    SELECT key, id FROM (${rows} OFFSET 0) l
+    WHERE ${condition} ${readableSql(sql`l.id`, words, search)} LIMIT ${count}::int`;
+  const lookedUp = sql`
+    SELECT place.* FROM matches m, LATERAL (${placeSql(search, after, sql`m."candidateId"`)} OFFSET 0) place
+    ORDER BY 1 DESC, 2 DESC`;
+  // IS TRUE keeps the matches from becoming a join, so they are a hashed filter.
+  const filtered = listingSql(search, after, (id) => sql`(${id} IN (TABLE matches)) IS TRUE`);
+  const areFew = sql`(SELECT count(*) FROM matches) <= ${search.requisitionIds ? FEW_IN_SCOPE : FEW}::int`;
   // The sub-select hides the words from the planner, which then always takes the word index.
-  const matches = sql`SELECT "candidateId" FROM "CandidateWords" WHERE words @@ (SELECT ${words}::tsquery)`;
-  // IS TRUE keeps the matches from becoming a join, so they are a hashed filter on the list.
-  const narrow = (id: Prisma.Sql): Prisma.Sql =>
-    isRare ? sql`${id} IN (${matches})` : sql`(${id} IN (${matches})) IS TRUE`;
   return db.sql<Position>`
-    SELECT key, id FROM (${listingSql(search, after, narrow)} OFFSET 0) l
-    WHERE TRUE ${readableSql(sql`l.id`, words, search)} LIMIT ${count}::int`;
+    WITH matches AS MATERIALIZED (SELECT "candidateId" FROM "CandidateWords" WHERE words @@ (SELECT ${words}::tsquery))
+    (${pageOf(lookedUp, areFew)}) UNION ALL (${pageOf(filtered, sql`NOT ${areFew}`)})`;
 }
 
 /** The next `count` candidates of a search, in its order. */
@@ -63,6 +71,6 @@ export async function findPage(db: Db, search: Search, count: number, after?: Po
   if (!sample.rest) return sample.hits;
   const isCommon = (sample.hits.length / SAMPLE_ROWS) * MAX_TESTED_ROWS >= sample.rest.count;
   const more = isCommon ? await testRows(db, sample.rest, MAX_TESTED_ROWS * 2) : { ...sample, hits: [] };
-  const rest = more.rest ? await askWordIndex(db, more.rest, sample.hits.length === 0) : [];
+  const rest = more.rest ? await askWordIndex(db, more.rest) : [];
   return [...sample.hits, ...more.hits, ...rest];
 }

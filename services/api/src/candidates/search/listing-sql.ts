@@ -1,4 +1,5 @@
 // The SQL for the candidates that pass a search's filters, in its order. Each order has an index.
+// OFFSET 0 keeps a sub-select a look-up by key. Weighing other joins would take longer than running it.
 import type { CandidateQuery } from '@hiring/shared/candidates';
 import { COMPANY } from '../../database/scope';
 import { Prisma } from '../../generated/client';
@@ -23,13 +24,16 @@ type Condition = Sql | false | undefined | null | '';
 
 const all = (conditions: Condition[]): Sql => join([sql`TRUE`, ...conditions.filter(Boolean)], ' AND ');
 
-/** One id is compared directly, which lets PostgreSQL read that requisition's index in order. */
-function among(column: Sql, ids: string[]): Sql {
-  return ids.length === 1 ? sql`${column} = ${ids[0]}::uuid` : sql`${column} = ANY(${ids}::uuid[])`;
-}
+/** The ids are hidden from the planner, which would otherwise look each one up in its statistics. */
+export const among = (alias: string, ids: string[] | null): Sql =>
+  all([ids && sql`(${raw(alias)}."requisitionId" IN (SELECT unnest((SELECT ${ids}::uuid[])))) IS TRUE`]);
 
-export function inScope(alias: string, { requisitionIds }: Search): Sql {
-  return all([requisitionIds && among(raw(`${alias}."requisitionId"`), requisitionIds)]);
+/** For applications that were found some other way. */
+export const inScope = (alias: string, { requisitionIds }: Search): Sql => among(alias, requisitionIds);
+
+/** For the list itself, which the planner may read by requisition. One id lets it read that index in order. */
+function scopeOfList({ requisitionIds: ids }: Search): Condition {
+  return ids && (ids.length === 1 ? sql`a."requisitionId" = ${ids[0]}::uuid` : sql`a."requisitionId" = ANY(${ids}::uuid[])`);
 }
 
 export function inStage(alias: string, { stageId }: Search): Sql {
@@ -82,8 +86,7 @@ function byApplication(search: Search): Listing {
   const { sort, requisitionIds } = search;
   const onePerCandidate = requisitionIds?.length === 1;
   const keyOf = sort === 'score' ? scoreOf : appliedAt;
-  const counts = (alias: string): Sql =>
-    all([inScope(alias, search), (sort === 'date' || onePerCandidate) && inStage(alias, search)]);
+  const counts = (alias: string): Sql => all([(sort === 'date' || onePerCandidate) && inStage(alias, search)]);
 
   const bestOwn = sql`(SELECT max(b.score) FROM "Application" b WHERE b."candidateId" = c.id AND ${inScope('b', search)})`;
   const score = !requisitionIds
@@ -92,7 +95,7 @@ function byApplication(search: Search): Listing {
       ? scoreOf('a')
       : bestOwn;
   return {
-    from: sql`"Application" a JOIN "Candidate" c ON c.id = a."candidateId"`,
+    from: sql`"Application" a, LATERAL (SELECT * FROM "Candidate" WHERE id = a."candidateId" OFFSET 0) c`,
     key: keyOf('a'),
     id: sql`a."candidateId"`,
     conditions: [
@@ -101,29 +104,38 @@ function byApplication(search: Search): Listing {
       scoreCondition(score, search),
       !onePerCandidate && sort === 'score' && hasApplicationInStage(search),
       !onePerCandidate &&
-        sql`NOT EXISTS (SELECT FROM "Application" o WHERE o."candidateId" = a."candidateId" AND ${counts('o')}
-          AND (${keyOf('o')}, o."requisitionId") > (${keyOf('a')}, a."requisitionId"))`,
+        sql`NOT EXISTS (SELECT FROM "Application" o WHERE o."candidateId" = a."candidateId" 
+          AND ${inScope('o', search)} AND ${counts('o')}
+          AND (${keyOf('o')}, o."requisitionId") > (${keyOf('a')}, a."requisitionId") OFFSET 0)`,
     ],
   };
 }
 
-/** Selects `key` and `id`, in order, from just after a position. `narrow` adds a condition on the candidate's id. */
-export function listingSql(search: Search, after?: Position, narrow?: (id: Sql) => Sql): Sql {
+function select(search: Search, after: Position | undefined, narrow: (id: Sql) => Condition[]): Sql {
   const needsApplications = search.requisitionIds || (search.stageId && search.sort === 'date');
   const { from, key, id, conditions } = (needsApplications ? byApplication : byCandidate)(search);
   const keyType = raw(search.sort === 'score' ? 'int' : 'timestamptz');
   const later = after && sql`(${key}, ${id}) < (${after.key}::${keyType}, ${after.id}::uuid)`;
   return sql`
     SELECT ${key} AS key, ${id} AS id FROM ${from}
-    WHERE ${all([...profileConditions(search), ...conditions, later, narrow?.(id)])}
-    ORDER BY ${key} DESC, ${id} DESC`;
+    WHERE ${all([...profileConditions(search), ...conditions, later, ...narrow(id)])}`;
+}
+
+/** Selects `key` and `id`, in order, from just after a position. `narrow` adds a condition on the candidate's id. */
+export function listingSql(search: Search, after?: Position, narrow?: (id: Sql) => Sql): Sql {
+  return sql`${select(search, after, (id) => [scopeOfList(search), narrow?.(id)])} ORDER BY 1 DESC, 2 DESC`;
+}
+
+/** The row of the listing that one candidate has, if any. */
+export function placeSql(search: Search, after: Position | undefined, candidateId: Sql): Sql {
+  return select(search, after, (id) => [inScope('a', search), sql`${id} = ${candidateId}`]);
 }
 
 /** For a hiring manager, the words must also be among those that one of their applications lets them read. */
 export function readableSql(id: Sql, words: string, { ownIds }: Search): Sql {
   if (!ownIds) return empty;
   return sql`AND (
-    SELECT bool_or(coalesce(n.words @@ ${words}::tsquery, TRUE))
-    FROM "Application" r LEFT JOIN "ApplicationWords" n ON n."applicationId" = r.id
-    WHERE r."candidateId" = ${id} AND r."requisitionId" = ANY(${ownIds}::uuid[]))`;
+    SELECT bool_or(coalesce((SELECT words @@ ${words}::tsquery FROM "ApplicationWords" WHERE "applicationId" = r.id), TRUE))
+    FROM "Application" r
+    WHERE r."candidateId" = ${id} AND ${among('r', ownIds)})`;
 }

@@ -13,7 +13,7 @@ import type { Caller } from '../../http/caller';
 import { ownRequisitionIds, ownRequisitions, ownRequisitionsSql } from '../../requisitions/visibility';
 import { firstStage } from '../../stages/pipeline';
 import { findPage } from './find-page';
-import { inScope, inStage, type Search } from './listing-sql';
+import { among, inScope, inStage, type Search } from './listing-sql';
 
 type Row = z.input<typeof candidateRowSchema>;
 
@@ -21,10 +21,6 @@ const CURSOR_KEYS = {
   date: z.object({ key: z.iso.datetime().transform((text) => new Date(text)), id: z.guid() }),
   score: z.object({ key: z.int().min(-1).max(100), id: z.guid() }),
 };
-
-function isOwn(ownIds: string[] | null): Prisma.Sql {
-  return ownIds ? Prisma.sql`a."requisitionId" = ANY(${ownIds}::uuid[])` : Prisma.sql`TRUE`;
-}
 
 async function searchFor(db: Db, caller: Caller, query: CandidateQuery): Promise<Search> {
   const { requisitionId, scoreMin = 0, scoreMax = 100 } = query;
@@ -53,7 +49,7 @@ function rowsOf(db: Db, search: Search, ids: string[]): Promise<Row[]> {
             'stageKind', (SELECT kind FROM "Stage" WHERE id = a."stageId"))
           ORDER BY a.score DESC NULLS LAST, a."appliedAt" DESC
         ) FILTER (WHERE ${inScope('a', search)} AND ${inStage('a', search)}))[1] AS application
-      FROM "Application" a WHERE a."candidateId" = c.id AND ${isOwn(search.ownIds)}
+      FROM "Application" a WHERE a."candidateId" = c.id AND ${among('a', search.ownIds)}
     ) theirs
     ORDER BY page.place`;
 }

@@ -71,6 +71,12 @@ test(
   async () => {
     const company = await server.newCompany();
     const { requisitionIds } = await loadCandidates(server, company, 1500);
+    // Many matches, and none of them near the head of the list.
+    await server.sql(
+      `UPDATE "CandidateWords" SET words = words || 'veteran' WHERE "candidateId" IN (
+        SELECT id FROM "Candidate" WHERE "companyId" = $1 ORDER BY "createdAt" LIMIT 700)`,
+      company.id,
+    );
     const where = { companyId: company.id };
     const people = await server.db.candidate.findMany({ where, include: { applications: true } });
     const rows = await server.sql(
@@ -116,7 +122,7 @@ test(
         { arbitrary: fc.constantFrom(...values), weight: 1 },
       );
     const searches = fc.record({
-      q: fc.constantFrom(undefined, COMMON_WORDS[15], wordAt(300), wordAt(700), wordAt(9000), 'kaka'),
+      q: fc.constantFrom(undefined, COMMON_WORDS[15], wordAt(300), wordAt(700), wordAt(9000), 'kaka', 'veteran'),
       skills: maybe(...SKILLS.slice(0, 3)),
       minYears: maybe(3, 10),
       education: maybe(...EDUCATION_LEVELS),
