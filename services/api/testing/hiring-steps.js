@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 export function upload(bytes, fileName, fields = {}) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
@@ -7,9 +9,8 @@ export function upload(bytes, fileName, fields = {}) {
 
 /** The steps of a hire, for tests that start somewhere along it. Each takes what the one before returns. */
 export function hiringSteps({ admin, recruiter, manager }, { anyone, mailedLink, address, inDays, until }) {
-  let departments = 0;
   const steps = {
-    department: (budgetHeadcount = 50, name = `Department ${++departments}`) =>
+    department: (budgetHeadcount = 50, name = `Department ${randomUUID().slice(0, 6)}`) =>
       admin.post('/departments', { name, budgetHeadcount }),
 
     draftRequisition: async (fields = {}, by = recruiter) =>

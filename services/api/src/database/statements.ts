@@ -23,11 +23,13 @@ types.setTypeParser(pg.types.builtins.DATE, (day) => new Date(day));
 types.setTypeParser(pg.types.builtins.NUMERIC, (amount) => new Prisma.Decimal(amount));
 types.setTypeParser(pg.types.builtins.INT8, BigInt);
 
+/** Each takes memory in every connection, so a statement's rarer variants go unprepared. */
+const MOST_PREPARED = 250;
 const names = new Map<string, string>();
 
-function nameOf(text: string): string {
-  if (!names.has(text)) names.set(text, `s${names.size}`);
-  return names.get(text) as string;
+function nameOf(text: string): string | undefined {
+  if (!names.has(text) && names.size < MOST_PREPARED) names.set(text, `s${names.size}`);
+  return names.get(text);
 }
 
 export function statementsOn(run: Runner, companyId: string): Statements {

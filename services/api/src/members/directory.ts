@@ -1,5 +1,5 @@
 import { invalid, notFound } from '@hiring/shared/api';
-import type { Db } from '../database/scope';
+import { COMPANY, type Db } from '../database/scope';
 
 /** A look-up of these members' names, from one query. */
 export async function memberNames(
@@ -8,7 +8,8 @@ export async function memberNames(
 ): Promise<(id: string | null | undefined) => string | null> {
   const wanted = [...new Set(ids)].filter((id) => typeof id === 'string');
   const members = wanted.length
-    ? await db.member.findMany({ where: { id: { in: wanted } }, select: { id: true, name: true } })
+    ? await db.prepared<{ id: string; name: string }>`
+        SELECT id, name FROM "Member" WHERE "companyId" = ${COMPANY} AND id = ANY (${wanted}::uuid[])`
     : [];
   const names = new Map<unknown, string>(members.map(({ id, name }) => [id, name]));
   return (id) => names.get(id) ?? null;

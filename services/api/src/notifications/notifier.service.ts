@@ -1,8 +1,9 @@
 import { channelsFor, type Preferences, type Topic } from '@hiring/shared/notifications';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../config/config';
-import type { Db } from '../database/scope';
+import { COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
+import type { Member } from '../generated/client';
 import { Mail } from '../mail/mail';
 import type { Message } from '../mail/message';
 
@@ -41,7 +42,9 @@ export class NotifierService {
   ): Promise<void> {
     const ids = to.filter((id) => typeof id === 'string').filter((id) => id !== except);
     if (ids.length === 0) return;
-    const members = await db.member.findMany({ where: { id: { in: ids }, active: true } });
+    const members = await db.prepared<Pick<Member, 'id' | 'companyId' | 'name' | 'email' | 'notifications'>>`
+      SELECT id, "companyId", name, email, notifications FROM "Member"
+      WHERE "companyId" = ${COMPANY} AND id = ANY (${ids}::uuid[]) AND active`;
     const wanting = (channel: 'inbox' | 'email'): typeof members =>
       members.filter((member) => channelsFor(member.notifications as Preferences, topic)[channel]);
 

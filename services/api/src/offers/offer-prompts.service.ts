@@ -7,7 +7,6 @@ import { COMPANY, type Db } from '../database/scope';
 import { Prisma } from '../generated/client';
 import { HomeService, type HomePart } from '../home/home.service';
 import type { Caller } from '../http/caller';
-import { onboardingStarted } from './onboarding-started';
 import { readinessOf } from './readiness';
 import { offerPath, WITH_APPLICATION, type OfferRow } from './rows';
 
@@ -15,6 +14,7 @@ const MOST = 20;
 /** A company that does not use onboarding is not asked about it for ever. */
 const ONBOARDING_PROMPT_DAYS = 14;
 
+type Todo = NonNullable<HomePart['todos']>[number];
 type Prompt = [title: string, detail: string] | undefined;
 
 function draftPrompt(offer: OfferRow, caller: Caller): Prompt {
@@ -31,60 +31,65 @@ function draftPrompt(offer: OfferRow, caller: Caller): Prompt {
   return [`Send the offer to ${candidate.name}`, dotted(requisition.title, 'ready to send')];
 }
 
-function signedPrompt({ application }: OfferRow, isOnboarding: boolean): Prompt {
-  const title = `Offer signed by ${application.candidate.name}`;
-  if (application.hiredAt) return isOnboarding ? undefined : [title, 'Start onboarding'];
-  return [title, isOnboarding ? 'Mark as hired' : 'Mark as hired and start onboarding'];
+const todoOf = (offer: { id: string }, [title, detail]: [string, string]): Todo => ({
+  kind: 'offer',
+  title,
+  detail,
+  path: offerPath(offer),
+});
+
+const NOT_REJECTED = Prisma.sql`(SELECT kind FROM "Stage" WHERE id = a."stageId") <> 'rejected'`;
+
+async function draftTodos(db: Db, caller: Caller): Promise<Todo[]> {
+  // Ids first: most visits to Home find none, and each include is a query even then.
+  const due = await db.prepared<{ id: string }>`
+    SELECT o.id FROM "Offer" o, LATERAL (SELECT * FROM "Application" WHERE id = o."applicationId" OFFSET 0) a
+    WHERE o."companyId" = ${COMPANY} AND o.status = 'draft' AND o."pdfKey" IS NOT NULL AND ${NOT_REJECTED} AND (
+      ${caller.id}::uuid = ANY (o."authorIds") AND (o.approval <> 'none' OR o."countersignedAt" IS NOT NULL)
+      OR ${can(caller, 'administer')} AND o."countersignedAt" IS NULL AND o.letter -> 'requiresCountersignature' = 'true')
+    ORDER BY o.id DESC LIMIT ${MOST}`;
+  if (due.length === 0) return [];
+  const offers = await db.offer.findMany({
+    where: { id: { in: due.map(({ id }) => id) } },
+    include: WITH_APPLICATION,
+    orderBy: { id: 'desc' },
+  });
+  return offers.flatMap((offer) => {
+    const prompt = draftPrompt(offer, caller);
+    return prompt ? todoOf(offer, prompt) : [];
+  });
 }
 
-/** Ids alone, since most visits to Home find none. */
-function dueOffers(db: Db, caller: Caller): Promise<{ id: string }[]> {
-  const isAdmin = can(caller, 'administer');
+async function signedTodos(db: Db, caller: Caller): Promise<Todo[]> {
   const me = Prisma.sql`${caller.id}::uuid`;
-  const signed = Prisma.sql`o.status = 'signed' AND o."voidedAt" IS NULL
-    AND (a."hiredAt" IS NULL OR o."signedAt" > ${subDays(new Date(), ONBOARDING_PROMPT_DAYS)})
-    AND (${isAdmin} OR o."senderId" = ${me} OR (SELECT "recruiterId" FROM "Requisition" WHERE id = a."requisitionId") = ${me})`;
-  const cleared = Prisma.sql`${me} = ANY (o."authorIds") AND (o.approval <> 'none' OR o."countersignedAt" IS NOT NULL)`;
-  const toCountersign = Prisma.sql`${isAdmin} AND o."countersignedAt" IS NULL
-    AND o.letter -> 'requiresCountersignature' = 'true'`;
-  return db.prepared`
-    SELECT o.id FROM "Offer" o,
-      LATERAL (SELECT * FROM "Application" WHERE id = o."applicationId" OFFSET 0) a
-    WHERE o."companyId" = ${COMPANY} AND o.status IN ('signed', 'draft') AND o."pdfKey" IS NOT NULL
-      AND (${signed} OR o.status = 'draft' AND (${cleared} OR ${toCountersign}))
-      AND (SELECT kind FROM "Stage" WHERE id = a."stageId") <> 'rejected'
+  // Nearly all signed offers are of earlier hires, which the two indexes rule out by themselves.
+  const offers = await db.prepared<{ id: string; name: string; isHired: boolean; isOnboarding: boolean }>`
+    SELECT o.id, (SELECT name FROM "Candidate" WHERE id = a."candidateId"), a."isHired", a."isOnboarding"
+    FROM (
+      SELECT id, "applicationId", "senderId" FROM "Offer"
+      WHERE "companyId" = ${COMPANY} AND status = 'signed' AND "voidedAt" IS NULL
+        AND ("signedAt" > ${subDays(new Date(), ONBOARDING_PROMPT_DAYS)} OR "applicationId" NOT IN (
+          SELECT id FROM "Application" WHERE "companyId" = ${COMPANY} AND "hiredAt" IS NOT NULL))
+      OFFSET 0
+    ) o, LATERAL (
+      SELECT *, "hiredAt" IS NOT NULL AS "isHired",
+        EXISTS (SELECT FROM "Onboarding" WHERE "companyId" = ${COMPANY} AND "applicationId" = o."applicationId") AS "isOnboarding"
+      FROM "Application" WHERE id = o."applicationId" OFFSET 0
+    ) a
+    WHERE NOT (a."isHired" AND a."isOnboarding") AND ${NOT_REJECTED} AND (${can(caller, 'administer')}
+      OR o."senderId" = ${me} OR (SELECT "recruiterId" FROM "Requisition" WHERE id = a."requisitionId") = ${me})
     ORDER BY o.id DESC LIMIT ${MOST}`;
+  return offers.map((offer) => {
+    const toHire = offer.isOnboarding ? 'Mark as hired' : 'Mark as hired and start onboarding';
+    return todoOf(offer, [`Offer signed by ${offer.name}`, offer.isHired ? 'Start onboarding' : toHire]);
+  });
 }
 
 /** What offers ask of a recruiter or an admin on Home. */
 @Injectable()
 export class OfferPromptsService {
   constructor(home: HomeService) {
-    home.include((db, caller) => this.promptsFor(db, caller));
-  }
-
-  private async promptsFor(db: Db, caller: Caller): Promise<HomePart> {
-    if (!can(caller, 'recruit')) return {};
-    const due = await dueOffers(db, caller);
-    if (due.length === 0) return {};
-    const offers = await db.offer.findMany({
-      where: { id: { in: due.map(({ id }) => id) } },
-      include: WITH_APPLICATION,
-      orderBy: { id: 'desc' },
-    });
-    const started = await onboardingStarted(
-      db,
-      offers.map(({ applicationId }) => applicationId),
-    );
-    const todos = offers.flatMap((offer) => {
-      const prompt =
-        offer.status === 'draft'
-          ? draftPrompt(offer, caller)
-          : signedPrompt(offer, started.has(offer.applicationId));
-      return prompt
-        ? { kind: 'offer' as const, title: prompt[0], detail: prompt[1], path: offerPath(offer) }
-        : [];
-    });
-    return { todos };
+    for (const todos of [signedTodos, draftTodos])
+      home.include(async (db, caller) => (can(caller, 'recruit') ? { todos: await todos(db, caller) } : {}));
   }
 }

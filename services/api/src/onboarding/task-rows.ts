@@ -10,7 +10,7 @@ export async function readTasks(
   where: Prisma.Sql,
   limit = MAX_TASKS,
 ): Promise<OnboardingTask[]> {
-  const rows = await db.sql<Omit<OnboardingTask, 'actions'>>`
+  const rows = await db.prepared<Omit<OnboardingTask, 'actions'>>`
     SELECT t.id, t."applicationId", t.title, t."ownerId", to_char(t.due, 'YYYY-MM-DD') AS due, t.done,
            c.id AS "candidateId", c.name AS "candidateName", m.name AS "ownerName"
     FROM "OnboardingTask" t
