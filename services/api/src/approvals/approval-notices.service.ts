@@ -7,6 +7,7 @@ import { NotifierService, type Notice } from '../notifications/notifier.service'
 import type { NamedRoster } from './roster';
 
 const nounOf = ({ kind }: Approval): string => SUBJECT_LABELS[kind].toLowerCase();
+const detailOf = ({ detail }: Approval): string => (detail ? ` (${detail})` : '');
 
 /** What people are told about an approval. */
 @Injectable()
@@ -18,7 +19,7 @@ export class ApprovalNoticesService {
       topic: 'approval_asked',
       to,
       title: `Approval needed: ${row.title}`,
-      body: `${nameOf(row.requesterId)} asks you to decide this ${nounOf(row)}. ${row.detail}`,
+      body: `${nameOf(row.requesterId)} asks you to decide this ${nounOf(row)}${detailOf(row)}.`,
     });
   }
 
@@ -59,8 +60,8 @@ export class ApprovalNoticesService {
       to: row.askedIds,
       title: `Still waiting: ${row.title}`,
       body: nudgedBy
-        ? `${nudgedBy} is waiting for your decision. ${row.detail}`
-        : `This ${nounOf(row)} has waited ${REMIND_AFTER_DAYS} days or more for your decision. ${row.detail}`,
+        ? `${nudgedBy} is waiting for your decision${detailOf(row)}.`
+        : `This ${nounOf(row)} has waited ${REMIND_AFTER_DAYS} days or more for your decision${detailOf(row)}.`,
     });
   }
 

@@ -15,7 +15,13 @@ import { peopleIn, summaryOf, viewOf } from './approval-view';
 import { readRoster } from './roster';
 
 const TODOS_ON_HOME = 5;
-const TODO_VERBS = { requisition: 'Approve', change: 'Review', offer: 'Review' };
+
+/** An offer's title starts with a common noun, and a request's with the job's name. */
+function todoTitle({ kind, title }: Pick<Row, 'kind' | 'title'>): string {
+  return kind === 'offer'
+    ? `Review ${title.replace(/^Offer/, 'offer')}`
+    : `${kind === 'change' ? 'Review' : 'Approve'} ${title}`;
+}
 
 function inView(view: ApprovalView, { id }: Caller): Prisma.ApprovalWhereInput {
   return { waiting: { askedIds: { has: id } }, mine: { authorIds: { has: id } }, all: {} }[view];
@@ -62,7 +68,7 @@ export class QueueService {
         const days = differenceInDays(new Date(), askedAt);
         return {
           kind: 'approval',
-          title: `${TODO_VERBS[kind]} ${title}`,
+          title: todoTitle({ kind, title }),
           detail: dotted(detail, days > 0 && `waiting ${counted(days, 'day')}`),
           path,
         };

@@ -3,6 +3,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import { Config } from '../config/config';
+import { CONNECTIONS } from '../config/connections';
 import { PrismaClient, type Prisma } from '../generated/client';
 import { transactionOver } from './errors';
 import { loans, openPool, type Loan } from './pool';
@@ -30,7 +31,7 @@ export class Database implements OnApplicationShutdown {
 
   constructor(config: Config) {
     // Statements that a transaction starts together are sent together.
-    this.pool = openPool(config, 16, { pipeline: true });
+    this.pool = openPool(config, CONNECTIONS.calls, { pipeline: true });
     this.unscoped = new PrismaClient({
       adapter: new PrismaPg(this.pool),
       // Any other format takes a stack trace for every query.
