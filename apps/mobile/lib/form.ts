@@ -11,6 +11,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { revealFieldErrors } from './field-errors';
 import { showFailure } from './toast';
 
 export interface Bound<Value> {
@@ -53,9 +54,10 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const shown = useRef(new Set<string>());
   const saving = useRef(false);
 
-  /** The field may be out of sight, so there is a message too, in full if no field shows the cause. */
+  /** There is a message too, in full if no field shows the cause. */
   function report(problems: Record<string, string | undefined>, otherwise?: unknown): void {
     const names = Object.keys(problems);
+    revealFieldErrors();
     const isShown = (name: string): boolean =>
       [...shown.current].some((each) => `${each}.`.startsWith(`${name}.`));
     showFailure(names.some(isShown) ? CHECK_FIELDS : (otherwise ?? problems[names[0] ?? ''] ?? CHECK_FIELDS));

@@ -1,7 +1,7 @@
 import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 const light = {
@@ -13,10 +13,12 @@ const light = {
   title: '#1a2744',
   body: '#334155',
   quiet: '#55657c',
+  faint: '#aab6c7',
   accent: '#4a7fd4',
   accentSoft: '#9dbcf0',
   action: '#3263b0',
   onAction: '#ffffff',
+  onBrand: '#ffffff',
   good: '#166534',
   waiting: '#92400e',
   bad: '#b91c1c',
@@ -35,10 +37,12 @@ const dark: Colors = {
   title: '#f0f4f8',
   body: '#c8d4e3',
   quiet: '#8b9cb3',
+  faint: '#56647a',
   accent: '#6b9ae8',
   accentSoft: '#a9c3f2',
   action: '#6b9ae8',
   onAction: '#080d18',
+  onBrand: '#ffffff',
   good: '#86efac',
   waiting: '#fcd34d',
   bad: '#fca5a5',
@@ -48,14 +52,17 @@ const dark: Colors = {
 /** What a state means, and so its colour. */
 export type Tone = 'good' | 'waiting' | 'bad' | 'action' | 'quiet';
 
-/** The same in both schemes, under white text. */
-export const BRAND = { gradient: ['#3263b0', '#3a6cc0', '#1a2744'], text: '#ffffff' } as const;
+/** The same in both schemes, under `onBrand` text. */
+export const BRAND = {
+  gradient: ['#3263b0', '#3a6cc0', '#1a2744'],
+  avatar: ['#3f72c4', '#243c6b'],
+} as const;
 
 export const space = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 } as const;
 export const radius = { sm: 10, field: 14, card: 20, sheet: 24, pill: 999 } as const;
 export const TARGET = 44;
 export const CONTENT_WIDTH = 720;
-export const RAIL_FROM_WIDTH = 900;
+const RAIL_FROM_WIDTH = 900;
 
 export const font = { regular: 'JakartaRegular', medium: 'JakartaSemiBold', bold: 'JakartaBold' } as const;
 export const FONT_FILES = {
@@ -69,6 +76,11 @@ export const tint = (color: string): string => `${color}14`;
 
 export function useIsDark(): boolean {
   return useColorScheme() === 'dark';
+}
+
+/** A tablet or a desktop, where the tabs become a side rail. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= RAIL_FROM_WIDTH;
 }
 
 export function useColors(): Colors {

@@ -8,7 +8,7 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
   return (
     <LinearGradient
       aria-hidden
-      colors={BRAND.gradient}
+      colors={BRAND.avatar}
       style={{
         width: size,
         height: size,
@@ -17,7 +17,7 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
         justifyContent: 'center',
       }}
     >
-      <Txt kind="strong" allowFontScaling={false} style={{ color: BRAND.text, fontSize: size * 0.34 }}>
+      <Txt kind="strong" color="onBrand" allowFontScaling={false} style={{ fontSize: size * 0.34 }}>
         {(letters.length > 2 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase()}
       </Txt>
     </LinearGradient>

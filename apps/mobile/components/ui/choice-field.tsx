@@ -31,6 +31,8 @@ interface OptionSheetProps<Value> {
   onPick: (value: Value) => void;
   onClose: () => void;
   footer?: ReactNode;
+  /** Says what to do while there are no options at all. */
+  whenNone?: string;
 }
 
 /** The list behind a choice field or a filter chip. A long one can be searched. */
@@ -38,6 +40,7 @@ export function OptionSheet<Value>({
   options,
   chosen,
   onPick,
+  whenNone = 'Nothing to choose from yet.',
   ...sheet
 }: OptionSheetProps<Value>): ReactElement {
   const [search, setSearch] = useState('');
@@ -60,7 +63,7 @@ export function OptionSheet<Value>({
           />
         ))}
       </Column>
-      {matches.length === 0 && <Txt color="quiet">Nothing to choose from.</Txt>}
+      {matches.length === 0 && <Txt color="quiet">{options.length > 0 ? 'Nothing matches.' : whenNone}</Txt>}
       {matches.length > MOST_SHOWN && (
         <Txt kind="quiet">Search to see the other {matches.length - MOST_SHOWN}.</Txt>
       )}
@@ -147,7 +150,8 @@ export function ChipField<Value>({ options, value, onChange, ...field }: ChoiceP
             key={option.label}
             label={option.label}
             selected={option.value === value}
-            onPress={() => field.disabled || onChange(option.value)}
+            disabled={field.disabled}
+            onPress={() => onChange(option.value)}
           />
         ))}
       </Row>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useMe } from '@/lib/me';
 import { ClockInput, type ClockInputProps } from './clock-input';
 import type { FieldProps } from './field-frame';
+import { useErrorMark } from './field-scroller';
 import { Column, Row } from './layout';
 import { Txt } from './txt';
 
@@ -38,7 +39,7 @@ export function InstantField({ label, hint, error, value, onChange, disabled }: 
   }
 
   return (
-    <Column gap="xs">
+    <Column ref={useErrorMark(error)} gap="xs">
       <Row top gap="gap">
         <Column style={{ flex: 4 }}>
           <ClockInput

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { TextStyle, ViewStyle } from 'react-native';
 import { font, radius, space, useColors } from '@/lib/theme';
+import { useErrorMark } from './field-scroller';
 import { Icon, type IconName } from './icon';
 import { Column, Tap } from './layout';
 import { Txt } from './txt';
@@ -24,7 +25,7 @@ export function FieldFrame({
 }: FieldProps & { children: ReactNode }): ReactElement {
   const note = error ?? hint;
   return (
-    <Column gap="xs" grow={grow}>
+    <Column ref={useErrorMark(error)} gap="xs" grow={grow}>
       <Txt kind="label">{label}</Txt>
       {children}
       {note ? (

@@ -10,6 +10,8 @@ interface FormPageProps<Values> {
   /** Gets the validated values. If it rejects, the objections stand under their fields. */
   onSave: (values: Values) => Promise<unknown>;
   saveLabel?: string;
+  /** Holds Save back while something that the form needs is still arriving. */
+  waiting?: boolean;
   /** To the right of the title. */
   actions?: ReactNode;
   /** Another button, to the left of Save. */
@@ -24,6 +26,7 @@ export function FormPage<Values>({
   form,
   onSave,
   saveLabel = 'Save',
+  waiting,
   before,
   readOnly,
   ...page
@@ -32,7 +35,14 @@ export function FormPage<Values>({
   const footer = (
     <>
       {before}
-      <Button label={saveLabel} grow writes busy={form.busy} onPress={form.submit(onSave)} />
+      <Button
+        label={saveLabel}
+        grow
+        writes
+        disabled={waiting}
+        busy={form.busy}
+        onPress={form.submit(onSave)}
+      />
     </>
   );
   return <Page {...page} footer={!readOnly && footer} />;

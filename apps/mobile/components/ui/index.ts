@@ -4,6 +4,7 @@ export * from './card';
 export * from './choice-field';
 export * from './date-fields';
 export * from './field-frame';
+export * from './field-scroller';
 export * from './form-page';
 export * from './form-sheet';
 export * from './icon';

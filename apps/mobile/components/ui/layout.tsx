@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   Pressable,
   View,
@@ -14,6 +14,7 @@ interface BoxProps extends ViewProps {
   gap?: keyof typeof space | 0;
   /** Takes the rest of its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = 'gap', grow, style, ...props }: BoxProps): ReactElement {

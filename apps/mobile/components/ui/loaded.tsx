@@ -1,6 +1,7 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { isDenied } from '@/lib/cache';
+import { goBack } from '@/lib/navigation';
 import { space } from '@/lib/theme';
 import { messageOf } from '@/lib/toast';
 import { Prompt, type PromptProps } from './notice';
@@ -20,9 +21,19 @@ export function Spinner(): ReactElement {
 /** What stands in for data that is not there: it is loading, or it failed. */
 export function NotLoaded({ query }: { query: Readable<unknown> }): ReactElement {
   if (!query.error) return <Spinner />;
+  if (isDenied(query.error)) {
+    return (
+      <Prompt
+        icon="lock-closed-outline"
+        title="This is not available"
+        message={messageOf(query.error)}
+        action={{ label: 'Go back', look: 'plain', onPress: goBack }}
+      />
+    );
+  }
   return (
     <Prompt
-      icon={isDenied(query.error) ? 'lock-closed-outline' : 'cloud-offline-outline'}
+      icon="cloud-offline-outline"
       tone="waiting"
       title="This could not be loaded"
       message={messageOf(query.error)}

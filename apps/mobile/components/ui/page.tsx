@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
 import { refreshAll } from '@/lib/queries';
-import { CONTENT_WIDTH, space, useColors } from '@/lib/theme';
+import { CONTENT_WIDTH, radius, space, useColors, useIsWide } from '@/lib/theme';
 import { IconButton } from './button';
+import { FieldScroller } from './field-scroller';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline-banner';
 import { Txt } from './txt';
@@ -17,13 +18,10 @@ export const pageStyles = StyleSheet.create({
   readable: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   content: { padding: space.md, paddingBottom: space.xl, gap: space.gap },
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 260 },
-  floating: {
-    position: 'absolute',
-    right: space.md,
-    bottom: space.md,
-    borderRadius: 999,
-    boxShadow: '0 6px 16px #0b122040',
-  },
+  corner: { position: 'absolute', bottom: 0, padding: space.md, alignItems: 'flex-end' },
+  floating: { borderRadius: radius.pill, boxShadow: '0 6px 16px #0b122040' },
+  footer: { paddingHorizontal: space.md, paddingVertical: space.gap },
+  wideButtons: { alignSelf: 'flex-end', minWidth: 320, maxWidth: '100%' },
 });
 
 export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
@@ -53,6 +51,7 @@ export function Page({ title, actions, footer, floating, scroll = true, children
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh();
+  const isWide = useIsWide();
   const isTab = title === undefined;
   const bar = { backgroundColor: colors.card, borderColor: colors.line };
   return (
@@ -71,7 +70,11 @@ export function Page({ title, actions, footer, floating, scroll = true, children
             <Txt kind="heading" role="heading" numberOfLines={1} grow>
               {title}
             </Txt>
-            {actions}
+            {actions && (
+              <Row gap={0} style={{ paddingRight: space.xs }}>
+                {actions}
+              </Row>
+            )}
           </Row>
         )}
       </View>
@@ -79,9 +82,8 @@ export function Page({ title, actions, footer, floating, scroll = true, children
       <InsidePage value>
         <View role="main" style={[pageStyles.fill, !scroll && pageStyles.readable]}>
           {scroll ? (
-            <ScrollView
+            <FieldScroller
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               refreshControl={Platform.OS === 'web' ? undefined : <RefreshControl {...pull} />}
               contentContainerStyle={[
                 pageStyles.readable,
@@ -90,17 +92,21 @@ export function Page({ title, actions, footer, floating, scroll = true, children
               ]}
             >
               {children}
-            </ScrollView>
+            </FieldScroller>
           ) : (
             children
           )}
-          {floating && <View style={pageStyles.floating}>{floating}</View>}
+          {floating && (
+            <View pointerEvents="box-none" style={[pageStyles.readable, pageStyles.corner]}>
+              <View style={pageStyles.floating}>{floating}</View>
+            </View>
+          )}
         </View>
         {footer && (
           <View style={{ ...bar, borderTopWidth: 1, paddingBottom: isTab ? 0 : insets.bottom }}>
-            <Row style={[pageStyles.readable, { paddingHorizontal: space.md, paddingVertical: space.gap }]}>
-              {footer}
-            </Row>
+            <View style={[pageStyles.readable, pageStyles.footer]}>
+              <Row style={isWide && pageStyles.wideButtons}>{footer}</Row>
+            </View>
           </View>
         )}
       </InsidePage>
@@ -121,7 +127,7 @@ export function Headline({ kicker, title, detail, aside }: HeadlineProps): React
     <Row gap="gap" style={{ marginTop: kicker ? space.sm : 0 }}>
       <Column gap="xs" grow>
         {kicker && (
-          <Txt kind="kicker" color="action">
+          <Txt kind="kicker" color="action" numberOfLines={1}>
             {kicker}
           </Txt>
         )}

@@ -30,15 +30,22 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   selected?: boolean;
+  disabled?: boolean;
   /** After the label: `chevron-down` if it opens a choice, `close` if it clears one. */
   icon?: IconName;
 }
 
-export function Chip({ label, onPress, selected, icon }: ChipProps): ReactElement {
+export function Chip({ label, onPress, selected, disabled, icon }: ChipProps): ReactElement {
   const colors = useColors();
   const color = selected ? 'action' : 'quiet';
   return (
-    <Tap onPress={onPress} aria-label={label} aria-pressed={selected} style={styles.target}>
+    <Tap
+      onPress={onPress}
+      disabled={disabled}
+      aria-label={label}
+      aria-pressed={selected}
+      style={styles.target}
+    >
       <View
         style={[
           styles.pill,

@@ -1,20 +1,21 @@
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
+  Animated,
   BackHandler,
+  Easing,
   KeyboardAvoidingView,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useQuestion } from '@/lib/confirm';
 import { IdentityContext } from '@/lib/me';
-import { radius, RAIL_FROM_WIDTH, space, useColors } from '@/lib/theme';
+import { radius, space, useColors, useIsWide } from '@/lib/theme';
 import { Button, IconButton } from './button';
+import { FieldScroller } from './field-scroller';
 import { Row } from './layout';
 import { InsidePage } from './page';
 import { Txt } from './txt';
@@ -27,11 +28,29 @@ interface SheetProps {
   children?: ReactNode;
 }
 
+/** How far below its place a sheet still is, as it opens. */
+function useRise(): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(space.xl));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const rising = Animated.timing(offset, {
+      toValue: 0,
+      duration: 140,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver,
+    });
+    rising.start();
+    return () => rising.stop();
+  }, [offset]);
+  return offset;
+}
+
 function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const wide = useWindowDimensions().width >= RAIL_FROM_WIDTH;
+  const wide = useIsWide();
   const panel = useRef<View>(null);
+  const rise = useRise();
 
   useEffect(() => {
     if (Platform.OS === 'web') return;
@@ -43,7 +62,15 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
     if (Platform.OS !== 'web') return;
     const opener = document.activeElement as HTMLElement | null;
     if (!(panel.current as unknown as HTMLElement).contains(opener)) panel.current?.focus();
-    return () => opener?.focus();
+    // Tab must not reach the screen behind the scrim.
+    const keepFocus = ({ target }: FocusEvent): void => {
+      if (!(target as HTMLElement).closest('[role="dialog"]')) panel.current?.focus();
+    };
+    document.addEventListener('focusin', keepFocus);
+    return () => {
+      document.removeEventListener('focusin', keepFocus);
+      opener?.focus();
+    };
   }, []);
 
   return (
@@ -56,7 +83,7 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
       ]}
     >
       <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-      <View
+      <Animated.View
         ref={panel}
         role="dialog"
         aria-modal
@@ -67,6 +94,7 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
           styles.panel,
           wide && styles.rounded,
           { backgroundColor: colors.card, paddingBottom: insets.bottom + space.md },
+          { transform: [{ translateY: rise }] },
         ]}
       >
         <Row style={styles.head}>
@@ -75,11 +103,9 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
           </Txt>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <FieldScroller contentContainerStyle={styles.body}>{children}</FieldScroller>
         {footer && <Row style={styles.footer}>{footer}</Row>}
-      </View>
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }
@@ -133,7 +159,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   rounded: { borderRadius: radius.sheet, maxHeight: '85%' },
-  head: { paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.sm },
+  head: { paddingLeft: space.md, paddingRight: space.xs, paddingTop: space.gap, paddingBottom: space.sm },
   body: { paddingHorizontal: space.md, paddingVertical: 2, gap: space.gap },
   footer: { paddingHorizontal: space.md, paddingTop: space.md },
 });

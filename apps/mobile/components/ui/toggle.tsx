@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { Row } from './layout';
 import { ListRow } from './list-row';
 
 interface ToggleProps {
@@ -12,18 +14,23 @@ interface ToggleProps {
 
 export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps): ReactElement {
   return (
-    <ListRow
-      title={label}
-      detail={hint}
-      aside={
-        <Switch
-          aria-label={label}
-          value={Boolean(value)}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={12}
-        />
-      }
-    />
+    <Row gap="gap">
+      {/* A thumb may press the words too. Keyboards and screen readers use the switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={{ flex: 1 }}
+        onPress={() => disabled || onChange(!value)}
+      >
+        <ListRow title={label} detail={hint} />
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={Boolean(value)}
+        onValueChange={onChange}
+        disabled={disabled}
+        hitSlop={12}
+      />
+    </Row>
   );
 }

@@ -25,6 +25,10 @@ const COLORS: Partial<Record<keyof typeof KINDS, ColorName>> = {
   kicker: 'quiet',
 };
 
+/** A title of more characters than this, such as a long name, is set smaller. */
+const SHORT_TITLE = 30;
+const LONG_TITLE = { fontSize: 20, lineHeight: 26 };
+
 export interface TxtProps extends TextProps {
   kind?: keyof typeof KINDS;
   color?: ColorName;
@@ -41,8 +45,13 @@ export function Txt({ kind = 'body', color, center, grow, style, ...props }: Txt
       {...props}
       style={[
         KINDS[kind],
+        kind === 'title' &&
+          typeof props.children === 'string' &&
+          props.children.length > SHORT_TITLE &&
+          LONG_TITLE,
         { color: colors[color ?? COLORS[kind] ?? 'title'] },
-        center && { textAlign: 'center' },
+        // Left also for a name in Arabic or Hebrew, which stays with its row's other lines.
+        { textAlign: center ? 'center' : 'left' },
         grow && { flex: 1 },
         style,
       ]}
