@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
+import { WithSideRail } from '@/components/navigation/side-rail';
 import { GestureHandlerRootView } from '@/components/shell/gesture-root';
 import { Backstage, Gate } from '@/components/shell/gate';
 import { Providers } from '@/components/shell/providers';
@@ -20,12 +21,14 @@ export default function RootLayout(): ReactElement | null {
       <Providers>
         <StatusBar style="auto" />
         <Backstage />
-        <Stack
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ route, children }) =>
-            route.name.startsWith('(open)') ? children : <Gate>{children}</Gate>
-          }
-        />
+        <WithSideRail>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) =>
+              route.name.startsWith('(open)') ? children : <Gate>{children}</Gate>
+            }
+          />
+        </WithSideRail>
       </Providers>
     </GestureHandlerRootView>
   );

@@ -1,39 +1,31 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TABS } from '@/components/navigation/places';
+import { TabScene } from '@/components/navigation/tab-scene';
 import { Icon } from '@/components/ui';
-import { font, RAIL_FROM_WIDTH, tint, useColors } from '@/lib/theme';
-
-const TABS = [
-  ['index', 'Home', 'home'],
-  ['requisitions', 'Requisitions', 'briefcase'],
-  ['candidates', 'Candidates', 'people'],
-  ['calendar', 'Calendar', 'calendar'],
-  ['more', 'More', 'grid'],
-] as const;
+import { font, useColors, useIsWide } from '@/lib/theme';
 
 export default function TabsLayout(): ReactElement {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const rail = useWindowDimensions().width >= RAIL_FROM_WIDTH;
+  const isWide = useIsWide();
   return (
     <Tabs
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
         headerShown: false,
-        tabBarPosition: rail ? 'left' : 'bottom',
-        tabBarLabelPosition: rail ? 'beside-icon' : 'below-icon',
+        tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.action,
         tabBarInactiveTintColor: colors.quiet,
-        tabBarActiveBackgroundColor: rail ? tint(colors.action) : undefined,
         tabBarHideOnKeyboard: true,
         tabBarLabelStyle: {
           fontFamily: font.medium,
           fontWeight: 'normal',
-          fontSize: rail ? 15 : 10.5,
-          lineHeight: rail ? 22 : 14,
+          fontSize: 10.5,
+          lineHeight: 14,
         },
-        tabBarStyle: rail ? { minWidth: 220, width: 220 } : { height: 60 + bottom, paddingTop: 4 },
+        tabBarStyle: isWide ? { display: 'none' } : { height: 60 + bottom, paddingTop: 4 },
       }}
     >
       {TABS.map(([name, title, icon]) => (

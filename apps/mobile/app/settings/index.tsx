@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import type { Link } from '@/components/navigation/places';
 import { CompanySwitch } from '@/components/settings/company-switch';
-import { LinkRows, type Link } from '@/components/settings/link-rows';
+import { LinkRows } from '@/components/settings/link-rows';
 import { Page } from '@/components/ui';
 
 const YOU: Link[] = [
   ['/settings/profile', 'person', 'Profile', 'Name, time zone and password'],
-  ['/settings/notifications', 'notifications', 'Notifications', 'What reaches your inbox and email'],
+  ['/settings/notifications', 'notifications', 'Notifications', 'Your inbox and email'],
   ['/settings/reminders', 'alarm', 'Reminders', 'Before interviews and tasks'],
   ['/settings/schedule', 'calendar', 'My schedule', 'Calendar sync and busy times'],
   ['/settings/cover', 'airplane', 'Cover', 'Who approves while you are away'],
@@ -13,7 +14,7 @@ const YOU: Link[] = [
 ];
 
 const COMPANY: Link[] = [
-  ['/settings/company', 'business', 'Company', 'Name, zone, currency and plan year', 'administer'],
+  ['/settings/company', 'business', 'Company', 'Zone, currency and plan year', 'administer'],
   ['/settings/members', 'people', 'Members and roles', 'Invite people and set their access', 'administer'],
   [
     '/settings/approvals',
@@ -23,7 +24,7 @@ const COMPANY: Link[] = [
     'administer',
   ],
   ['/settings/stages', 'git-commit', 'Pipeline stages', 'The steps of an application', 'administer'],
-  ['/settings/careers', 'globe', 'Careers page', 'Its address and privacy notice', 'administer'],
+  ['/settings/careers', 'globe', 'Careers page', 'Its address and privacy notice', 'recruit'],
   ['/settings/drafting', 'sparkles', 'AI drafting', 'The model and your standard text', 'administer'],
 ];
 

@@ -1,10 +1,8 @@
-import type { Permission } from '@hiring/shared/access';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ListRow, RowsCard, Section, type IconName } from '@/components/ui';
+import type { Link } from '@/components/navigation/places';
+import { ListRow, RowsCard, Section } from '@/components/ui';
 import { useMe } from '@/lib/me';
-
-export type Link = [path: string, icon: IconName, title: string, detail: string, needs?: Permission];
 
 /** The links that the member's role can use. */
 export function LinkRows({ title, links }: { title: string; links: Link[] }): ReactElement | null {
