@@ -3,7 +3,9 @@ import { address, button, choose, expect, PASSWORD, test, text } from './support
 
 const password = (page, label = 'Password') => page.getByLabel(label, { exact: true });
 
-test('a new server is set up from its link, and its admin invites a member', async ({ page }) => {
+test('a new server is set up from its link, and Home leads its admin to invite an approver', async ({
+  page,
+}) => {
   const product = await startProduct();
   try {
     await page.goto(/http\S+\/setup\/\S+/.exec(product.output())[0]);
@@ -15,14 +17,14 @@ test('a new server is set up from its link, and its admin invites a member', asy
     await button(page, 'Create company').click();
     await expect(text(page, /, Ada$/)).toBeVisible();
 
-    await page.getByRole('tab', { name: 'More' }).click();
-    await button(page, /^Settings/).click();
-    await button(page, /^Members and roles/).click();
-    await button(page, 'Invite a member').click();
+    await button(page, /^Invite an approver/).click();
     await page.getByLabel('Name', { exact: true }).fill('Noor Haddad');
     await page.getByLabel('Email', { exact: true }).fill('noor@example.com');
     await button(page, 'Send invitation').click();
-    await expect(text(page, 'Not delivered: email is not set up')).toBeVisible();
+    await expect(text(page.getByRole('dialog'), 'Not delivered: email is not set up')).toBeVisible();
+    await button(page, 'Close').click();
+    await button(page, 'Back').click();
+    await expect(text(page, '1 of 4 done')).toBeVisible();
 
     await page.goto((await product.mailedLink('noor@example.com', 'invite')).link);
     await password(page, 'New password').fill(PASSWORD);

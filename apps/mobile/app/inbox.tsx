@@ -1,9 +1,8 @@
-import { dotted, formatAge } from '@hiring/shared/format';
-import { notificationApi } from '@hiring/shared/notifications';
+import { notificationApi, type Notification } from '@hiring/shared/notifications';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Badge, Button, ListRow, Page, PagedList, RowsCard } from '@/components/ui';
-import { useMe } from '@/lib/me';
+import { InboxRow } from '@/components/inbox/inbox-row';
+import { Button, Page, PagedList } from '@/components/ui';
 import { useAction, usePaged } from '@/lib/queries';
 
 const EMPTY = {
@@ -13,10 +12,15 @@ const EMPTY = {
 } as const;
 
 export default function InboxRoute(): ReactElement {
-  const { timeZone } = useMe();
   const query = usePaged(notificationApi.list);
   const markRead = useAction(notificationApi.markRead);
   const hasUnread = query.data?.some(({ readAt }) => !readAt);
+
+  function open({ id, readAt, path }: Notification): void {
+    // Offline, it simply stays unread.
+    if (!readAt) markRead.run({ body: { id } }).catch(() => undefined);
+    router.push(path);
+  }
   return (
     <Page
       title="Inbox"
@@ -28,20 +32,7 @@ export default function InboxRoute(): ReactElement {
       }
     >
       <PagedList query={query} empty={EMPTY}>
-        {({ id, title, body, path, at, readAt }) => (
-          <RowsCard>
-            <ListRow
-              title={title}
-              detail={dotted(body, formatAge(at, timeZone))}
-              aside={readAt ? undefined : <Badge label="New" tone="action" />}
-              onPress={() => {
-                // Offline, it simply stays unread.
-                if (!readAt) markRead.run({ body: { id } }).catch(() => undefined);
-                router.push(path);
-              }}
-            />
-          </RowsCard>
-        )}
+        {(notification) => <InboxRow notification={notification} onPress={() => open(notification)} />}
       </PagedList>
     </Page>
   );

@@ -1,52 +1,69 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, Column, InsidePage, Row, Txt } from '@/components/ui';
-import { BRAND, radius, space, useColors } from '@/lib/theme';
+import { Card, Column, FieldScroller, Icon, InsidePage, Row, Txt } from '@/components/ui';
+import { BRAND, radius, space, useColors, useIsWide } from '@/lib/theme';
+
+/** Above the card on a phone, and beside it on a wide screen. */
+function Banner({ hasPitch }: { hasPitch: boolean }): ReactElement {
+  const isWide = useIsWide();
+  const { top } = useSafeAreaInsets();
+  const above = { paddingTop: top + (hasPitch ? 48 : space.lg), paddingBottom: hasPitch ? 72 : 60 };
+  return (
+    <LinearGradient
+      colors={BRAND.gradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={isWide ? styles.beside : above}
+    >
+      <Column style={[styles.narrow, styles.pitch]}>
+        <Row>
+          <Icon name="people-circle" size={38} color="onBrand" />
+          <Txt kind="heading" color="onBrand" style={styles.name}>
+            Hiring
+          </Txt>
+        </Row>
+        {hasPitch && (
+          <>
+            <Txt kind="figure" color="onBrand" style={isWide && styles.large}>
+              {'From request\nto signed offer.'}
+            </Txt>
+            <Txt color="onBrand">Your whole pipeline, in your pocket.</Txt>
+          </>
+        )}
+      </Column>
+    </LinearGradient>
+  );
+}
 
 interface AuthFrameProps {
   title: string;
   lead?: string;
+  /** A long form leaves the pitch out on a phone. */
+  isLong?: boolean;
   /** Under the card. */
   below?: ReactNode;
   children: ReactNode;
 }
 
 /** The gradient and card of every screen that comes before a session. */
-export function AuthFrame({ title, lead, below, children }: AuthFrameProps): ReactElement {
-  const insets = useSafeAreaInsets();
+export function AuthFrame({ title, lead, isLong, below, children }: AuthFrameProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: useColors().page }}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { backgroundColor: useColors().page }]}>
       <StatusBar style="light" />
-      <ScrollView
+      {isWide && <Banner hasPitch />}
+      <FieldScroller
         role="main"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}
+        style={styles.half}
+        contentContainerStyle={isWide ? styles.centred : { paddingBottom: bottom + space.lg }}
       >
-        <LinearGradient
-          colors={BRAND.gradient}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={{ paddingTop: insets.top + 48, paddingBottom: 72 }}
-        >
-          <Column style={[styles.narrow, styles.pitch]}>
-            <Row>
-              <Ionicons name="people-circle" size={38} color={BRAND.text} aria-hidden />
-              <Txt kind="heading" style={styles.name}>
-                Hiring
-              </Txt>
-            </Row>
-            <Txt kind="figure" style={styles.white}>
-              {'From request\nto signed offer.'}
-            </Txt>
-            <Txt style={styles.white}>Your whole pipeline, in your pocket.</Txt>
-          </Column>
-        </LinearGradient>
+        {!isWide && <Banner hasPitch={!isLong} />}
         <InsidePage value>
-          <Column style={[styles.narrow, styles.raised]}>
+          <Column style={[styles.narrow, styles.form, !isWide && styles.raised]}>
             <Card style={styles.card}>
               <Column gap="xs">
                 <Txt kind="title">{title}</Txt>
@@ -57,16 +74,21 @@ export function AuthFrame({ title, lead, below, children }: AuthFrameProps): Rea
             {below}
           </Column>
         </InsidePage>
-      </ScrollView>
+      </FieldScroller>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  half: { flex: 1 },
+  beside: { flex: 1, justifyContent: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xl },
   narrow: { width: '100%', maxWidth: 460, alignSelf: 'center' },
   pitch: { paddingHorizontal: space.lg },
-  white: { color: BRAND.text },
-  name: { color: BRAND.text, fontSize: 21, lineHeight: 28 },
-  raised: { marginTop: -40, paddingHorizontal: space.md },
+  name: { fontSize: 21, lineHeight: 28 },
+  large: { fontSize: 44, lineHeight: 52 },
+  form: { paddingHorizontal: space.md },
+  raised: { marginTop: -40 },
   card: { padding: space.lg, borderRadius: radius.sheet },
 });

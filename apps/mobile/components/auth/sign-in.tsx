@@ -44,6 +44,7 @@ function Credentials({ onChangeServer }: { onChangeServer: () => void }): ReactE
   return (
     <AuthFrame
       title="Sign in"
+      isLong={server?.demo}
       lead="Use your work email."
       below={
         CHOOSES_SERVER && (

@@ -26,7 +26,13 @@ export function Agenda({ home: { todos, today } }: { home: Home }): ReactElement
               icon="checkmark"
               tone="good"
               title="You are up to date"
-              detail="Approvals, offers and tasks appear here."
+              detail="Decisions and tasks appear here."
+            />
+            <ListRow
+              icon="add"
+              title="Need someone new?"
+              detail="Raise a hiring request"
+              onPress={() => router.push('/requisitions/new')}
             />
           </RowsCard>
         )}

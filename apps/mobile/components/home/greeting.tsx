@@ -34,8 +34,10 @@ export function Greeting({ counts }: { counts?: Home['counts'] }): ReactElement 
           <Txt kind="title" style={{ fontSize: 23, lineHeight: 29 }}>
             Good {hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening'}, {name.split(' ')[0]}
           </Txt>
-          <Txt kind="quiet">
-            {approvals ? `${counted(approvals, 'request is', 'requests are')} waiting for you` : company.name}
+          <Txt kind="quiet" numberOfLines={1}>
+            {approvals
+              ? `${counted(approvals, 'decision is', 'decisions are')} waiting for you`
+              : company.name}
           </Txt>
         </Column>
         <View>

@@ -1,9 +1,20 @@
 import { ROLE_LABELS, type Role } from '@hiring/shared/access';
 import { invitationSchema, memberApi, type Member } from '@hiring/shared/accounts';
 import type { ReactElement } from 'react';
-import { Button, ChipField, DeliveryNotice, optionsOf, Sheet, TextField, Txt } from '@/components/ui';
+import {
+  Button,
+  ChipField,
+  DeliveryNotice,
+  FormSheet,
+  optionsOf,
+  Sheet,
+  TextField,
+  Txt,
+} from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useSchemaForm } from '@/lib/form';
+import { useMe } from '@/lib/me';
+import { useOnline } from '@/lib/online';
 import { useAction } from '@/lib/queries';
 
 const ROLE_OPTIONS = optionsOf(ROLE_LABELS);
@@ -14,15 +25,21 @@ const ROLE_HINTS: Record<Role, string> = {
   hiring_manager: 'Raises and approves requests, and sees only their own candidates.',
 };
 
-export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface InviteSheetProps {
+  onInvited: (member: Member) => void;
+  onClose: () => void;
+}
+
+export function InviteSheet({ onInvited, onClose }: InviteSheetProps): ReactElement {
   const form = useSchemaForm(invitationSchema, { name: '', email: '', role: 'hiring_manager' });
   const invite = useAction(memberApi.invite);
-  const send = form.submit((body) => invite.run({ body }).then(onClose));
+  const send = form.submit((body) => invite.run({ body }).then(onInvited));
   return (
-    <Sheet
+    <FormSheet
       title="Invite a member"
+      form={form}
+      action={{ label: 'Send invitation', onPress: send }}
       onClose={onClose}
-      footer={<Button label="Send invitation" grow writes busy={form.busy} onPress={send} />}
     >
       <TextField label="Name" kind="name" {...form.bind('name')} />
       <TextField label="Email" kind="email" autoComplete="off" {...form.bind('email')} />
@@ -32,7 +49,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
         hint={ROLE_HINTS[form.values.role]}
         {...form.bind('role')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -41,6 +58,17 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const update = useAction(memberApi.update, { done: 'Member saved' });
   const reinvite = useAction(memberApi.reinvite, { done: 'A new invitation replaces the earlier one' });
   const params = { id };
+  const online = useOnline();
+  const isMe = useMe().id === id;
+
+  async function changeRole(picked: Role): Promise<void> {
+    if (picked === role) return;
+    const question = isMe
+      ? { title: 'Give up being an admin?', message: 'Only another admin can undo this.', danger: true }
+      : { title: `Change ${name}'s role?`, message: `${ROLE_LABELS[picked]}: ${ROLE_HINTS[picked]}` };
+    if (await confirm({ ...question, yes: 'Change role' }))
+      await update.press({ params, body: { role: picked } });
+  }
 
   async function deactivate(): Promise<void> {
     const message = 'They lose access at once, and approvals that wait on them go to someone else.';
@@ -57,11 +85,15 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
         options={ROLE_OPTIONS}
         hint={ROLE_HINTS[role]}
         value={role}
-        onChange={(picked) => void update.press({ params, body: { role: picked } })}
+        disabled={!online}
+        onChange={(picked) => void changeRole(picked)}
       />
       {active && <DeliveryNotice delivery={invitationDelivery} />}
       {active && invitationDelivery === 'not_set_up' && (
-        <Txt kind="quiet">On the server, “hiring outbox” shows the link to pass on.</Txt>
+        <Txt>
+          Pass their invitation link on yourself. It is in the server&apos;s terminal, or run “hiring outbox”
+          there.
+        </Txt>
       )}
       {active && !joinedAt && (
         <Button
@@ -72,9 +104,8 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
           onPress={() => reinvite.press({ params })}
         />
       )}
-      {active ? (
-        <Button look="danger" label="Deactivate" writes onPress={deactivate} />
-      ) : (
+      {active && !isMe && <Button look="danger" label="Deactivate" writes onPress={deactivate} />}
+      {!active && (
         <Button
           look="plain"
           label="Restore access"

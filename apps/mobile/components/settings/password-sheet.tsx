@@ -1,7 +1,7 @@
 import { authApi, passwordChangeSchema } from '@hiring/shared/accounts';
 import type { ReactElement } from 'react';
 import { PASSWORD_HINT } from '@/components/auth/new-password';
-import { Button, PasswordField, Sheet, Txt } from '@/components/ui';
+import { FormSheet, PasswordField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useAction } from '@/lib/queries';
 
@@ -10,14 +10,15 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   const change = useAction(authApi.changePassword, { done: 'Password changed', refresh: false });
   const save = form.submit((body) => change.run({ body }).then(onClose));
   return (
-    <Sheet
+    <FormSheet
       title="Change password"
+      lead="Your other devices will be signed out."
+      form={form}
+      action={{ label: 'Save', onPress: save }}
       onClose={onClose}
-      footer={<Button label="Save" grow writes busy={form.busy} onPress={save} />}
     >
       <PasswordField label="Current password" {...form.bind('current')} />
       <PasswordField label="New password" isNew hint={PASSWORD_HINT} {...form.bind('password')} />
-      <Txt kind="quiet">Your other devices will be signed out.</Txt>
-    </Sheet>
+    </FormSheet>
   );
 }

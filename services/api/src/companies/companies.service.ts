@@ -22,7 +22,7 @@ export interface CreatedCompany {
 const setupIsOver = (): Error => gone('link_expired', 'This set-up link is wrong or was already used.');
 
 function slugOf(name: string): string {
-  return (fold(name).match(/[a-z0-9]+/g) ?? ['company']).join('-').slice(0, 48);
+  return (fold(name).match(/[a-z0-9]+/g) ?? ['company']).join('-').slice(0, 48).replace(/-$/, '');
 }
 
 @Injectable()

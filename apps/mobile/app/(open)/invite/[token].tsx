@@ -5,7 +5,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AuthFrame } from '@/components/auth/auth-frame';
 import { NewPassword } from '@/components/auth/new-password';
-import { Button, Loaded, Notice } from '@/components/ui';
+import { Button, Loaded, Notice, Txt } from '@/components/ui';
+import { isDenied } from '@/lib/cache';
 import { goHome } from '@/lib/navigation';
 import { useRead } from '@/lib/queries';
 import { useEntry } from '@/lib/sign-in';
@@ -15,7 +16,15 @@ export default function InviteRoute(): ReactElement {
   const query = useRead(authApi.invitation, { params: { token } }, { fresh: true });
   const entry = useEntry(authApi.acceptInvite);
   const accept = (password?: string): Promise<void> => entry.enter({ body: { token, password } });
-  const { data } = query;
+  const { data, error } = query;
+  if (isDenied(error)) {
+    return (
+      <AuthFrame title="This link no longer works">
+        <Txt>If you have already joined, sign in. Otherwise ask your admin for a new invitation.</Txt>
+        <Button label="Go to sign in" onPress={goHome} />
+      </AuthFrame>
+    );
+  }
   return (
     <AuthFrame
       title={data ? `Join ${data.companyName}` : 'Your invitation'}
@@ -36,7 +45,6 @@ export default function InviteRoute(): ReactElement {
           )
         }
       </Loaded>
-      {query.isError && <Button look="link" label="Go to sign in" onPress={goHome} />}
     </AuthFrame>
   );
 }

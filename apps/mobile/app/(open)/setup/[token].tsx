@@ -7,6 +7,7 @@ export default function SetupRoute(): ReactElement {
   const { token } = useLocalSearchParams<{ token: string }>();
   return (
     <AuthFrame
+      isLong
       title="Set up your company"
       lead="You become its first admin, and can change all of this later."
     >
