@@ -32,6 +32,8 @@ test('the demo opens with one tap, and axe finds nothing serious on its screens'
 
     const [ids] = await demo.sql(`SELECT a."candidateId", a."requisitionId", o.id, c.slug FROM "Offer" o
       JOIN "Application" a ON a.id = o."applicationId" JOIN "Company" c ON c.id = o."companyId" LIMIT 1`);
+    const [asked] = await demo.sql(`SELECT c.email FROM "QuestionnaireSend" s
+      JOIN "Candidate" c ON c.id = s."candidateId" WHERE s."answeredAt" IS NULL`);
     const records = [
       '/requisitions/new',
       `/requisitions/${ids.requisitionId}`,
@@ -42,6 +44,8 @@ test('the demo opens with one tap, and axe finds nothing serious on its screens'
     const pages = [
       ...[...SCREENS, ...records].map((screen) => `/app${screen}`),
       `/careers/${ids.slug}`,
+      `/careers/${ids.slug}/${ids.requisitionId}`,
+      `/questionnaire/${(await demo.mailedLink(asked.email, 'questionnaire')).token}`,
       `/privacy/${ids.slug}`,
     ];
     for (const [index, path] of pages.entries()) {
@@ -49,6 +53,13 @@ test('the demo opens with one tap, and axe finds nothing serious on its screens'
       await page.goto(demo.origin + path);
       faults.push(...(await seriousFaults(page)));
     }
+
+    // What only presses reach: the side rail with a second tab under the first, and a sheet.
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await page.goto(`${demo.origin}/app/`);
+    await page.getByRole('link', { name: 'Candidates' }).click();
+    await button(page, 'Filters').click();
+    faults.push(...(await seriousFaults(page)));
     expect(faults).toEqual([]);
   } finally {
     await demo.stop();

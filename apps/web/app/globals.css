@@ -6,15 +6,15 @@
   --radius-field: 14px;
   --radius-card: 20px;
   --color-page: #f4f7fb;
-  --color-glow: #dbe6f7;
+  --color-glow: #dde8f8;
   --color-card: #ffffff;
   --color-field: #eef2f7;
   --color-line: #d4dce8;
   --color-title: #1a2744;
   --color-body: #334155;
-  --color-quiet: #5b6b82;
+  --color-quiet: #55657c;
   --color-accent: #4a7fd4;
-  --color-action: #3568b8;
+  --color-action: #3263b0;
   --color-on-action: #ffffff;
   --color-good: #166534;
   --color-waiting: #92400e;

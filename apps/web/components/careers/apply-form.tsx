@@ -4,12 +4,13 @@ import { isRefusal, LIMITS, plainMessages } from '@hiring/shared/api';
 import { applicationFormSchema, careersApi, type CareersPage } from '@hiring/shared/careers';
 import { DOCX, fileSizeProblem, formatFileSize, PDF } from '@hiring/shared/documents';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, Input, Tick } from '@/components/ui/controls';
+import { Button, buttonStyle, Input, Tick } from '@/components/ui/controls';
 import { Callout, Panel } from '@/components/ui/shell';
 import { api } from '@/lib/api';
+import { useIsReady } from '@/lib/use-is-ready';
 
 const schema = applicationFormSchema.extend({
   // An unticked box is `false`.
@@ -23,16 +24,9 @@ const schema = applicationFormSchema.extend({
 });
 const FIELDS = schema.keyof().options;
 
-const never = (): (() => void) => () => undefined;
-
 export function ApplyForm({ company, jobId }: { company: CareersPage; jobId: string }): ReactElement {
   const [sentTo, setSentTo] = useState<string>();
-  // Before the page's script has loaded, a press would put the form's values into the address.
-  const isReady = useSyncExternalStore(
-    never,
-    () => true,
-    () => false,
-  );
+  const isReady = useIsReady();
   const { register, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema, { error: plainMessages }),
   });
@@ -58,6 +52,9 @@ export function ApplyForm({ company, jobId }: { company: CareersPage; jobId: str
           A confirmation is on its way to <strong className="text-title">{sentTo}</strong>. {company.name}{' '}
           will write to you there.
         </p>
+        <a href={`/careers/${company.slug}`} className={buttonStyle('plain')}>
+          See other jobs
+        </a>
       </Panel>
     );
   }

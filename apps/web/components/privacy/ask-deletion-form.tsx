@@ -3,18 +3,19 @@
 import { isRefusal } from '@hiring/shared/api';
 import { DELETION_LINK_HOURS, privacyApi } from '@hiring/shared/deletion';
 import type { ReactElement } from 'react';
-import { api } from '../../lib/api';
-import { Button, Input } from '../ui/controls';
-import { Callout } from '../ui/shell';
-import { usePress } from './use-press';
+import { api } from '@/lib/api';
+import { Button, Input } from '@/components/ui/controls';
+import { Callout } from '@/components/ui/shell';
+import { useIsReady } from '@/lib/use-is-ready';
+import { usePress } from '@/lib/use-press';
 
 export function AskDeletionForm({ slug }: { slug: string }): ReactElement {
   const { result: askedFor, error, busy, press } = usePress<string>();
+  const isReady = useIsReady();
   const emailError = isRefusal(error) ? error.fields.email : undefined;
   return (
     <form
       noValidate
-      method="post"
       className="flex flex-col gap-4"
       onSubmit={(event) => {
         event.preventDefault();
@@ -36,7 +37,7 @@ export function AskDeletionForm({ slug }: { slug: string }): ReactElement {
           hours.
         </Callout>
       )}
-      <Button type="submit" disabled={busy}>
+      <Button type="submit" disabled={!isReady || busy}>
         Email me a link
       </Button>
     </form>

@@ -3,10 +3,10 @@
 import { privacyApi, type DeletionConfirmation } from '@hiring/shared/deletion';
 import { formatDay } from '@hiring/shared/format';
 import type { ReactElement } from 'react';
-import { api } from '../../lib/api';
-import { Button } from '../ui/controls';
-import { Callout } from '../ui/shell';
-import { usePress } from './use-press';
+import { api } from '@/lib/api';
+import { Button } from '@/components/ui/controls';
+import { Callout } from '@/components/ui/shell';
+import { usePress } from '@/lib/use-press';
 
 export function ConfirmDeletion({
   token,

@@ -4,9 +4,10 @@ import { isRefusal, type Refusal } from '@hiring/shared/api';
 import { formatInstant } from '@hiring/shared/format';
 import { questionnaireApi, type AnswerPage, type Question } from '@hiring/shared/questionnaires';
 import { useState, type ReactElement } from 'react';
-import { api } from '../../lib/api';
-import { Button, Input, TextArea, Tick } from '../ui/controls';
-import { Callout, Panel, Shell } from '../ui/shell';
+import { api } from '@/lib/api';
+import { useIsReady } from '@/lib/use-is-ready';
+import { Button, Input, TextArea, Tick } from '@/components/ui/controls';
+import { Callout, Panel, Shell } from '@/components/ui/shell';
 
 function QuestionControl({ question, error }: { question: Question; error?: string }): ReactElement {
   const { id: name, label, type, options } = question;
@@ -29,12 +30,14 @@ export function AnswerForm({ token, page }: { token: string; page: AnswerPage })
   const [status, setStatus] = useState(page.status);
   const [sending, setSending] = useState(false);
   const [refusal, setRefusal] = useState<Refusal>();
+  const isReady = useIsReady();
   const errors = refusal?.fields ?? {};
 
-  async function submit(form: FormData): Promise<void> {
+  async function submit(form: HTMLFormElement): Promise<void> {
+    const given = new FormData(form);
     const answers = page.questions.map(({ id }) => ({
       questionId: id,
-      value: (form.get(id) ?? '') as string,
+      value: (given.get(id) ?? '') as string,
     }));
     const { locale } = new Intl.NumberFormat().resolvedOptions();
     setSending(true);
@@ -45,6 +48,9 @@ export function AnswerForm({ token, page }: { token: string; page: AnswerPage })
       if (!isRefusal(error)) throw error;
       if (error.code === 'already_answered') setStatus('answered');
       setRefusal(error);
+      Array.from(form.querySelectorAll<HTMLInputElement>('[name]'))
+        .find(({ name }) => error.fields[name])
+        ?.focus();
     } finally {
       setSending(false);
     }
@@ -54,18 +60,20 @@ export function AnswerForm({ token, page }: { token: string; page: AnswerPage })
   return (
     <Shell kicker={page.companyName} title={page.title} lead={status === 'sent' && deadline}>
       {status === 'answered' && (
-        <Callout tone="good">Thank you. {page.companyName} has your answers.</Callout>
+        <Panel>
+          <Callout tone="good">Thank you. {page.companyName} has your answers.</Callout>
+          <p>There is nothing more to do. You can close this page.</p>
+        </Panel>
       )}
       {status === 'expired' && (
         <Callout tone="waiting">This link has expired. Reply to our email to ask for a new one.</Callout>
       )}
       {status === 'sent' && (
         <form
-          method="post"
           className="flex flex-col gap-4"
           onSubmit={(event) => {
             event.preventDefault();
-            void submit(new FormData(event.currentTarget));
+            void submit(event.currentTarget);
           }}
         >
           {page.questions.map((question) => (
@@ -75,12 +83,10 @@ export function AnswerForm({ token, page }: { token: string; page: AnswerPage })
           ))}
           {refusal && (
             <Callout tone="bad">
-              {page.questions.some(({ id }) => errors[id])
-                ? 'Check the answers marked above.'
-                : refusal.message}
+              {page.questions.some(({ id }) => errors[id]) ? 'Check the marked answers.' : refusal.message}
             </Callout>
           )}
-          <Button type="submit" disabled={sending}>
+          <Button type="submit" disabled={!isReady || sending}>
             {sending ? 'Sending…' : 'Send answers'}
           </Button>
         </form>

@@ -99,7 +99,8 @@ export class SendsService {
 
       const { token, hash: tokenHash } = newToken();
       const subject = `${caller.company.name}: ${title}`;
-      const body = `Please answer ${counted(questions.length, 'question')} by ${formatInstant(expiresAt, caller.company.timeZone)} time.`;
+      const deadline = `${formatInstant(expiresAt, caller.company.timeZone)} time`;
+      const body = `${caller.name} at ${caller.company.name} has ${counted(questions.length, 'question')} for you. Please answer by ${deadline}.`;
       const { id: emailId, delivery } = await this.mail.queue(db, {
         to: { name: candidate.name, email: candidate.email },
         from: caller.company.name,

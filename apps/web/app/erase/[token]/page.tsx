@@ -2,9 +2,9 @@ import { isRefusal } from '@hiring/shared/api';
 import { privacyApi } from '@hiring/shared/deletion';
 import type { Metadata } from 'next';
 import type { ReactElement } from 'react';
-import { ConfirmDeletion } from '../../../components/privacy/confirm-deletion';
-import { Panel, Shell } from '../../../components/ui/shell';
-import { serverApi } from '../../../lib/server-api';
+import { ConfirmDeletion } from '@/components/privacy/confirm-deletion';
+import { Panel, Shell } from '@/components/ui/shell';
+import { serverApi } from '@/lib/server-api';
 
 export const metadata: Metadata = { title: 'Delete your data', robots: { index: false } };
 

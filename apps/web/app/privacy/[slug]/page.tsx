@@ -1,9 +1,10 @@
 import { DELETION_DUE_DAYS, privacyApi } from '@hiring/shared/deletion';
 import type { Metadata } from 'next';
 import type { ReactElement } from 'react';
-import { AskDeletionForm } from '../../../components/privacy/ask-deletion-form';
-import { Panel, Shell } from '../../../components/ui/shell';
-import { serverApi } from '../../../lib/server-api';
+import { AskDeletionForm } from '@/components/privacy/ask-deletion-form';
+import { buttonStyle } from '@/components/ui/controls';
+import { Panel, Shell } from '@/components/ui/shell';
+import { serverApi } from '@/lib/server-api';
 
 export const metadata: Metadata = { title: 'Delete your data' };
 
@@ -21,6 +22,9 @@ export default async function PrivacyPage(props: {
       <Panel>
         <AskDeletionForm slug={params.slug} />
       </Panel>
+      <a href={`/careers/${params.slug}`} className={buttonStyle('plain')}>
+        See open jobs
+      </a>
     </Shell>
   );
 }
