@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import MailComposer from 'nodemailer/lib/mail-composer';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { cvLines, pdfCv } from '../../testing/cv-files.js';
+import { DOVECOT, startDovecot } from '../../testing/dovecot.js';
 import { upload } from '../../testing/hiring-steps.js';
 import { inDays, PASSWORD, startServer } from '../../testing/server.js';
 import { filesOf, tracesOf } from '../../testing/traces.js';
 
-let server;
-beforeAll(async () => (server = await startServer()));
-afterAll(() => server.stop());
+let dovecot, server;
+beforeAll(async () => {
+  dovecot = DOVECOT && (await startDovecot());
+  server = await startServer(dovecot ? { IMAP_URL: dovecot.url } : {});
+});
+afterAll(async () => {
+  await server?.stop();
+  await dovecot?.stop();
+});
 
 const PERSON = { name: 'Zephyrine Quillfeather', email: 'zq.private@example.org', phone: '+44 7700 900417' };
 const WORDS = ['zephyrine', 'quillfeather', 'zq.private', '7700 900417', '7700900417'];
@@ -54,6 +62,22 @@ async function converse({ recruiter, manager }, { candidate, application }) {
   await send();
 }
 
+async function readMailbox() {
+  await server.tick('read-replies');
+  await server.jobsDone();
+}
+
+async function replyByEmail({ recruiter }, { candidate }) {
+  await server.jobsDone();
+  const { messageId } = (await server.mailsTo(PERSON.email)).find(({ subject }) => subject === ABOUT);
+  const attachments = [{ filename: `${PERSON.name}.pdf`, content: Buffer.from(await pdfCv([ABOUT])) }];
+  const reply = { from: PERSON.email, inReplyTo: messageId, subject: ABOUT, text: ABOUT, attachments };
+  await dovecot.deliver(await new MailComposer(reply).compile().build());
+  await readMailbox();
+  const { items } = await recruiter.get(`/candidates/${candidate.id}/timeline`);
+  expect(items.map(({ type }) => type)).toContain('email_in');
+}
+
 /** One offer is turned down by its approver, one waits for them, and one is signed. */
 async function makeOffers(company, person, elsewhere) {
   const { recruiter, manager } = company;
@@ -89,6 +113,7 @@ test("a completed request leaves a candidate's name, email and phone in no table
   const twin = await company.applicant(jobs[0], { name: 'Z. Quillfeather', email: 'zq.private@example.net' });
   await recruiter.post(`/candidates/${person.candidate.id}/merge`, { duplicateId: twin.candidate.id });
   await converse(company, person);
+  if (dovecot) await replyByEmail(company, person);
   await recruiter.post(`/applications/${turnedDown.application.id}/stage`, {
     stageId: await company.stageId('Rejected'),
     reason: ABOUT,
@@ -112,6 +137,11 @@ test("a completed request leaves a candidate's name, email and phone in no table
 
   await admin.post(`/deletion-requests/${request.id}/complete`);
   await server.jobsDone();
+  if (dovecot) {
+    // The reply is still in the company's mailbox. Reading that from its start must not bring it back.
+    await server.db.mailboxMark.deleteMany();
+    await readMailbox();
+  }
 
   expect(await tracesOf(server, WORDS)).toEqual([]);
   // PDFs are compressed, so a search would miss them: none of the person's may be left at all.
