@@ -18,7 +18,7 @@ const WARNING_DAYS = 3;
 
 async function onHome(db: Db, caller: Caller): Promise<HomePart> {
   if (!can(caller, 'administer')) return {};
-  const [open] = await db.sql<{ count: number; dueAt: Date | null }>`
+  const [open] = await db.prepared<{ count: number; dueAt: Date | null }>`
     SELECT count(*)::int, min("dueAt") AS "dueAt" FROM "DeletionRequest"
     WHERE "companyId" = ${COMPANY} AND status = 'open'`;
   if (!open?.dueAt) return {};

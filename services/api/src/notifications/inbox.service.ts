@@ -14,11 +14,12 @@ export class InboxService {
     private readonly database: Database,
     home: HomeService,
   ) {
-    home.include(async (db, caller) => ({
-      counts: {
-        unread: await db.notification.count({ where: { memberId: caller.id, readAt: null }, take: 100 }),
-      },
-    }));
+    home.include(async (db, caller) => {
+      const [counts] = await db.prepared<{ unread: number }>`
+        SELECT count(*)::int AS unread FROM (SELECT FROM "Notification"
+          WHERE "companyId" = ${COMPANY} AND "memberId" = ${caller.id}::uuid AND "readAt" IS NULL LIMIT 100) n`;
+      return { counts };
+    });
   }
 
   async list(caller: Caller, query: PageQuery): Promise<Page<Notification & { topic: Topic }>> {
