@@ -23,7 +23,11 @@ export default function AnalyticsRoute(): ReactElement {
         value={requisitionId}
         onChange={setRequisitionId}
       />
-      {!error && <Loaded query={report}>{(data) => <Report report={data} />}</Loaded>}
+      {!error && (
+        <Loaded query={report}>
+          {(data) => <Report report={data} isNarrowed={Boolean(range.from ?? range.to ?? requisitionId)} />}
+        </Loaded>
+      )}
     </Page>
   );
 }

@@ -21,6 +21,8 @@ export function Bars({ bars }: { bars: Bar[] }): ReactElement {
   return (
     <View
       aria-hidden
+      // The library makes each bar a tab stop in a browser.
+      {...{ inert: true }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ minHeight: HEIGHT + 36, overflow: 'hidden' }}
     >

@@ -1,6 +1,7 @@
 import type { Analytics } from '@hiring/shared/analytics';
 import { SOURCE_LABELS } from '@hiring/shared/candidates';
 import { counted } from '@hiring/shared/format';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Card, Legend, Prompt, Txt } from '@/components/ui';
 import { useMe } from '@/lib/me';
@@ -75,15 +76,26 @@ function Sources({ report: { sources } }: { report: Analytics }): ReactElement {
   );
 }
 
-export function Report({ report }: { report: Analytics }): ReactElement {
+export function Report({ report, isNarrowed }: { report: Analytics; isNarrowed: boolean }): ReactElement {
   return (
     <>
-      <TimeToHire report={report} />
+      {(report.hires > 0 || report.applications > 0) && <TimeToHire report={report} />}
       {report.applications === 0 ? (
         <Prompt
           icon="stats-chart-outline"
-          title="No applications here"
-          message="Try a longer range, or another requisition."
+          title={isNarrowed ? 'No applications here' : 'No applications yet'}
+          message={
+            isNarrowed
+              ? 'Try a longer range, or another requisition.'
+              : 'The funnel, sources and time-to-hire appear once people apply.'
+          }
+          action={
+            !isNarrowed && {
+              label: 'See requisitions',
+              look: 'plain',
+              onPress: () => router.dismissTo('/requisitions'),
+            }
+          }
         />
       ) : (
         <>

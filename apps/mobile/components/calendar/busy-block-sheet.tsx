@@ -1,7 +1,7 @@
 import { calendarApi, newBusyBlockSchema } from '@hiring/shared/calendar';
 import { instantAt } from '@hiring/shared/format';
 import type { ReactElement } from 'react';
-import { Button, InstantField, Sheet, Txt } from '@/components/ui';
+import { FormSheet, InstantField, Txt } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
 import { useAction } from '@/lib/queries';
@@ -13,14 +13,15 @@ export function BusyBlockSheet({ day, onClose }: { day: string; onClose: () => v
   const add = useAction(calendarApi.addBusyBlock, { done: 'Busy time added' });
   const save = form.submit((body) => add.run({ body }).then(onClose));
   return (
-    <Sheet
+    <FormSheet
       title="When are you busy?"
+      form={form}
+      action={{ label: 'Save', onPress: save }}
       onClose={onClose}
-      footer={<Button label="Save" grow writes busy={form.busy} onPress={save} />}
     >
       <InstantField label="From" {...form.bind('start')} />
       <InstantField label="Until" {...form.bind('end')} />
       <Txt kind="quiet">To remove it later, or to sync your own calendar, open My schedule in Settings.</Txt>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,10 +9,11 @@ import {
   ChoiceChip,
   Headline,
   IconButton,
+  ListRow,
   Loaded,
   Page,
-  Prompt,
   Row,
+  RowsCard,
   useMemberOptions,
 } from '@/components/ui';
 import { entriesByDay, type Entry } from '@/lib/calendar/entries';
@@ -59,7 +60,7 @@ export function CalendarScreen({ view, onView }: { view: View; onView: (view: Vi
   const earlier = view === 'month' ? firstOfMonth(shiftDay(first, -1)) : shiftDay(first, -AGENDA_DAYS);
 
   return (
-    <Page floating={<Button label="Add busy time" icon="add" writes onPress={() => setAdding(true)} />}>
+    <Page>
       <Headline
         kicker={`Calendar · ${zoneName(zone)} time`}
         title={
@@ -86,23 +87,25 @@ export function CalendarScreen({ view, onView }: { view: View; onView: (view: Vi
           listed.length > 0 ? (
             listed.map(([date, entries]) => <DayEntries key={date} day={date} entries={entries} />)
           ) : (
-            <Prompt
-              icon="calendar-outline"
-              title={
-                view === 'month' ? `Nothing on ${formatDay(day, 'd MMMM')}` : 'Nothing in these two weeks'
-              }
-              message="Interviews are scheduled from a candidate's record."
-              action={
-                can('recruit') && {
-                  label: 'Choose a candidate',
-                  look: 'plain',
-                  onPress: () => router.navigate('/candidates'),
+            <RowsCard>
+              <ListRow
+                icon="calendar-outline"
+                tone="quiet"
+                title={
+                  view === 'month' ? `Nothing on ${formatDay(day, 'd MMMM')}` : 'Nothing in these two weeks'
                 }
-              }
-            />
+                detail={
+                  can('recruit')
+                    ? 'Choose a candidate to schedule an interview.'
+                    : 'Your interviews appear here.'
+                }
+                onPress={can('recruit') ? () => router.navigate('/candidates') : undefined}
+              />
+            </RowsCard>
           )
         }
       </Loaded>
+      <Button label="Add busy time" icon="add" look="plain" writes onPress={() => setAdding(true)} />
       {adding && <BusyBlockSheet day={day} onClose={() => setAdding(false)} />}
     </Page>
   );

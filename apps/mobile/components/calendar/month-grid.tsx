@@ -34,7 +34,7 @@ export function MonthGrid({ day, days, onDay }: MonthGridProps): ReactElement {
     marks[date] = {
       dots: kinds.map((key) => ({
         key,
-        color: colors[ENTRY_KINDS[key].tone],
+        color: colors[ENTRY_KINDS[key].dot],
         selectedDotColor: colors.onAction,
       })),
     };
@@ -50,7 +50,7 @@ export function MonthGrid({ day, days, onDay }: MonthGridProps): ReactElement {
     textDayFontSize: 15,
     weekVerticalMargin: 0,
     'stylesheet.day.basic': {
-      base: { width: TARGET, height: TARGET, alignItems: 'center', paddingTop: space.sm },
+      base: { width: TARGET, height: TARGET, alignItems: 'center', paddingTop: 6 },
       selected: { backgroundColor: colors.action, borderRadius: TARGET / 2 },
     },
   };
@@ -69,9 +69,9 @@ export function MonthGrid({ day, days, onDay }: MonthGridProps): ReactElement {
         theme={theme}
       />
       <Row gap="md" wrap style={{ justifyContent: 'center', paddingBottom: space.xs }}>
-        {Object.values(ENTRY_KINDS).map(({ label, tone }) => (
+        {Object.values(ENTRY_KINDS).map(({ label, dot }) => (
           <Row key={label} gap="xs">
-            <Icon name="ellipse" color={tone} size={8} />
+            <Icon name="ellipse" color={dot} size={8} />
             <Txt kind="quiet">{label}</Txt>
           </Row>
         ))}

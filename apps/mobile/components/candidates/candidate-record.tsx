@@ -8,10 +8,11 @@ import { OfferTab } from '@/components/offers/offer-tab';
 import { QuestionnairesTab } from '@/components/questionnaires/questionnaires-tab';
 import { Avatar, Button, Chip, ChipStrip, Headline, Notice, Page, TabStrip } from '@/components/ui';
 import { AddNote } from './add-note';
+import { ApplySheet } from './apply-sheet';
 import { CandidateCard } from './candidate-card';
 import { MoveSheet } from './move-sheet';
 import { OverviewTab } from './overview-tab';
-import { ApplySheet, RecordMenu } from './record-menu';
+import { RecordMenu } from './record-menu';
 import { TimelineTab } from './timeline-tab';
 import { UnsentNotesOn } from './unsent-notes';
 

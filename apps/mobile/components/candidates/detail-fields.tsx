@@ -12,7 +12,7 @@ export function DetailFields({ form }: { form: Form<NewCandidate, NewCandidate> 
       <Card title="Contact">
         <TextField label="Name" kind="name" {...form.bind('name')} />
         <TextField label="Email" kind="email" autoComplete="off" {...form.bind('email')} />
-        <TextField label="Phone" kind="phone" hint="Optional" {...form.bind('phone')} />
+        <TextField label="Phone" kind="phone" placeholder="Optional" {...form.bind('phone')} />
         <ChoiceField label="Source" options={optionsOf(SOURCE_LABELS)} {...form.bind('source')} />
       </Card>
       <Card title="Background">

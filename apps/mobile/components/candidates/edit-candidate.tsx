@@ -6,10 +6,10 @@ import {
 } from '@hiring/shared/candidates';
 import { uniqueSkills } from '@hiring/shared/skills';
 import { useState, type ReactElement } from 'react';
-import { Button, Page, Txt } from '@/components/ui';
+import { FormPage, Txt } from '@/components/ui';
 import { agreeToMerge } from '@/lib/candidates/duplicates';
 import { useSchemaForm } from '@/lib/form';
-import { goBack, useLeaveGuard } from '@/lib/navigation';
+import { goBack } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 import { DetailFields } from './detail-fields';
 
@@ -41,7 +41,6 @@ export function EditCandidateForm({ candidate }: { candidate: Candidate }): Reac
   const form = useSchemaForm(newCandidateSchema, before);
   const update = useAction(candidateApi.update, { done: 'Details saved' });
   const merge = useAction(candidateApi.merge);
-  useLeaveGuard(form.unsaved);
 
   async function save(values: NewCandidate): Promise<void> {
     // Only what was changed is sent, since a fact that staff state outranks every later CV.
@@ -58,12 +57,9 @@ export function EditCandidateForm({ candidate }: { candidate: Candidate }): Reac
     goBack();
   }
   return (
-    <Page
-      title="Edit details"
-      footer={<Button label="Save" grow writes busy={form.busy} onPress={form.submit(save)} />}
-    >
+    <FormPage title="Edit details" form={form} onSave={save}>
       <DetailFields form={form} />
       <Txt kind="quiet">What you correct here outranks the CV, and the scores follow at once.</Txt>
-    </Page>
+    </FormPage>
   );
 }

@@ -5,34 +5,21 @@ import {
   stageApi,
   STANDARD_REJECTION,
 } from '@hiring/shared/candidates';
-import type { Application, Move, Stage } from '@hiring/shared/candidates';
+import type { Move, Stage } from '@hiring/shared/candidates';
 import { counted } from '@hiring/shared/format';
+import { interviewApi } from '@hiring/shared/interviews';
 import { useState, type ReactElement } from 'react';
 import { ChipField, FormSheet, Loaded, Notice, Sheet, TextField, Toggle } from '@/components/ui';
+import { consequencesOf, nextStage, type Moving } from '@/lib/candidates/moves';
 import { useSchemaForm } from '@/lib/form';
 import { useAction, useAll } from '@/lib/queries';
 import { showDone } from '@/lib/toast';
-
-type Moving = Pick<Application, 'id' | 'candidateName' | 'stageId' | 'stageKind' | 'hasUnsignedOffer'>;
 
 interface MoveSheetProps {
   applications: Moving[];
   rejecting?: boolean;
   onMoved?: () => void;
   onClose: () => void;
-}
-
-function consequences(applications: Moving[], to: Stage | undefined): string[] {
-  if (!to) return [];
-  const offers = applications.filter(({ hasUnsignedOffer }) => hasUnsignedOffer).length;
-  const hires = applications.filter(({ stageKind }) => stageKind === 'hired').length;
-  return [
-    to.kind === 'rejected' && offers > 0 && `${counted(offers, 'unsigned offer')} will be withdrawn.`,
-    to.kind !== 'hired' &&
-      hires > 0 &&
-      `This undoes ${counted(hires, 'hire')}, and frees ${counted(hires, 'seat')}.`,
-    to.kind === 'hired' && 'Each hire fills a seat. A requisition closes when its last seat is filled.',
-  ].filter((line) => line !== false);
 }
 
 function MoveForm({
@@ -47,15 +34,28 @@ function MoveForm({
   const offered = stages.filter(({ id, kind }) =>
     rejecting ? kind === 'rejected' : applications.some(({ stageId }) => stageId !== id),
   );
-  const form = useSchemaForm(moveSchema, { stageId: rejecting ? offered[0]?.id : '', reason: '' });
+  const form = useSchemaForm(moveSchema, {
+    stageId: (rejecting ? offered[0] : nextStage(applications, stages))?.id ?? '',
+    reason: '',
+  });
   const { run } = useAction(applicationApi.moveMany);
   const to = offered.find(({ id }) => id === form.values.stageId);
   const rejects = to?.kind === 'rejected';
+  const applicationIds = applications.map(({ id }) => id);
+  const interviews = useAll(
+    interviewApi.list,
+    { query: { upcomingOf: applicationIds } },
+    { enabled: rejects, fresh: true },
+  );
+  const warnings = consequencesOf(applications, to, {
+    upcomingInterviews: interviews.data?.length ?? 0,
+    emails: Boolean(form.values.email),
+  });
+  const from = stages.find(({ id }) => applications.every(({ stageId }) => stageId === id));
   const who =
     applications.length === 1 ? applications[0]?.candidateName : counted(applications.length, 'candidate');
 
   async function save({ stageId, reason, email }: Move): Promise<void> {
-    const applicationIds = applications.map(({ id }) => id);
     await run({ body: { applicationIds, stageId, ...(rejects && { reason, email }) } });
     showDone(`Moved to ${to?.name}`);
     onMoved?.();
@@ -65,12 +65,12 @@ function MoveForm({
     <FormSheet
       title={`${rejecting ? 'Reject' : 'Move'} ${who}`}
       lead={
-        rejects ? 'They leave the pipeline. You can move them back later.' : 'The move goes on the timeline.'
+        rejects ? 'They leave the pipeline. You can move them back later.' : from && `Now in ${from.name}.`
       }
       form={{ busy: form.busy, unsaved: form.unsaved && Boolean(form.values.reason || form.values.email) }}
       action={{
         label: rejects ? 'Reject' : to ? `Move to ${to.name}` : 'Move',
-        disabled: !to,
+        disabled: !to || interviews.isLoading,
         onPress: form.submit(save),
       }}
       onClose={onClose}
@@ -82,7 +82,7 @@ function MoveForm({
           {...form.bind('stageId')}
         />
       )}
-      {consequences(applications, to).map((message) => (
+      {warnings.map((message) => (
         <Notice key={message} tone={to?.kind === 'hired' ? 'action' : 'waiting'} message={message} />
       ))}
       {rejects && (
@@ -91,10 +91,12 @@ function MoveForm({
             label="Reason"
             hint="Optional. Only your team sees it."
             multiline
+            style={{ minHeight: 64 }}
             {...form.bind('reason')}
           />
           <Toggle
             label="Send an email"
+            hint={form.values.email ? undefined : 'Otherwise they hear nothing.'}
             value={Boolean(form.values.email)}
             onChange={(on) => form.setValue('email', on ? { ...STANDARD_REJECTION } : undefined)}
           />

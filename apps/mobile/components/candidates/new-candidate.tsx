@@ -3,11 +3,10 @@ import { documentApi } from '@hiring/shared/documents';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { RequisitionField } from '@/components/requisitions/requisition-field';
-import { Button, Card, Notice, Page, Txt } from '@/components/ui';
+import { Button, Card, FormPage, Notice, Txt } from '@/components/ui';
 import { agreeToMerge } from '@/lib/candidates/duplicates';
 import { useCvPrefill } from '@/lib/candidates/use-cv-prefill';
 import { useSchemaForm } from '@/lib/form';
-import { useLeaveGuard } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 import { messageOf, showDone, showFailure } from '@/lib/toast';
 import { DetailFields } from './detail-fields';
@@ -32,7 +31,6 @@ export function NewCandidateForm({ requisitionId }: { requisitionId?: string }):
   const addDetails = useAction(candidateApi.addDetails);
   const upload = useAction(documentApi.upload);
   const [saved, setSaved] = useState(false);
-  useLeaveGuard(form.unsaved && !saved);
 
   async function save(body: NewCandidate): Promise<void> {
     const { id, applications } = await create
@@ -52,18 +50,12 @@ export function NewCandidateForm({ requisitionId }: { requisitionId?: string }):
     router.replace({ pathname: `/candidates/${id}`, params: { tab, applicationId } });
   }
   return (
-    <Page
+    <FormPage
       title="Add candidate"
-      footer={
-        <Button
-          label="Save candidate"
-          grow
-          writes
-          disabled={cv.reading}
-          busy={form.busy}
-          onPress={form.submit(save)}
-        />
-      }
+      form={{ ...form, unsaved: form.unsaved && !saved }}
+      saveLabel="Save candidate"
+      waiting={cv.reading}
+      onSave={save}
     >
       <Card title="CV">
         <Txt kind={cv.picked ? 'body' : 'quiet'}>
@@ -80,12 +72,13 @@ export function NewCandidateForm({ requisitionId }: { requisitionId?: string }):
         />
         <RequisitionField
           label="Requisition"
+          hint="The CV is scored against it."
           none="None yet"
           status={['open', 'on_hold', 'approved']}
           {...form.bind('requisitionId')}
         />
       </Card>
       <DetailFields form={form} />
-    </Page>
+    </FormPage>
   );
 }

@@ -1,5 +1,6 @@
 import { SOURCE_LABELS, type Application, type Candidate } from '@hiring/shared/candidates';
-import { counted, dotted, formatIn } from '@hiring/shared/format';
+import type { CandidateDocument } from '@hiring/shared/documents';
+import { counted, formatIn } from '@hiring/shared/format';
 import { EDUCATION_LABELS } from '@hiring/shared/terms';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
@@ -10,26 +11,25 @@ import { useDocuments } from '@/lib/documents/use-documents';
 import { useMe } from '@/lib/me';
 import { refreshAll } from '@/lib/queries';
 import { showFailure } from '@/lib/toast';
-import { StageMark } from './marks';
+import { ApplicationCard } from './application-card';
 import { ScoreCard } from './score-card';
 
 const reach = (url: string): Promise<unknown> =>
   Linking.openURL(url).catch(() => showFailure('This device has no app for that.'));
 
-function CvState({
-  application: { id, candidateId, score },
-}: {
-  application: Application;
-}): ReactElement | null {
-  const cvs = useDocuments(candidateId).data?.filter(
-    ({ kind, applicationId }) => kind === 'cv' && (applicationId ?? id) === id,
-  );
-  const newest = cvs?.sort((a, b) => b.createdAt.localeCompare(a.createdAt))[0];
+/** The CV that an application is scored on. */
+function useNewestCv(candidateId: string, applicationId: string | undefined): CandidateDocument | undefined {
+  return useDocuments(candidateId)
+    .data?.filter((file) => file.kind === 'cv' && (file.applicationId ?? applicationId) === applicationId)
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt))[0];
+}
+
+function CvState({ cv, score }: { cv?: CandidateDocument; score: number | null }): ReactElement | null {
   // The CV was read between loading the record and loading its documents.
-  const isBehind = newest?.parseStatus === 'done' && score === null;
+  const isBehind = cv?.parseStatus === 'done' && score === null;
   useEffect(() => void (isBehind && refreshAll()), [isBehind]);
-  if (newest?.parseStatus === 'pending') return <Notice message="The CV is being read." />;
-  if (newest?.parseStatus !== 'failed') return null;
+  if (cv?.parseStatus === 'pending') return <Notice message="The CV is being read." />;
+  if (cv?.parseStatus !== 'failed') return null;
   return (
     <Notice tone="bad" message="The CV could not be read.">
       <Button
@@ -51,32 +51,38 @@ export function OverviewTab({
 }): ReactElement {
   const { timeZone } = useMe();
   const { id, email, phone, skills, yearsExperience, educationLevel, actions, deletedAt } = candidate;
-  const day = (instant: string): string => formatIn(instant, timeZone, 'd MMM yyyy');
+  const cv = useNewestCv(id, application?.id);
   const writeEmail = (): unknown =>
     actions.includes('email')
       ? router.push({ pathname: '/emails/new', params: { candidateId: id, applicationId: application?.id } })
       : reach(`mailto:${encodeURIComponent(email)}`);
   return (
     <Column>
-      {application && (
-        <RowsCard>
-          <ListRow
-            icon="briefcase-outline"
-            title={application.requisitionTitle}
-            detail={dotted(
-              `Applied ${day(application.appliedAt)}`,
-              application.hiredAt && `hired ${day(application.hiredAt)}`,
-            )}
-            aside={<StageMark {...application} />}
-            onPress={() => router.push(`/requisitions/${application.requisitionId}`)}
-          />
-        </RowsCard>
-      )}
+      {application && <ApplicationCard application={application} />}
       {!deletedAt && (
         <>
+          <RowsCard>
+            <ListRow icon="mail-outline" title="Write an email" detail={email} onPress={writeEmail} />
+            {phone ? (
+              <ListRow
+                icon="call-outline"
+                title="Call"
+                detail={phone}
+                onPress={() => reach(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+              />
+            ) : null}
+            {cv && (
+              <ListRow
+                icon="document-text-outline"
+                title="Read the CV"
+                detail={cv.fileName}
+                onPress={() => router.push(`/documents/${cv.id}`)}
+              />
+            )}
+          </RowsCard>
           {application && (
             <ScoreCard application={application}>
-              <CvState application={application} />
+              <CvState cv={cv} score={application.score} />
               {actions.includes('edit') && (
                 <Button
                   label={application.score === null ? 'Enter the facts' : 'Correct the facts'}
@@ -88,24 +94,13 @@ export function OverviewTab({
               )}
             </ScoreCard>
           )}
-          <RowsCard>
-            <ListRow icon="mail-outline" title={email} detail="Email" onPress={writeEmail} />
-            {phone ? (
-              <ListRow
-                icon="call-outline"
-                title={phone}
-                detail="Phone"
-                onPress={() => reach(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-              />
-            ) : null}
-          </RowsCard>
           <Card title="Background">
             <Facts
               facts={[
                 ['Experience', yearsExperience === null ? 'Not known' : counted(yearsExperience, 'year')],
                 ['Education', educationLevel ? EDUCATION_LABELS[educationLevel] : 'Not known'],
                 ['Source', SOURCE_LABELS[application?.source ?? candidate.source]],
-                ['Added', day(candidate.createdAt)],
+                ['Added', formatIn(candidate.createdAt, timeZone, 'd MMM yyyy')],
               ]}
             />
             {skills.length > 0 && (

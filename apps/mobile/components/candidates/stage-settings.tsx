@@ -42,11 +42,11 @@ function StageSheet({ stage, onRemove, onClose }: StageSheetProps): ReactElement
       lead="Every requisition uses the same stages."
       form={form}
       action={{ label: 'Save', onPress: save }}
+      other={onRemove && { label: 'Remove stage', look: 'danger', onPress: onRemove }}
       onClose={onClose}
     >
       <TextField label="Name" {...form.bind('name')} />
       {!stage && <ChipField label="Kind" options={optionsOf(STAGE_KIND_LABELS)} {...form.bind('kind')} />}
-      {onRemove && <Button label="Remove stage" look="danger" writes onPress={onRemove} />}
       {stage && !onRemove && (
         <Txt kind="quiet">It is the only stage of its kind, so it cannot be removed.</Txt>
       )}

@@ -3,10 +3,9 @@ import { careersApi, careersSettingsSchema } from '@hiring/shared/careers';
 import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
-import { Button, Card, Page, Row, TextField, Txt } from '@/components/ui';
+import { Button, Card, FormPage, Row, TextField, Txt } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
-import { useLeaveGuard } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 import { showDone, showFailure } from '@/lib/toast';
 
@@ -18,17 +17,12 @@ export function CareersForm({ settings }: { settings: ReplyOf<typeof careersApi.
     intro,
     privacyNotice: privacyNotice || standardNotice,
   });
-  useLeaveGuard(form.unsaved);
   // The standard notice is not stored, so that it follows the company's name.
-  const submit = form.submit((texts) =>
-    save.run({ body: texts.privacyNotice === standardNotice ? { ...texts, privacyNotice: '' } : texts }),
-  );
+  const submit = (texts: typeof form.values): Promise<unknown> =>
+    save.run({ body: texts.privacyNotice === standardNotice ? { ...texts, privacyNotice: '' } : texts });
 
   return (
-    <Page
-      title="Careers page"
-      footer={canEdit && <Button label="Save" grow writes busy={form.busy} onPress={submit} />}
-    >
+    <FormPage title="Careers page" form={form} readOnly={!canEdit} onSave={submit}>
       <Card title="Your page" accent>
         <Txt kind="quiet">
           Open requisitions appear here, unless they are confidential. Link to it from your own site.
@@ -76,6 +70,6 @@ export function CareersForm({ settings }: { settings: ReplyOf<typeof careersApi.
           <Txt>{privacyNotice || standardNotice}</Txt>
         </Card>
       )}
-    </Page>
+    </FormPage>
   );
 }

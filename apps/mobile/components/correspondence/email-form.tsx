@@ -1,9 +1,10 @@
 import { emailApi, emailSchema } from '@hiring/shared/correspondence';
 import { DELIVERY_LABELS } from '@hiring/shared/mail';
 import type { ReactElement } from 'react';
-import { Button, Headline, Page, TextField } from '@/components/ui';
+import type { z } from 'zod';
+import { FormPage, Headline, TextField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
-import { goBack, useLeaveGuard } from '@/lib/navigation';
+import { goBack } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 import { showDone, showFailure } from '@/lib/toast';
 
@@ -18,19 +19,15 @@ export function EmailForm({ candidate, applicationId }: EmailFormProps): ReactEl
     body: `Hello ${candidate.name},\n\n`,
     applicationId,
   });
-  useLeaveGuard(form.unsaved);
   const email = useAction(emailApi.send);
-  const send = form.submit(async (body) => {
+  async function send(body: z.output<typeof emailSchema>): Promise<void> {
     const { delivery } = await email.run({ params: { id: candidate.id }, body });
     if (delivery === 'not_set_up') showFailure(DELIVERY_LABELS[delivery]);
     else showDone('Your email is on its way');
     goBack();
-  });
+  }
   return (
-    <Page
-      title="New email"
-      footer={<Button label="Send email" icon="send" grow writes busy={form.busy} onPress={send} />}
-    >
+    <FormPage title="New email" form={form} saveLabel="Send email" onSave={send}>
       <Headline title={candidate.name} detail={candidate.email} />
       <TextField label="Subject" {...form.bind('subject')} />
       <TextField
@@ -44,6 +41,6 @@ export function EmailForm({ candidate, applicationId }: EmailFormProps): ReactEl
         }
         {...form.bind('body')}
       />
-    </Page>
+    </FormPage>
   );
 }

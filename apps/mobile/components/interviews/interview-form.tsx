@@ -10,14 +10,13 @@ import {
 } from '@hiring/shared/interviews';
 import { useState, type ReactElement } from 'react';
 import {
-  Button,
   Card,
   ChoiceField,
+  FormPage,
   Headline,
   InstantField,
   MembersField,
   Notice,
-  Page,
   TextField,
   Toggle,
   Txt,
@@ -26,7 +25,7 @@ import { confirm } from '@/lib/confirm';
 import { useSettled } from '@/lib/debounce';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
-import { goBack, useLeaveGuard } from '@/lib/navigation';
+import { goBack } from '@/lib/navigation';
 import { useAction, useRead } from '@/lib/queries';
 
 const DURATIONS = [15, 30, 45, 60, 90, 120, 180, 240];
@@ -54,7 +53,6 @@ export function InterviewForm({ about, interview }: InterviewFormProps): ReactEl
     interviewerIds: interview?.interviewerIds ?? [],
     location: interview?.location ?? '',
   });
-  useLeaveGuard(form.unsaved);
   const [addToTeam, setAddToTeam] = useState(false);
   const schedule = useAction(interviewApi.schedule, { done: 'Interview scheduled' });
   const reschedule = useAction(interviewApi.reschedule, { done: 'Interview updated' });
@@ -103,17 +101,11 @@ export function InterviewForm({ about, interview }: InterviewFormProps): ReactEl
     label: `${value} minutes`,
   }));
   return (
-    <Page
+    <FormPage
       title={interview ? 'Reschedule interview' : 'Schedule interview'}
-      footer={
-        <Button
-          label={interview ? 'Save changes' : 'Schedule and invite'}
-          grow
-          writes
-          busy={form.busy}
-          onPress={form.submit(save)}
-        />
-      }
+      form={form}
+      saveLabel={interview ? 'Save changes' : 'Schedule and invite'}
+      onSave={(terms) => save(terms)}
     >
       <Headline title={candidateName} detail={requisitionTitle} />
       <InstantField
@@ -151,6 +143,6 @@ export function InterviewForm({ about, interview }: InterviewFormProps): ReactEl
         hint={`${candidateName} and the interviewers get a calendar invitation by email.`}
         {...form.bind('location')}
       />
-    </Page>
+    </FormPage>
   );
 }

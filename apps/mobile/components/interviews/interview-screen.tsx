@@ -1,24 +1,14 @@
-import { listed } from '@hiring/shared/format';
-import { formatSlot, interviewApi, linkIn, type Interview } from '@hiring/shared/interviews';
+import { formatIn, listed, zoneName } from '@hiring/shared/format';
+import { endOf, formatHours, interviewApi, linkIn, type Interview } from '@hiring/shared/interviews';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import {
-  Badge,
-  Button,
-  Card,
-  Headline,
-  ListRow,
-  MoreMenu,
-  Page,
-  RowsCard,
-  Section,
-  Txt,
-} from '@/components/ui';
+import { Button, Card, Headline, ListRow, MoreMenu, Page, RowsCard, Section, Txt } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useMe } from '@/lib/me';
 import { useAction } from '@/lib/queries';
 import { InterviewBadge } from './interview-badge';
+import { RatingBadge } from './rating';
 
 export function InterviewScreen({ interview }: { interview: Interview }): ReactElement {
   const me = useMe();
@@ -26,6 +16,15 @@ export function InterviewScreen({ interview }: { interview: Interview }): ReactE
   const cancel = useAction(interviewApi.cancel, { done: 'Interview cancelled' });
   const complete = useAction(interviewApi.complete, { done: 'Marked as done' });
   const link = linkIn(location);
+  const awaited = interview.interviewerNames.filter(
+    (_, index) => !feedback.some(({ memberId }) => memberId === interview.interviewerIds[index]),
+  );
+  const feedbackNote =
+    interview.status === 'cancelled'
+      ? 'A cancelled interview takes no feedback.'
+      : new Date(interview.start) > new Date()
+        ? 'Interviewers can give theirs once the interview has begun.'
+        : `Still to come from ${listed(awaited)}.`;
 
   async function askToCancel(): Promise<void> {
     const message = `If it is still to come, ${candidateName} and the interviewers are told by email.`;
@@ -95,7 +94,11 @@ export function InterviewScreen({ interview }: { interview: Interview }): ReactE
         aside={<InterviewBadge status={interview.status} />}
       />
       <RowsCard>
-        <ListRow icon="time-outline" title={formatSlot(interview, me.timeZone)} />
+        <ListRow
+          icon="time-outline"
+          title={formatIn(interview.start, me.timeZone, 'EEEE d MMMM yyyy')}
+          detail={`${formatHours(interview.start, endOf(interview), me.timeZone)} ${zoneName(me.timeZone)} time`}
+        />
         {location !== '' && (
           <ListRow
             icon={link ? 'videocam-outline' : 'location-outline'}
@@ -104,7 +107,11 @@ export function InterviewScreen({ interview }: { interview: Interview }): ReactE
             onPress={link ? () => Linking.openURL(link) : undefined}
           />
         )}
-        <ListRow icon="people-outline" title={listed(interview.interviewerNames)} />
+        <ListRow
+          icon="people-outline"
+          title={listed(interview.interviewerNames)}
+          detail={interview.interviewerIds.length > 1 ? 'Interviewers' : 'Interviewer'}
+        />
         <ListRow
           icon="document-text-outline"
           title="Candidate's record"
@@ -115,17 +122,11 @@ export function InterviewScreen({ interview }: { interview: Interview }): ReactE
       </RowsCard>
       <Section title="Feedback">
         {feedback.map(({ memberId, memberName, rating, text }) => (
-          <Card
-            key={memberId}
-            title={memberName}
-            aside={<Badge icon="star" tone="action" label={`${rating} of 5`} />}
-          >
+          <Card key={memberId} title={memberName} aside={<RatingBadge rating={rating} />}>
             {text !== '' && <Txt selectable>{text}</Txt>}
           </Card>
         ))}
-        {feedback.length === 0 && (
-          <Txt color="quiet">None yet. Interviewers can give theirs once the interview has begun.</Txt>
-        )}
+        {awaited.length > 0 && <Txt color="quiet">{feedbackNote}</Txt>}
       </Section>
     </Page>
   );

@@ -2,10 +2,11 @@ import { dotted, formatInstant, listed } from '@hiring/shared/format';
 import { interviewApi, placeOf } from '@hiring/shared/interviews';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Card, Column, Loaded, Txt } from '@/components/ui';
+import { Button, Card, Column, Loaded, Row, Txt } from '@/components/ui';
 import { useMe } from '@/lib/me';
 import { useAll } from '@/lib/queries';
 import { InterviewBadge } from './interview-badge';
+import { RatingBadge } from './rating';
 
 interface InterviewsTabProps {
   candidateId: string;
@@ -47,7 +48,12 @@ export function InterviewsTab({
                 {dotted(`${durationMin} min`, placeOf(location), `With ${listed(interviewerNames)}`)}
               </Txt>
               {feedback.map(({ memberId, memberName, rating }) => (
-                <Txt key={memberId} kind="label">{`${memberName}: ${rating} of 5`}</Txt>
+                <Row key={memberId}>
+                  <Txt kind="label" grow>
+                    {memberName}
+                  </Txt>
+                  <RatingBadge rating={rating} />
+                </Row>
               ))}
             </Card>
           ))}

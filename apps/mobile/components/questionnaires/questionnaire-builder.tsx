@@ -8,11 +8,12 @@ import {
 } from '@hiring/shared/questionnaires';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, ChipField, IconButton, optionsOf, Page, Row, TextField } from '@/components/ui';
+import { Button, Card, ChipField, FormPage, IconButton, optionsOf, Row, TextField } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useSchemaForm } from '@/lib/form';
-import { goBack, useLeaveGuard } from '@/lib/navigation';
+import { goBack } from '@/lib/navigation';
 import { refreshAll, useAction } from '@/lib/queries';
+import { showFailure } from '@/lib/toast';
 
 const blank = (): Question => ({ id: randomUUID(), type: 'text', label: '' });
 
@@ -25,20 +26,22 @@ export function QuestionnaireBuilder({ saved }: { saved?: Questionnaire }): Reac
   const create = useAction(questionnaireApi.create, { done: 'Questionnaire saved' });
   const update = useAction(questionnaireApi.update, { done: 'Questionnaire saved' });
   const remove = useAction(questionnaireApi.remove, { done: 'Questionnaire deleted', refresh: false });
-  useLeaveGuard(form.unsaved && !remove.busy);
+  const [deleting, setDeleting] = useState(false);
   const { value: questions, onChange: setQuestions } = form.bind('questions');
-
-  const save = form.submit((body) =>
-    (saved ? update.run({ params: { id: saved.id }, body }) : create.run({ body })).then(goBack),
-  );
 
   async function askToDelete(id: string): Promise<void> {
     const message = 'Those already sent, and their answers, stay.';
     if (!(await confirm({ title: 'Delete this questionnaire?', message, yes: 'Delete', danger: true })))
       return;
-    await remove.press({ params: { id } });
-    goBack();
-    await refreshAll();
+    setDeleting(true);
+    try {
+      await remove.run({ params: { id } });
+      goBack();
+      await refreshAll();
+    } catch (error) {
+      setDeleting(false);
+      showFailure(error);
+    }
   }
 
   function moveUp(index: number): void {
@@ -48,8 +51,13 @@ export function QuestionnaireBuilder({ saved }: { saved?: Questionnaire }): Reac
   }
 
   return (
-    <Page
+    <FormPage
       title={saved ? 'Questionnaire' : 'New questionnaire'}
+      form={{ ...form, unsaved: form.unsaved && !deleting }}
+      saveLabel="Save questionnaire"
+      onSave={(body) =>
+        (saved ? update.run({ params: { id: saved.id }, body }) : create.run({ body })).then(goBack)
+      }
       actions={
         saved && (
           <IconButton
@@ -60,11 +68,10 @@ export function QuestionnaireBuilder({ saved }: { saved?: Questionnaire }): Reac
           />
         )
       }
-      footer={<Button label="Save questionnaire" grow writes busy={form.busy} onPress={save} />}
     >
       <TextField
         label="Title"
-        hint={saved && 'Changes do not affect those already sent.'}
+        hint={saved ? 'Changes do not affect those already sent.' : 'The candidate sees it too.'}
         {...form.bind('title')}
       />
       {questions.map(({ id, type }, index) => {
@@ -118,6 +125,6 @@ export function QuestionnaireBuilder({ saved }: { saved?: Questionnaire }): Reac
           onPress={() => setQuestions([...questions, blank()])}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }
