@@ -1,4 +1,3 @@
-import { can } from '@hiring/shared/access';
 import { conflict, found, type Page, type PageQuery } from '@hiring/shared/api';
 import { fold } from '@hiring/shared/format';
 import type { DepartmentInput } from '@hiring/shared/headcount';
@@ -6,19 +5,11 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { takeTurns } from '../database/locks';
 import { pageById } from '../database/paging';
-import { COMPANY, type Db } from '../database/scope';
+import type { Db } from '../database/scope';
 import type { BudgetChange, Department } from '../generated/client';
-import { HomeService, type HomePart } from '../home/home.service';
 import type { Caller } from '../http/caller';
 import { memberNames, requireActiveMembers } from '../members/directory';
 import { BudgetService } from './budget.service';
-
-const FIRST_DEPARTMENT = {
-  kind: 'setup',
-  title: 'Add your first department',
-  detail: 'Requests draw on its headcount budget',
-  path: '/headcount/new',
-} as const;
 
 async function refuseTakenName(db: Db, name: string, ownId?: string): Promise<void> {
   await takeTurns(db, 'department names');
@@ -48,21 +39,12 @@ async function recordBudget(
   });
 }
 
-async function firstDepartmentTodo(db: Db, caller: Caller): Promise<HomePart> {
-  if (!can(caller, 'administer')) return {};
-  const some = await db.prepared`SELECT FROM "Department" WHERE "companyId" = ${COMPANY} LIMIT 1`;
-  return some.length > 0 ? {} : { todos: [FIRST_DEPARTMENT] };
-}
-
 @Injectable()
 export class DepartmentsService {
   constructor(
     private readonly database: Database,
     private readonly budget: BudgetService,
-    home: HomeService,
-  ) {
-    home.include(firstDepartmentTodo);
-  }
+  ) {}
 
   list(caller: Caller, query: PageQuery): Promise<Page<Department>> {
     return pageById(query, 'asc', (page) => this.database.of(caller).department.findMany(page));
