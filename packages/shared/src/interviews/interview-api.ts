@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { endpoint, field, out, pageOf, pageQuery } from '../api';
+import { endpoint, field, LIMITS, out, pageOf, pageQuery } from '../api';
 import {
   conflictSchema,
   feedbackSchema,
@@ -22,12 +22,19 @@ export const slotCheckSchema = slotSchema.extend({
   interviewId: field.id.optional(),
 });
 
+export const interviewQuery = pageQuery.extend({
+  candidateId: field.id.optional(),
+  applicationId: field.id.optional(),
+  /** Only those that rejecting these applications would cancel. */
+  upcomingOf: field.queryList(field.id, LIMITS.pageRows).optional(),
+});
+
 const saved = interviewSchema.extend({ conflicts: z.array(conflictSchema) });
 
 export const interviewApi = {
   list: endpoint('GET', '/interviews', {
     summary: 'List interviews, newest first',
-    query: pageQuery.extend({ candidateId: field.id.optional(), applicationId: field.id.optional() }),
+    query: interviewQuery,
     reply: pageOf(interviewSchema),
   }),
   check: endpoint('POST', '/interviews/check', {

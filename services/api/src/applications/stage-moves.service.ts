@@ -3,6 +3,8 @@ import { fillRejection, type Move } from '@hiring/shared/candidates';
 import { Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
 import { refuseErased } from '../candidates/access';
+import { Config } from '../config/config';
+import { replyAddress } from '../correspondence/reply-address';
 import { COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
 import type { Stage } from '../generated/client';
@@ -74,6 +76,7 @@ async function saveMoves(
 @Injectable()
 export class StageMovesService {
   constructor(
+    private readonly config: Config,
     private readonly seats: SeatsService,
     private readonly events: Events,
     private readonly mail: Mail,
@@ -131,14 +134,15 @@ export class StageMovesService {
       }
       await saveMoves(db, actorId, group, to, move.reason);
     }
+    if (move.email) await this.sendRejections(db, actorId, moving, move.email);
     const crossing = moving.filter(changesKind);
     if (to.kind === 'rejected' && crossing.length > 0) {
       await this.events.emit(db, 'applicationsRejected', {
         applicationIds: crossing.map(({ id }) => id),
         actorId,
+        emailed: Boolean(move.email),
       });
     }
-    if (move.email) await this.sendRejections(db, actorId, moving, move.email);
     return moving.length;
   }
 
@@ -148,13 +152,17 @@ export class StageMovesService {
     rejected: Standing[],
     template: NonNullable<Move['email']>,
   ): Promise<void> {
-    const company = await db.company.findFirstOrThrow({ select: { name: true } });
+    const { company, ...actor } = await db.member.findUniqueOrThrow({
+      where: { id: actorId },
+      include: { company: true },
+    });
     for (const { id: applicationId, candidateId, name, email, job } of rejected) {
       const subject = fillRejection(template.subject, { name, job });
       const body = fillRejection(template.body, { name, job });
       const { id: emailId } = await this.mail.queue(db, {
         to: { name, email },
         from: company.name,
+        replyTo: replyAddress(this.config, actor),
         subject,
         paragraphs: body.split(/\n\s*\n/),
         candidateId,

@@ -10,7 +10,8 @@ export interface DomainEvents {
   /** Closed by a person, or a person settled the applications of one that had closed itself. */
   requisitionClosed: { requisitionId: string; openApplications: 'keep' | 'reject'; actorId: string };
 
-  applicationsRejected: { applicationIds: string[]; actorId: string | null };
+  /** `emailed` says whether the candidates were sent a rejection. */
+  applicationsRejected: { applicationIds: string[]; actorId: string | null; emailed: boolean };
   /** A CV's text and facts are now on its document, or it failed. */
   cvRead: { documentId: string; candidateId: string; applicationId: string | null };
 

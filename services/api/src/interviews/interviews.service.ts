@@ -1,5 +1,5 @@
-import { conflict, forbidden, type Page, type PageQuery } from '@hiring/shared/api';
-import { interviewActions, type feedbackSchema } from '@hiring/shared/interviews';
+import { conflict, forbidden, type Page } from '@hiring/shared/api';
+import { interviewActions, type feedbackSchema, type interviewQuery } from '@hiring/shared/interviews';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { lockCandidate, refuseErased, visibleApplication, visibleCandidate } from '../candidates/access';
@@ -16,6 +16,7 @@ import {
   visibleInterviews,
   type InterviewReply,
 } from './interview-rows';
+import { upcomingFor } from './rejections.service';
 
 /** Ratings and counts stay. Whatever was written about the person goes. */
 async function erase(db: Db, applicationIds: string[]): Promise<void> {
@@ -41,12 +42,9 @@ export class InterviewsService {
     events.on('candidateErased', (db, { applicationIds }) => erase(db, applicationIds));
   }
 
-  async list(
-    caller: Caller,
-    query: PageQuery & { candidateId?: string; applicationId?: string },
-  ): Promise<Page<InterviewReply>> {
+  async list(caller: Caller, query: z.output<typeof interviewQuery>): Promise<Page<InterviewReply>> {
     const db = this.database.of(caller);
-    const { candidateId, applicationId } = query;
+    const { candidateId, applicationId, upcomingOf } = query;
     if (candidateId) await visibleCandidate(db, caller, candidateId);
     if (applicationId) await visibleApplication(db, caller, applicationId);
     const last = readCursor(query, z.tuple([z.iso.datetime(), z.guid()]));
@@ -58,6 +56,7 @@ export class InterviewsService {
           ]
         : []),
       ...(applicationId ? [Prisma.sql`i."applicationId" = ${applicationId}::uuid`] : []),
+      ...(upcomingOf ? [upcomingFor(upcomingOf)] : []),
       ...(last ? [Prisma.sql`(i.start, i.id) < (${last[0]}::timestamptz, ${last[1]}::uuid)`] : []),
     ];
     const rows = await visibleInterviews(

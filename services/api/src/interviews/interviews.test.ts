@@ -158,3 +158,31 @@ test("a member's feed lists their interviews until revoked, and coming back it m
   await manager.delete('/me/schedule/feed');
   expect((await fetch(url)).status).toBe(410);
 });
+
+test('a rejection cancels upcoming interviews, and tells the candidate only beside a rejection email', async () => {
+  const { recruiter, manager, candidate, application, book, move, stageId } = await hiring();
+  const cancellations = async (person) =>
+    (await invitations(person)).filter(({ file }) => file.includes('METHOD:CANCEL')).length;
+  const statusOf = async ({ id }) => (await recruiter.get(`/interviews/${id}`)).status;
+  const [held, upcoming] = [await book({ start: inDays(-1) }), await book()];
+  const { items } = await recruiter.get(`/interviews?upcomingOf=${application.id}`);
+  expect(items.map(({ id }) => id)).toEqual([upcoming.id]);
+
+  await move({ application }, 'Rejected');
+  expect([await statusOf(held), await statusOf(upcoming)]).toEqual(['scheduled', 'cancelled']);
+  expect([await cancellations(manager), await cancellations(candidate)]).toEqual([1, 0]);
+  const timeline = await recruiter.get(`/candidates/${candidate.id}/timeline`);
+  expect(timeline.items[0].body).toMatch(/has not been told/);
+
+  await move({ application }, 'Interview');
+  await book();
+  await recruiter.post(`/applications/${application.id}/stage`, {
+    stageId: await stageId('Rejected'),
+    email: { subject: 'Your application', body: 'Not this time.' },
+  });
+  expect([await cancellations(manager), await cancellations(candidate)]).toEqual([2, 1]);
+  const rejection = (await server.mailsTo(candidate.email)).find(
+    ({ subject }) => subject === 'Your application',
+  );
+  expect(rejection.replyTo.text).toBe(recruiter.email);
+});

@@ -19,7 +19,7 @@ const NEWS = { new: '', changed: 'Updated – ', cancelled: 'Cancelled – ' };
 export type News = keyof typeof NEWS;
 
 export interface Occasion {
-  caller: Caller;
+  caller: Pick<Caller, 'id' | 'name' | 'email' | 'company'>;
   application: FullApplication;
   interview: InterviewRow;
 }
@@ -126,7 +126,7 @@ export class InvitationsService {
       to: { name, email },
       from: caller.company.name,
       subject: NEWS[news] + title,
-      heading: cancelled ? 'Interview cancelled' : title,
+      heading: NEWS[news] + title,
       facts: [
         ['When', formatSlot(interview, zone)],
         ['Where', interview.location],
