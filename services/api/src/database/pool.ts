@@ -2,6 +2,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import pg from 'pg';
 import type { Config } from '../config/config';
 import { log } from '../logging/log';
+import { WatchedClient } from '../postgres/watched-client';
 
 // Prisma reads and writes instants as UTC.
 pg.defaults.parseInputDatesAsUTC = true;
@@ -31,10 +32,11 @@ export function openPool(config: Config, max: number, options: pg.PoolConfig = {
   const pool = new LendingPool({
     connectionString: config.settings.DATABASE_URL,
     max,
+    Client: WatchedClient,
     connectionTimeoutMillis: 20_000,
     idleTimeoutMillis: 300_000,
-    // Compiling short queries costs more than it saves.
-    options: '-c TimeZone=UTC -c jit=off',
+    // Compiling short queries costs more than it saves, and a server that is cut off must not keep its locks.
+    options: '-c TimeZone=UTC -c jit=off -c idle_in_transaction_session_timeout=90s',
     ...options,
   });
   // An unheard error on a dropped connection would end the process.

@@ -34,6 +34,7 @@ export class Jobs implements BeforeApplicationShutdown {
   private readonly tasks: TaskList = {};
   private readonly schedules: CronItem[] = [];
   private pool?: pg.Pool;
+  private heartbeat?: Heartbeat;
   private runner?: Runner;
 
   constructor(private readonly config: Config) {}
@@ -65,6 +66,7 @@ export class Jobs implements BeforeApplicationShutdown {
 
   async start(): Promise<void> {
     this.pool = openPool(this.config, CONNECTIONS.jobs);
+    this.heartbeat = new Heartbeat(this.pool);
     await this.launch(this.pool);
   }
 
@@ -72,13 +74,13 @@ export class Jobs implements BeforeApplicationShutdown {
     const { pool } = this;
     this.pool = undefined;
     await this.runner?.stop().catch(() => undefined);
+    this.heartbeat?.stop();
     await pool?.end();
   }
 
   private async launch(pool: pg.Pool): Promise<void> {
-    const heartbeat = new Heartbeat(pool);
     const events = new EventEmitter() as WorkerEvents;
-    events.on('pool:create', ({ workerPool }) => heartbeat.start(workerPool.id));
+    this.heartbeat?.follow(events);
     this.runner = await run({
       pgPool: pool,
       concurrency: CONCURRENCY,
@@ -87,18 +89,16 @@ export class Jobs implements BeforeApplicationShutdown {
       noHandleSignals: true,
       logger: new Logger(() => () => undefined),
       events,
-      // Only batched results are retried. Unbatched, one that meets a database outage ends the process.
+      // A batched result that meets a database outage ends the runner. An unbatched one would end the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    void this.runner.promise
-      .catch((err: unknown) => log.error({ err }, 'the job runner stopped'))
-      .then(() => {
-        heartbeat.stop();
-        this.relaunch();
-      });
+    const stopped = this.runner.promise.catch((err: unknown) => log.error({ err }, 'the job runner stopped'));
+    // Stopping can itself wait on the database, so the next runner does not wait for that.
+    const stopping = new Promise((resolve) => events.once('pool:gracefulShutdown', resolve));
+    void Promise.race([stopped, stopping]).then(() => this.relaunch());
   }
 
-  /** The runner gives up in a long outage. A new one takes over, and frees the jobs that it held. */
+  /** The runner gives up in an outage. A new one takes over, and frees the jobs that it held. */
   private relaunch(): void {
     setTimeout(() => this.pool && this.launch(this.pool).catch(() => this.relaunch()), RELAUNCH_MS).unref();
   }

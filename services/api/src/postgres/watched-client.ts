@@ -1,33 +1,50 @@
 import type { Socket } from 'node:net';
 import pg from 'pg';
 
-const CONNECT_MS = 8000;
 const SUSPICIOUS_MS = 3000;
+const CONNECT_MS = 8000;
+/** While a server is known to be silent, so that calls do not queue up behind it. */
+const HURRIED_CONNECT_MS = 2500;
 /** As long as a transaction may last. It ends a connection that the network forgot while the server lives on. */
 const LONGEST_MS = 60_000;
 
-/** One look for each server, however many connections are waiting for it. */
-const looks = new Map<string | undefined, Promise<boolean>>();
+/** What this process knows of one database server. */
+class Lookout {
+  private static readonly all = new Map<string | undefined, Lookout>();
+  readonly sockets = new Set<Socket>();
+  isSilent = false;
+  private isLooking = false;
 
-/** Whether the server answers a new connection, if only to turn it down. */
-function isAnswering({ connectionString }: pg.ClientConfig): Promise<boolean> {
-  if (!looks.has(connectionString)) {
-    const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_MS });
-    const look = client.on('error', () => undefined).connect();
-    looks.set(
-      connectionString,
-      look
-        .then(
-          () => true,
-          (error: unknown) => error instanceof pg.DatabaseError,
-        )
-        .finally(() => {
-          looks.delete(connectionString);
-          void client.end();
-        }),
-    );
+  private constructor(private readonly connectionString?: string) {}
+
+  static for({ connectionString }: pg.ClientConfig): Lookout {
+    const lookout = this.all.get(connectionString) ?? new Lookout(connectionString);
+    this.all.set(connectionString, lookout);
+    return lookout;
   }
-  return looks.get(connectionString) as Promise<boolean>;
+
+  /** Tries a new connection. If that gets no answer at all, the connections that heard nothing meanwhile are ended. */
+  async look(): Promise<void> {
+    if (this.isLooking) return;
+    this.isLooking = true;
+    const heard = new Map([...this.sockets].map((socket) => [socket, socket.bytesRead]));
+    const client = new pg.Client({
+      connectionString: this.connectionString,
+      connectionTimeoutMillis: CONNECT_MS,
+    });
+    this.isSilent = await client
+      .on('error', () => undefined)
+      .connect()
+      .then(
+        () => false,
+        // Being turned away is an answer.
+        (error: NodeJS.ErrnoException) =>
+          !(error instanceof pg.DatabaseError) && error.code !== 'ECONNREFUSED',
+      );
+    this.isLooking = false;
+    for (const [socket, bytes] of heard) if (this.isSilent && socket.bytesRead === bytes) socket.destroy();
+    await client.end();
+  }
 }
 
 /**
@@ -38,23 +55,23 @@ export class WatchedClient extends pg.Client {
   /** node-postgres keeps this, and its types leave it out. */
   declare readonly readyForQuery: boolean;
 
-  constructor(private readonly config: pg.ClientConfig = {}) {
-    // A pool hides its `password` from spreading, so the settings are inherited.
-    super(Object.assign(Object.create(config) as object, config, { connectionTimeoutMillis: CONNECT_MS }));
-    this.once('connect', () => this.watch(this.connection.stream as Socket));
+  constructor(config: pg.ClientConfig = {}) {
+    const lookout = Lookout.for(config);
+    super({ ...config, connectionTimeoutMillis: lookout.isSilent ? HURRIED_CONNECT_MS : CONNECT_MS });
+    if (lookout.isSilent) void lookout.look();
+    this.once('connect', () => this.watch(this.connection.stream as Socket, lookout));
   }
 
-  private watch(socket: Socket): void {
-    socket.setKeepAlive(true, LONGEST_MS).setTimeout(SUSPICIOUS_MS);
+  private watch(socket: Socket, lookout: Lookout): void {
+    lookout.sockets.add(socket.once('close', () => lookout.sockets.delete(socket)));
     let [heard, since] = [0, 0];
-    const isWaiting = (): boolean => !this.readyForQuery && socket.bytesRead === heard;
+    socket.setKeepAlive(true, LONGEST_MS).setTimeout(SUSPICIOUS_MS);
     socket.on('timeout', () => {
       if (this.readyForQuery) return;
-      if (!isWaiting()) [heard, since] = [socket.bytesRead, Date.now()];
-      void isAnswering(this.config).then((answers) => {
-        if (isWaiting() && (!answers || Date.now() - since > LONGEST_MS)) socket.destroy();
-        else socket.setTimeout(SUSPICIOUS_MS);
-      });
+      if (socket.bytesRead !== heard) [heard, since] = [socket.bytesRead, Date.now()];
+      if (Date.now() - since > LONGEST_MS) return void socket.destroy();
+      socket.setTimeout(SUSPICIOUS_MS);
+      void lookout.look();
     });
   }
 }
