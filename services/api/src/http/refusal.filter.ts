@@ -6,6 +6,9 @@ import { log } from '../logging/log';
 
 const megabytes = (bytes: number): string => `${bytes / 1024 / 1024} MB`;
 
+export const notJson = (): Refusal =>
+  new Refusal(415, 'unsupported_type', 'Send JSON in UTF-8, as application/json.');
+
 /** Express, its body parser and multer refuse with a status of their own. */
 function frameworkStatus(error: unknown): number | undefined {
   const status =
@@ -23,7 +26,7 @@ function asRefusal(error: unknown, request: Request): Refusal | undefined {
       : `A request may be at most ${megabytes(LIMITS.jsonBytes)}.`;
     return new Refusal(413, 'too_large', limit);
   }
-  if (status === 415) return new Refusal(415, 'unsupported_type', 'Send JSON in UTF-8.');
+  if (status === 415) return notJson();
   if (status) return invalid({ '': `The request could not be read: ${(error as Error).message}` });
   if (isUnstorableText(error))
     return invalid({ '': 'The text holds a control character that cannot be stored.' });

@@ -13,7 +13,9 @@ import {
 import { FileInterceptor } from '@nestjs/platform-express';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
+import { uploadStorage } from '../storage/upload-storage';
 import type { Caller } from './caller';
+import { notJson } from './refusal.filter';
 
 export interface Upload {
   name: string;
@@ -51,6 +53,12 @@ function readParams(request: Request): Record<string, string> {
   return Object.fromEntries(entries);
 }
 
+function readBody({ body, headers }: Request): unknown {
+  // Taken as empty, a change that was sent in another format would seem to have been saved.
+  if (body === undefined && Number(headers['content-length']) > 0) throw notJson();
+  return body ?? {};
+}
+
 function readUpload({ file }: Request): Upload {
   if (!file) throw invalid({ file: 'Attach a file.' });
   return { name: file.originalname, bytes: file.buffer };
@@ -66,7 +74,7 @@ const CallArgument = createParamDecorator((_: unknown, context: ExecutionContext
   return {
     params: readParams(request),
     query: endpoint.query && validated(endpoint.query, filled(request.query)),
-    body: endpoint.body && validated(endpoint.body, request.body ?? {}),
+    body: endpoint.body && validated(endpoint.body, readBody(request)),
     file: endpoint.upload && readUpload(request),
     caller: request.user,
     request,
@@ -75,6 +83,7 @@ const CallArgument = createParamDecorator((_: unknown, context: ExecutionContext
 });
 
 const OneFile = FileInterceptor('file', {
+  storage: uploadStorage,
   defParamCharset: 'utf8',
   limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 20, fieldSize: LIMITS.noteChars * 4 },
 });

@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
+import { Refusal } from '@hiring/shared/api';
 import type { Response } from 'express';
 import multer, { type StorageEngine } from 'multer';
 import pLimit from 'p-limit';
@@ -11,6 +12,11 @@ import pLimit from 'p-limit';
 const SMALL_BYTES = 512 * 1024;
 const inTurn = pLimit(4);
 const inMemory = multer.memoryStorage();
+
+const noRoom = (cause: Error): Refusal =>
+  Object.assign(new Refusal(503, 'storage_unavailable', 'The server has no room for the file just now.'), {
+    cause,
+  });
 
 /** A turn lasts until the call has been answered. */
 function takeTurn(response: Response): Promise<void> {
@@ -52,7 +58,7 @@ export const uploadStorage: StorageEngine = {
     );
     spooled(file.stream, arrived, request.res as Response).then(
       (buffer) => done(null, { buffer, size: buffer.length }),
-      done,
+      (cause: NodeJS.ErrnoException) => done(cause.syscall ? noRoom(cause) : cause),
     );
   },
   _removeFile: (request, file, done) => inMemory._removeFile(request, file, done),

@@ -1,0 +1,24 @@
+import { gzipSync } from 'node:zlib';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startServer } from '../../testing/server.js';
+
+let server;
+beforeAll(async () => (server = await startServer()));
+afterAll(() => server.stop());
+
+const JSON_TYPE = { 'content-type': 'application/json' };
+
+test.each([
+  ['not labelled as JSON', { 'content-type': 'text/plain' }, '{}', 415, /JSON/],
+  ['cut short', JSON_TYPE, '{"email":', 400, /could not be read/],
+  [
+    'too large once unpacked',
+    { ...JSON_TYPE, 'content-encoding': 'gzip' },
+    gzipSync('{}'.padEnd(2 ** 21)),
+    413,
+    /1 MB/,
+  ],
+])('a body that is %s is refused with the cause', async (_, headers, body, status, words) => {
+  const reply = await fetch(`${server.origin}/api/v1/auth/magic-link`, { method: 'POST', headers, body });
+  expect([reply.status, (await reply.json()).message]).toEqual([status, expect.stringMatching(words)]);
+});
