@@ -7,9 +7,8 @@ const DEEPEST = 16;
 export const plainMessages: z.core.$ZodErrorMap = (issue) =>
   issue.input === undefined || issue.input === null ? 'This is required.' : undefined;
 
-/** Text as a database can hold it. Half an emoji, which cutting a text leaves behind, becomes “�”. */
-export const storable = (text: string): string =>
-  text.replace(/[\ud800-\udfff]/gu, '\ufffd').replaceAll('\0', '');
+/** Half an emoji, which cutting a text leaves behind, becomes “�”. */
+const storable = (text: string): string => text.replace(/[\ud800-\udfff]/gu, '\ufffd');
 
 /** Mends the text in any input once, so that no schema has to remember to. */
 function mended(value: unknown, path: string[]): unknown {
@@ -22,7 +21,10 @@ function mended(value: unknown, path: string[]): unknown {
   if (Array.isArray(value)) return value.map((item, index) => mended(item, [...path, `${index}`]));
   if (Object.prototype.toString.call(value) !== '[object Object]') return value;
   return Object.fromEntries(
-    Object.entries(value as object).map(([key, part]) => [storable(key), mended(part, [...path, key])]),
+    Object.entries(value as object).map(([key, part]) => [
+      mended(key, path) as string,
+      mended(part, [...path, key]),
+    ]),
   );
 }
 

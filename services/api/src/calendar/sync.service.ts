@@ -2,9 +2,7 @@ import { conflict, invalid } from '@hiring/shared/api';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../config/config';
 import { Database } from '../database/database';
-import type { Db } from '../database/scope';
 import type { Caller } from '../http/caller';
-import { interviewIdIn } from '../interviews/calendar-file';
 import { defineJob, enqueue } from '../jobs/job';
 import { Jobs } from '../jobs/jobs';
 import { RateLimits } from '../rate-limits/rate-limits';
@@ -14,6 +12,7 @@ import { download, isPublicAddress } from './ics/download';
 import { FeedProblem } from './ics/feed-problem';
 import { IcsReader } from './ics/ics-reader';
 import { saveSchedule } from './schedules.service';
+import { replaceBlocks } from './synced-blocks';
 
 const DAY_MS = 86_400_000;
 const [DAYS_BACK, DAYS_AHEAD] = [31, 366];
@@ -22,31 +21,6 @@ const SECRET = 'calendar address';
 const SYNCS = { what: 'calendar syncs', max: 30, minutes: 10 };
 
 const syncCalendar = defineJob<{ companyId: string; memberId: string }>('sync-calendar', 1);
-
-async function replaceBlocks(db: Db, memberId: string, times: BusyTime[]): Promise<void> {
-  // Our own invitations come back through the member's calendar, and are interviews here already.
-  const ours = await db.interview.findMany({
-    where: { id: { in: times.flatMap(({ uid }) => interviewIdIn(uid) ?? []) } },
-    select: { id: true },
-  });
-  const ourIds = new Set<unknown>(ours.map(({ id }) => id));
-  const spans = times.filter(({ uid }) => !ourIds.has(interviewIdIn(uid))).map(({ span }) => span);
-  const wanted = new Map(spans.map((span) => [span.join(), span]));
-
-  // Most syncs change little, so only the difference is written.
-  const held = await db.busyBlock.findMany({ where: { memberId, synced: true } });
-  const gone = held.filter(({ start, end }) => !wanted.delete([start.getTime(), end.getTime()].join()));
-  await db.busyBlock.deleteMany({ where: { id: { in: gone.map(({ id }) => id) } } });
-  await db.busyBlock.createMany({
-    data: [...wanted.values()].map(([start, end]) => ({
-      companyId: db.companyId,
-      memberId,
-      start: new Date(start),
-      end: new Date(end),
-      synced: true,
-    })),
-  });
-}
 
 /** Turns members' own calendars into busy blocks. Only times are kept. */
 @Injectable()

@@ -3,18 +3,20 @@ import { Controller } from '@nestjs/common';
 import { Route, type Call, type Reply } from '../http/route';
 import { networkOf } from '../rate-limits/rate-limits';
 import { ApplyingService } from './applying.service';
+import { CareersPageService } from './careers-page.service';
 import { PostingsService } from './postings.service';
 
 @Controller()
 export class CareersController {
   constructor(
     private readonly postings: PostingsService,
+    private readonly pages: CareersPageService,
     private readonly applying: ApplyingService,
   ) {}
 
   @Route(api.page)
   async page({ params }: Call<typeof api.page>): Reply<typeof api.page> {
-    return this.postings.page(await this.postings.employer(params.slug));
+    return this.pages.read(await this.postings.employer(params.slug));
   }
 
   @Route(api.jobs)
@@ -35,11 +37,11 @@ export class CareersController {
 
   @Route(api.settings)
   settings({ caller }: Call<typeof api.settings>): Reply<typeof api.settings> {
-    return this.postings.settings(caller);
+    return this.pages.settings(caller);
   }
 
   @Route(api.saveSettings)
   saveSettings({ caller, body }: Call<typeof api.saveSettings>): Reply<typeof api.saveSettings> {
-    return this.postings.saveSettings(caller, body);
+    return this.pages.saveSettings(caller, body);
   }
 }

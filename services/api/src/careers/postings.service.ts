@@ -1,17 +1,11 @@
 import { found, gone, type Page, type PageQuery } from '@hiring/shared/api';
-import {
-  standardPrivacyNotice,
-  type careersApi,
-  type CareersPage,
-  type CareersSettings,
-} from '@hiring/shared/careers';
+import type { careersApi } from '@hiring/shared/careers';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../config/config';
 import { Database, type InCompany } from '../database/database';
 import { pageById } from '../database/paging';
 import type { Db } from '../database/scope';
 import type { Prisma } from '../generated/client';
-import type { Caller } from '../http/caller';
 import type { Reply } from '../http/route';
 
 export interface Employer extends InCompany {
@@ -47,16 +41,6 @@ export class PostingsService {
     return { companyId: id, ...rest };
   }
 
-  async page(employer: Employer): Promise<CareersPage> {
-    const { intro, privacyNotice } = await this.texts(employer);
-    return {
-      ...employer,
-      url: this.url(employer),
-      intro,
-      privacyNotice: privacyNotice || standardPrivacyNotice(employer.name),
-    };
-  }
-
   async jobs(employer: Employer, query: PageQuery): Promise<Page<Posting>> {
     const { items, nextCursor } = await pageById(query, 'desc', (page) =>
       this.database.of(employer).requisition.findMany({
@@ -74,45 +58,12 @@ export class PostingsService {
     return this.posting(employer, job);
   }
 
-  async settings(caller: Caller): Reply<typeof careersApi.settings> {
-    return {
-      ...(await this.texts(caller)),
-      url: this.url(caller.company),
-      standardNotice: standardPrivacyNotice(caller.company.name),
-    };
-  }
-
-  async saveSettings(caller: Caller, texts: CareersSettings): Reply<typeof careersApi.settings> {
-    const { companyId } = caller;
-    await this.database
-      .of(caller)
-      .careersSettings.upsert({ where: { companyId }, create: { companyId, ...texts }, update: texts });
-    return this.settings(caller);
-  }
-
-  private async texts(company: InCompany): Promise<CareersSettings> {
-    return (await this.database.of(company).careersSettings.findFirst()) ?? { intro: '', privacyNotice: '' };
-  }
-
-  private url({ slug }: { slug: string }): string {
-    return this.config.publicLink(`/careers/${slug}`);
-  }
-
   private posting(employer: Employer, job: Listed): Posting {
-    const {
-      id,
-      title,
-      location,
-      country,
-      workplace,
-      employmentType,
-      descriptionHtml,
-      salaryMin: min,
-      salaryMax: max,
-    } = job;
+    const { id, title, location, country, workplace, employmentType, descriptionHtml } = job;
+    const { salaryMin: min, salaryMax: max } = job;
     return {
       ...{ id, title, location, country, workplace, employmentType, descriptionHtml },
-      url: `${this.url(employer)}/${id}`,
+      url: this.config.publicLink(`/careers/${employer.slug}/${id}`),
       department: job.department?.name ?? null,
       pay: job.publishPay && min && max ? { min, max, currency: job.currency, period: job.payPeriod } : null,
       postedAt: job.openedAt ?? job.createdAt,

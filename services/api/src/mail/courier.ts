@@ -3,55 +3,17 @@ import { Injectable } from '@nestjs/common';
 import nodemailer, { type SendMailOptions } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
 import { Config } from '../config/config';
-import { isLoopback } from '../config/loopback';
 import { log } from '../logging/log';
 import { OutsideService } from '../jobs/outside-service';
 import { Files } from '../storage/files';
 import { toHtml, toText } from './layout';
 import type { Message } from './message';
 import { Outbox } from './outbox';
-
-/** SMTP's answer from a server that is shutting down. */
-const CLOSING = 421;
+import { handOver } from './smtp';
 
 /** The id of our email that a Message-ID, In-Reply-To or References value names. */
 export function emailIdIn(header: string): string | undefined {
   return /<([0-9a-f-]{36})\.hiring@/.exec(header)?.[1];
-}
-
-export function smtpOptions(smtpUrl: string): object {
-  const url = new URL(smtpUrl);
-  const secure = url.protocol === 'smtps:';
-  const local = isLoopback(url.hostname);
-  return {
-    host: url.hostname.replace(/^\[|\]$/g, ''),
-    port: Number(url.port) || (secure ? 465 : 587),
-    secure,
-    requireTLS: !local,
-    ignoreTLS: local,
-    auth: url.username
-      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
-      : undefined,
-    connectionTimeout: 10_000,
-    greetingTimeout: 10_000,
-    socketTimeout: 60_000,
-  };
-}
-
-interface SmtpError extends Error {
-  responseCode?: number;
-}
-
-/** Gives back a refusal of this recipient or message. Any other failure, of our own login too, stops every email. */
-async function handOver(smtpUrl: string, email: SendMailOptions): Promise<SmtpError | undefined> {
-  try {
-    await nodemailer.createTransport(smtpOptions(smtpUrl)).sendMail(email);
-    return undefined;
-  } catch (error) {
-    const { command = '', responseCode } = error as SmtpError & { command?: string };
-    if (['API', 'RCPT TO', 'DATA'].includes(command) && responseCode !== CLOSING) return error as SmtpError;
-    throw error;
-  }
 }
 
 /** Hands one email to the mail server, or to the outbox folder if there is none. */

@@ -3,7 +3,7 @@ import { gateTo } from '../../testing/gate.js';
 import { startMailServer } from '../../testing/mail-server.js';
 import { PASSWORD, startServer, until } from '../../testing/server.js';
 import { CompaniesService } from '../companies/companies.service';
-import { smtpOptions } from './courier';
+import { smtpOptions } from './smtp';
 
 let smtp, gate, server, admin;
 

@@ -16,7 +16,7 @@ export function wallTime(wall: number): ICAL.Time {
 }
 
 /** As RFC 5545 asks, a repeated time is its first pass, and a skipped one keeps the offset before the gap. */
-export function zoneClock(zone: string): Clock {
+function zoneClock(zone: string): Clock {
   const offsetAt = (instant: number): number => tzOffset(zone, new Date(instant)) * 60_000;
   return (wall) => {
     const [before, after] = [offsetAt(wall - DAY), offsetAt(wall + DAY)];

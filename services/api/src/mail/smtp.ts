@@ -1,0 +1,40 @@
+import nodemailer, { type SendMailOptions } from 'nodemailer';
+import { isLoopback } from '../config/loopback';
+
+/** SMTP's answer from a server that is shutting down. */
+const CLOSING = 421;
+
+export function smtpOptions(smtpUrl: string): object {
+  const url = new URL(smtpUrl);
+  const secure = url.protocol === 'smtps:';
+  const local = isLoopback(url.hostname);
+  return {
+    host: url.hostname.replace(/^\[|\]$/g, ''),
+    port: Number(url.port) || (secure ? 465 : 587),
+    secure,
+    requireTLS: !local,
+    ignoreTLS: local,
+    auth: url.username
+      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
+      : undefined,
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    socketTimeout: 60_000,
+  };
+}
+
+interface SmtpError extends Error {
+  responseCode?: number;
+}
+
+/** Gives back a refusal of this recipient or message. Any other failure, of our own login too, stops every email. */
+export async function handOver(smtpUrl: string, email: SendMailOptions): Promise<SmtpError | undefined> {
+  try {
+    await nodemailer.createTransport(smtpOptions(smtpUrl)).sendMail(email);
+    return undefined;
+  } catch (error) {
+    const { command = '', responseCode } = error as SmtpError & { command?: string };
+    if (['API', 'RCPT TO', 'DATA'].includes(command) && responseCode !== CLOSING) return error as SmtpError;
+    throw error;
+  }
+}
