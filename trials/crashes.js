@@ -7,6 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { upload } from '../services/api/testing/hiring-steps.js';
 import { installation, start } from '../services/api/testing/installed.js';
 import { until } from '../services/api/testing/product.js';
+import { queueEmpties } from './support/queue.js';
 import { cvOf } from './whole-hire.js';
 
 const ROUNDS = Number(process.env.ROUNDS ?? 50);
@@ -38,8 +39,7 @@ async function writeOnce(company) {
 async function audit() {
   const none = async (what, query, ...values) =>
     assert.deepEqual(await server.sql(query, ...values), [], what);
-  const unfinished = `SELECT id FROM "Document" WHERE "parseStatus" = 'pending' UNION SELECT id FROM "Email" WHERE content IS NOT NULL`;
-  await until('queued mail and CVs', async () => (await server.sql(unfinished)).length === 0, 300);
+  await queueEmpties(server, 300);
   for (const [table, ids] of Object.entries(acknowledged)) {
     await none(`lost from ${table}`, `SELECT unnest($1::uuid[]) EXCEPT SELECT id FROM "${table}"`, ids);
   }
@@ -49,7 +49,6 @@ async function audit() {
     acknowledged.Offer,
   );
   await none('lost hires', 'SELECT id FROM "Application" WHERE id = ANY($1) AND "hiredAt" IS NULL', hired);
-  await none('unread CVs', `SELECT id FROM "Document" WHERE "parseStatus" = 'failed'`);
   await none(
     'filled differs from the hires',
     'SELECT id FROM "Requisition" r WHERE filled <> (SELECT count("hiredAt") FROM "Application" WHERE "requisitionId" = r.id)',

@@ -3,7 +3,7 @@ import { databaseOutages } from './outages/database.js';
 import { diskOutages, s3Outages } from './outages/files.js';
 import { mailOutages } from './outages/mail.js';
 import { embeddedModelOutages, modelServerOutages } from './outages/model.js';
-import { check, trial } from './support/trial.js';
+import { fault, isChosen, trial } from './support/trial.js';
 
 const PARTS = {
   database: databaseOutages,
@@ -16,6 +16,10 @@ const PARTS = {
 
 await trial(async () => {
   // Each has a server of its own, and spends most of its time waiting.
-  await Promise.all(Object.entries(PARTS).map(([name, part]) => check(name, part)));
+  await Promise.all(
+    Object.entries(PARTS)
+      .filter(([name]) => isChosen(name))
+      .map(([name, part]) => part().catch((error) => fault(`${name}: ${error.message}`))),
+  );
   return 'Each service went away and came back.';
 });

@@ -1,7 +1,6 @@
 // What must hold in any outage, and after it.
 import assert from 'node:assert/strict';
 import { upload } from '../../services/api/testing/hiring-steps.js';
-import { until } from '../../services/api/testing/product.js';
 import { cvOf } from '../whole-hire.js';
 
 /** The app gives up after 30 seconds, and could then only say that the server cannot be reached. */
@@ -24,10 +23,3 @@ export const uploadCv = async ({ recruiter }, { candidate, application }) =>
     `/candidates/${candidate.id}/documents`,
     upload(await cvOf(candidate), 'cv.docx', { applicationId: application.id }),
   );
-
-export async function queueEmpties(server, seconds = 90) {
-  const unfinished = `SELECT id FROM "Document" WHERE "parseStatus" = 'pending' UNION SELECT id FROM "Email" WHERE content IS NOT NULL`;
-  await until('queued mail and CVs', async () => (await server.sql(unfinished)).length === 0, seconds);
-  const failed = `SELECT id FROM "Document" WHERE "parseStatus" = 'failed' UNION SELECT id FROM "Email" WHERE delivery = 'failed'`;
-  assert.equal((await server.sql(failed)).length, 0, 'emails or CVs were given up');
-}

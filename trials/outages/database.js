@@ -6,9 +6,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gateTo } from '../../services/api/testing/gate.js';
 import { attach, databaseUrlIn, installation, start } from '../../services/api/testing/installed.js';
 import { PASSWORD, until } from '../../services/api/testing/product.js';
+import { queueEmpties } from '../support/queue.js';
 import { check, serverWith, undo } from '../support/trial.js';
 import { wholeHire } from '../whole-hire.js';
-import { promptly, queueEmpties, refused, uploadCv } from './checks.js';
+import { promptly, refused, uploadCv } from './checks.js';
 
 /** A killed server leaves its private PostgreSQL running, which then stands for one on another machine. */
 async function startDatabase() {

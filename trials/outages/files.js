@@ -6,8 +6,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gateTo } from '../../services/api/testing/gate.js';
 import { PASSWORD, until } from '../../services/api/testing/product.js';
 import { startStore } from '../support/seaweed.js';
+import { queueEmpties } from '../support/queue.js';
 import { check, serverWith, undo } from '../support/trial.js';
-import { promptly, queueEmpties, refused, uploadCv } from './checks.js';
+import { promptly, refused, uploadCv } from './checks.js';
 
 /** `leave` takes the store away, and gives the step that brings it back. */
 async function withoutStore(server, leave, { takesWrites = false } = {}) {

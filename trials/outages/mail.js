@@ -3,10 +3,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gateTo } from '../../services/api/testing/gate.js';
 import { startMailServer } from '../../services/api/testing/mail-server.js';
 import { address, PASSWORD, until } from '../../services/api/testing/product.js';
+import { queueEmpties } from '../support/queue.js';
 import { check, serverWith, undo } from '../support/trial.js';
 import { cvOf } from '../whole-hire.js';
 import { upload } from '../../services/api/testing/hiring-steps.js';
-import { promptly, queueEmpties } from './checks.js';
+import { promptly } from './checks.js';
 
 const EMAILS = 40;
 

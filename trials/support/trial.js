@@ -18,9 +18,12 @@ export async function serverWith(settings) {
   return server;
 }
 
+/** `ONLY=PATTERN` narrows a trial to the checks whose names match. */
+export const isChosen = (name) => new RegExp(process.env.ONLY ?? '').test(name);
+
 /** Runs one named check. A failed one is a fault, and the trial goes on. */
 export async function check(name, work) {
-  if (!new RegExp(process.env.ONLY ?? '').test(name)) return;
+  if (!isChosen(name)) return;
   const started = Date.now();
   try {
     const remark = await work();
