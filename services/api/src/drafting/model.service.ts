@@ -8,7 +8,7 @@ import { HomeService, type HomePart } from '../home/home.service';
 import type { Caller } from '../http/caller';
 import { log } from '../logging/log';
 import { ChatServerModel } from './models/chat-server-model';
-import { EmbeddedModel } from './models/embedded-model';
+import { embeddedModel } from './models/model-relay';
 import type { LanguageModel } from './models/language-model';
 import { ModelDownload } from './models/model-download';
 
@@ -29,7 +29,7 @@ export class ModelService implements OnModuleDestroy {
     } else {
       this.download = name ? undefined : new ModelDownload(settings.DATA_DIR);
       const file = this.download?.file ?? path.resolve(name ?? '');
-      this.model = new EmbeddedModel(file, name ? 'missing_file' : 'not_set_up');
+      this.model = embeddedModel(file, name ? 'missing_file' : 'not_set_up');
       this.described = { backend: 'embedded', model: path.basename(file, '.gguf') };
     }
     home.include((_db, caller) => this.setUpReminder(caller));
