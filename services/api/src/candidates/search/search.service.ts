@@ -10,7 +10,7 @@ import { COMPANY, type Db } from '../../database/scope';
 import { Prisma } from '../../generated/client';
 import { HomeService } from '../../home/home.service';
 import type { Caller } from '../../http/caller';
-import { ownRequisitionIds, ownRequisitions, ownRequisitionsSql } from '../../requisitions/visibility';
+import { ownRequisitionIds, ownRequisitionsSql } from '../../requisitions/visibility';
 import { firstStage } from '../../stages/pipeline';
 import { findPage } from './find-page';
 import { among, inScope, inStage, type Search } from './listing-sql';
@@ -75,11 +75,18 @@ export class SearchService {
     return { items: [], nextCursor };
   }
 
-  count(caller: Caller): Promise<number> {
-    const own = { applications: { some: { requisition: ownRequisitions(caller) } } };
-    return this.database
-      .of(caller)
-      .candidate.count({ where: { deletedAt: null, ...(!can(caller, 'recruit') && own) } });
+  async count(caller: Caller): Promise<number> {
+    const db = this.database.of(caller);
+    const ownIds = await ownRequisitionIds(db, caller);
+    const people = Prisma.sql`FROM "Candidate" WHERE "companyId" = ${COMPANY}`;
+    // Each is answered from indexes alone.
+    const [row] = await (ownIds
+      ? db.sql<{ count: number }>`
+          SELECT count(*)::int FROM (
+            SELECT "candidateId" FROM "Application" WHERE "requisitionId" = ANY (${ownIds}::uuid[])
+            EXCEPT SELECT id ${people} AND "deletedAt" IS NOT NULL) theirs`
+      : db.sql<{ count: number }>`SELECT count(*)::int ${people} AND "deletedAt" IS NULL`);
+    return row?.count ?? 0;
   }
 
   /** The tally counts erased candidates too, for the analytics. They are taken off it here. */
