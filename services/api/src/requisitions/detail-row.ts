@@ -8,6 +8,8 @@ import { STANDING, type Standing } from './rows';
 import { ownRequisitionsSql } from './visibility';
 
 export interface DetailRow extends Standing {
+  /** Of the members that the row itself names. */
+  names: Record<string, string>;
   departmentName: string | null;
   replacesName: string | null;
   stages: Presented['stages'];
@@ -35,6 +37,8 @@ export async function readDetailRow(
 ): Promise<DetailRow> {
   const [row] = await db.prepared<DetailRow>`
     SELECT r.*, (${STAGES}) AS stages, (${UNSIGNED_OFFERS}) AS "unsignedOffers",
+      (SELECT json_object_agg(id, name) FROM "Member" WHERE id = ANY (r."teamIds" || r."authorIds" || r."readerIds"
+        || ARRAY[r."requesterId", r."hiringManagerId", r."recruiterId", r."approverId"])) AS names,
       (SELECT name FROM "Department" WHERE id = r."departmentId") AS "departmentName",
       (SELECT (SELECT name FROM "Candidate" WHERE id = a."candidateId")
        FROM "Application" a JOIN "Requisition" former ON former.id = a."requisitionId"

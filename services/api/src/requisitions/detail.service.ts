@@ -9,7 +9,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
 import { peopleIn, viewOf } from '../approvals/approval-view';
-import { readRoster } from '../approvals/roster';
+import { readRoster, type NamedRoster } from '../approvals/roster';
 import { Database } from '../database/database';
 import type { Db } from '../database/scope';
 import { Prisma, type Requisition } from '../generated/client';
@@ -32,6 +32,16 @@ function teamOf({ hiringManagerId, recruiterId, teamIds }: Requisition): { id: s
   return parts.flatMap(({ id, part }, index) =>
     id && parts.findIndex((other) => other.id === id) === index ? { id, part } : [],
   );
+}
+
+/** Once all is decided, nobody is asked and only names are needed. The row has most of them. */
+async function rosterFor(
+  db: Db,
+  { approval, names }: DetailRow,
+  people: (string | undefined)[],
+): Promise<NamedRoster> {
+  if (approval?.status === 'pending' || people.some((id) => id && !names[id])) return readRoster(db, people);
+  return { activeIds: [], adminIds: [], covers: {}, nameOf: (id) => names[id] as string };
 }
 
 @Injectable()
@@ -68,7 +78,7 @@ export class DetailService {
     ];
 
     const [roster, unseen, budget] = await Promise.all([
-      readRoster(db, people),
+      rosterFor(db, row, people),
       isRequest && actions.includes('approve') ? changesSinceLastSeen(db, caller, row) : null,
       isRequest || change ? this.budget.effect(db, caller, row, termsAfter(row, change)) : null,
     ]);

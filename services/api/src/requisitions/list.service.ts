@@ -55,6 +55,7 @@ export class ListService {
   /** One statement, with each row as JSON: decoding a page column by column costs more than reading it. */
   async list(caller: Caller, query: ParsedInputOf<Api['list']>['query']): Reply<Api['list']> {
     const last = readCursor(query, z.guid());
+    // With its limit in a sub-select, it is planned once and not for each page.
     const rows = await this.database.of(caller).prepared<{ json: string }>`
       SELECT row_to_json(page)::text AS json FROM (
         SELECT r.*,
@@ -66,7 +67,7 @@ export class ListService {
         FROM (
           SELECT ${COLUMNS} FROM "Requisition" r
           WHERE ${matching(caller, query)} ${last ? Prisma.sql`AND r.id < ${last}::uuid` : Prisma.empty}
-          ORDER BY r.id DESC LIMIT ${query.limit + 1}) r
+          ORDER BY r.id DESC LIMIT (SELECT ${query.limit + 1}::int)) r
       ) page ORDER BY id DESC`;
     const items = rows.map(({ json }) => {
       const row = JSON.parse(json) as Row;
