@@ -6,6 +6,9 @@ import path from 'node:path';
 
 export const hasPoppler = !spawnSync('pdfsig', ['-v']).error;
 
+/** What `pdfsig` says of a file that is sealed as a whole, and unchanged. */
+export const VALID_SEAL = /Total document signed[^]*Signature is Valid/;
+
 export function pdfsig(bytes) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'hiring-pdf-'));
   try {

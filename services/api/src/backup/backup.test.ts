@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { installation, start } from '../../testing/installed.js';
-import { download } from '../../testing/pdf-tools.js';
+import { download, hasPoppler, pdfsig, VALID_SEAL } from '../../testing/pdf-tools.js';
 import { clientOf } from '../../testing/product.js';
 
 const undo = [];
@@ -48,6 +48,7 @@ test('a backup of a running server restores into an empty folder, signed offer a
     await signedLetter(company.recruiter, applicant.candidate),
   ];
   expect(letters[0].equals(letters[1])).toBe(true);
+  if (hasPoppler) expect(pdfsig(letters[0])).toMatch(VALID_SEAL);
   await recruiter.post(`/applications/${applicant.application.id}/stage`, {
     stageId: await company.stageId('Hired'),
   });
