@@ -2,23 +2,19 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import getPort from 'get-port';
 import pg from 'pg';
 import { productAt, until } from './product.js';
 
 const BUILT_CLI = fileURLToPath(new URL('../dist/cli.js', import.meta.url));
 
-export async function unusedPort() {
-  const probe = net.createServer();
-  await once(probe.listen(0, '127.0.0.1'), 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
+export const unusedPort = () => getPort({ host: '127.0.0.1' });
+
+const originOf = ({ PORT, TLS_CERT }) => `${TLS_CERT ? 'https' : 'http'}://127.0.0.1:${PORT}`;
 
 /** The settings and command line of one installation, with nothing started. */
 export async function installation(settings = {}, cli = BUILT_CLI) {
@@ -29,7 +25,7 @@ export async function installation(settings = {}, cli = BUILT_CLI) {
     PATH,
     HOME,
     PORT,
-    PUBLIC_URL: `http://127.0.0.1:${PORT}`,
+    PUBLIC_URL: originOf({ PORT, ...settings }),
     LOG_LEVEL: 'warn',
     DATA_DIR,
     ...settings,
@@ -61,7 +57,7 @@ export function attach({ env, hiring }, dataDir = env.DATA_DIR) {
     await client.on('error', () => undefined).connect();
     return (await client.query(text, values).finally(() => client.end())).rows;
   }
-  return { ...productAt({ origin: `http://127.0.0.1:${env.PORT}`, dataDir, createCompany }), hiring, sql };
+  return { ...productAt({ origin: originOf(env), dataDir, createCompany }), hiring, sql };
 }
 
 /** Runs `hiring start` until it says that it is ready. */

@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import fs from 'node:fs';
-import net from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import getPort from 'get-port';
 import pg from 'pg';
 import lockfile from 'proper-lockfile';
 import { keptSecret } from '../config/kept-secret';
@@ -11,14 +10,6 @@ import { log } from '../logging/log';
 import { isAlive, Postmaster } from './postmaster';
 
 const START_TIMEOUT_MS = 120_000;
-
-export async function freePort(): Promise<number> {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as net.AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /**
  * The PostgreSQL cluster in a data folder. The server and any commands beside it share it:
@@ -73,7 +64,7 @@ export class PrivateCluster {
 
   /** PostgreSQL itself refuses to start twice, or before a killed server's helpers have gone, so trying is safe. */
   private async ensureRunning(): Promise<void> {
-    const port = this.port || (await freePort());
+    const port = this.port || (await getPort({ host: '127.0.0.1' }));
     let started: ReturnType<Postmaster['start']> | undefined;
     let tries = 0;
     for (const end = Date.now() + START_TIMEOUT_MS; Date.now() < end && tries < 40; await sleep(25)) {
