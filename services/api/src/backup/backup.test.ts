@@ -4,6 +4,11 @@ import { afterAll, expect, test } from 'vitest';
 import { installation, start } from '../../testing/installed.js';
 import { download, hasPoppler, pdfsig, VALID_SEAL } from '../../testing/pdf-tools.js';
 import { clientOf } from '../../testing/product.js';
+import { startServer } from '../../testing/server.js';
+import { Config } from '../config/config';
+import { Database } from '../database/database';
+import { Files } from '../storage/files';
+import { backUp } from './back-up';
 
 const undo = [];
 afterAll(async () => {
@@ -57,3 +62,22 @@ test('a backup of a running server restores into an empty folder, signed offer a
     filled: 1,
   });
 }, 240_000);
+
+test('a file deleted during a backup is left out with its record, and a lost one is named', async () => {
+  const server = await startServer();
+  undo.push(server.stop);
+  const owner = { companyId: (await server.newCompany()).id };
+  const [files, database] = [server.app.get(Files), server.app.get(Database)];
+  const [kept, deleted, lost] = await Promise.all(
+    ['a', 'b', 'c'].map((text) => files.put(owner, Buffer.from(text))),
+  );
+  await files.claim(database.of(owner), kept, deleted, lost);
+  await files.store.remove(lost);
+  const read = async (key) => {
+    await database.transaction(owner, (db) => files.remove(db, deleted));
+    await server.jobsDone();
+    return files.store.read(key);
+  };
+  const manifest = await backUp(server.app.get(Config), path.join(server.dataDir, 'backup.tgz'), { read });
+  expect(manifest).toMatchObject({ files: [kept], lost: [lost] });
+});

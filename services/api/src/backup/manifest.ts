@@ -10,6 +10,8 @@ export const manifestSchema = z.object({
   migrations: z.array(z.string()),
   tables: z.array(z.string()),
   files: z.array(z.string().regex(/^[\w-]+\/[\w-]+$/)),
+  /** Files that records point to, and that the store did not have. */
+  lost: z.array(z.string()).optional(),
   jobs: z.array(
     z.object({
       name: z.string(),

@@ -13,8 +13,11 @@ async function run(
   // A backup takes the database as it is, and a restore migrates in steps of its own.
   const database = await openDatabase(readSettings(process.env), { migrated: false });
   try {
-    const { files } = await work(database.config, file);
+    const { files, lost = [] } = await work(database.config, file);
     console.log(`${done} ${file}: the database, the keys and ${counted(files.length, 'file')}.`);
+    for (const key of lost)
+      console.error(`The backup lacks the file ${key}, which was missing from the file store.`);
+    if (lost.length > 0) process.exitCode = 2;
   } finally {
     await database.close();
   }
