@@ -40,10 +40,22 @@ export const test = base.extend({
   ],
   company: async ({ product }, use) => use(await product.newCompany()),
   open: ({ page, product }, use) => use((member, screen) => openAs(page, product.origin, member, screen)),
-  page: async ({ page }, use) => {
-    const crashes = [];
-    page.on('pageerror', (error) => crashes.push(error.message));
+  /** Uncaught errors, and refusals by the content security policy. Any that is left fails the test. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  problems: ({}, use) => use([]),
+  page: async ({ page, problems }, use) => {
+    page.on('pageerror', (error) => problems.push(error.message));
+    await page.exposeFunction('reportRefusal', (what) =>
+      problems.push(`The content security policy refused ${what}`),
+    );
+    await page.addInitScript(() =>
+      addEventListener(
+        'securitypolicyviolation',
+        ({ effectiveDirective, blockedURI }) =>
+          blockedURI !== 'eval' && globalThis.reportRefusal(`${effectiveDirective} ${blockedURI}`),
+      ),
+    );
     await use(page);
-    expect(crashes).toEqual([]);
+    expect(problems).toEqual([]);
   },
 });

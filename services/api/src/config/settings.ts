@@ -51,6 +51,22 @@ const variables = z.object({
       "must be the proxy's address, a range such as 10.0.0.0/8, or loopback",
     )
     .optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be a team and a bundle id, such as ABCDE12345.com.example.hiring')
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a package name such as com.example.hiring')
+    .optional(),
+  ANDROID_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .refine(
+      (list) => list.every((each) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(each)),
+      'must be SHA-256 fingerprints with colons, separated by commas',
+    )
+    .optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
@@ -59,6 +75,15 @@ const variables = z.object({
 type Variables = z.output<typeof variables>;
 export type Settings = Variables &
   Required<Pick<Variables, 'PUBLIC_URL' | 'SECRET_KEY' | 'MAIL_FROM'>> & { demo: boolean };
+
+/** The first of each pair is no use without the second. */
+const PARTNERS = [
+  ['SMTP_URL', 'MAIL_FROM'],
+  ['TLS_CERT', 'TLS_KEY'],
+  ['TLS_KEY', 'TLS_CERT'],
+  ['ANDROID_APP_ID', 'ANDROID_FINGERPRINTS'],
+  ['ANDROID_FINGERPRINTS', 'ANDROID_APP_ID'],
+] as const;
 
 /** The demo must never reach real data or real people, whatever the environment names. */
 const IGNORED_BY_DEMO = [
@@ -82,8 +107,10 @@ export function readSettings(env: NodeJS.ProcessEnv, { demo = false } = {}): Set
   }
 
   const { data } = result;
-  if (data.SMTP_URL && !data.MAIL_FROM)
-    throw new OperatorError('MAIL_FROM must be set together with SMTP_URL.');
+  for (const [name, partner] of PARTNERS) {
+    if (data[name] && !data[partner])
+      throw new OperatorError(`${partner} must be set together with ${name}.`);
+  }
   const DATA_DIR = path.resolve(data.DATA_DIR, demo ? 'demo' : '');
   try {
     mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });

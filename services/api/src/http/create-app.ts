@@ -24,7 +24,7 @@ export async function createApp(root: DynamicModule, config: Config): Promise<Ne
     logger: false,
   });
   app.set('trust proxy', config.settings.TLS_PROXY ?? false).disable('etag');
-  app.use(securityHeaders(config), pages());
+  app.use(securityHeaders(config), pages(config));
   app.use(API_PREFIX, logRequests, neverStored);
   // Calls carry a bearer token and no cookie, so any site may make them: a company's own careers page does.
   app.enableCors({ maxAge: 86_400, exposedHeaders: ['Retry-After'] });

@@ -1,7 +1,10 @@
 import path from 'node:path';
 import compression from 'compression';
 import express, { type RequestHandler, type Router } from 'express';
+import type { Config } from '../config/config';
 import { APPLICANT_PAGES_DIR, STAFF_APP_DIR } from '../paths';
+import { appLinks } from './app-links';
+import { allowOwnInlineScripts } from './security-headers';
 
 function staffApp(): Router {
   // Fonts are exported under a folder named .pnpm, and the app may be installed below a dotted folder.
@@ -27,19 +30,19 @@ function applicantPages(): RequestHandler {
   };
   let loaded: Promise<RequestHandler> | undefined;
   return async (request, response, next) => {
-    await (
-      await (loaded ??= load())
-    )(request, response, next);
+    const handle = await (loaded ??= load());
+    await handle(request, response, next);
   };
 }
 
 /** Everything outside /api. */
-export function pages(): RequestHandler {
+export function pages({ settings }: Config): RequestHandler {
   const router = express
     .Router()
     .get('/', (_, response) => response.redirect('/app/'))
     .use('/app', staffApp())
-    .use(applicantPages());
+    .use('/.well-known', appLinks(settings))
+    .use(allowOwnInlineScripts, applicantPages());
   return (request, response, next) =>
     request.path.startsWith('/api/') ? next() : router(request, response, next);
 }

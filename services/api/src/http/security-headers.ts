@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Config } from '../config/config';
@@ -9,8 +10,9 @@ export function securityHeaders({ settings }: Config): RequestHandler {
     strictTransportSecurity: https && { includeSubDomains: false },
     contentSecurityPolicy: !development && {
       directives: {
-        // Next.js starts its pages with inline scripts; pdf.js decodes images in WebAssembly.
-        scriptSrc: ["'self'", "'unsafe-inline'", "'wasm-unsafe-eval'"],
+        // pdf.js decodes images in WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // React Native for Web and the editor write their styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'", 'data:'],
         imgSrc: ["'self'", 'data:', 'blob:'],
@@ -21,3 +23,13 @@ export function securityHeaders({ settings }: Config): RequestHandler {
     },
   });
 }
+
+const POLICY = 'content-security-policy';
+
+/** Next.js starts a page with inline scripts, and marks them with the nonce that it finds in the request's policy. */
+export const allowOwnInlineScripts: RequestHandler = (request, response, next) => {
+  const nonce = randomBytes(16).toString('base64');
+  const policy = response.get(POLICY)?.replace('script-src ', `$&'nonce-${nonce}' `);
+  if (policy) response.set(POLICY, (request.headers[POLICY] = policy));
+  next();
+};
