@@ -1,74 +1,18 @@
 // One hire whose calls alternate between two servers, on one PostgreSQL and one S3 store (SeaweedFS's `weed`).
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import fs from 'node:fs';
-import http from 'node:http';
-import os from 'node:os';
 import path from 'node:path';
-import { AwsClient } from 'aws4fetch';
 import { attach, databaseUrlIn, installation, start, unusedPort } from '../services/api/testing/installed.js';
-import { until } from '../services/api/testing/product.js';
+import { startProxy } from '../services/api/testing/proxy.js';
+import { startStore } from './support/seaweed.js';
 import { wholeHire } from './whole-hire.js';
 
 const undo = [];
-const KEYS = { accessKeyId: 'trial', secretAccessKey: 'trial-secret' };
-
-async function startStore() {
-  const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'hiring-s3-'));
-  undo.push(() => fs.rmSync(dir, { recursive: true, force: true }));
-  const credentials = [{ accessKey: KEYS.accessKeyId, secretKey: KEYS.secretAccessKey }];
-  fs.writeFileSync(
-    `${dir}/s3.json`,
-    JSON.stringify({ identities: [{ name: 'trial', credentials, actions: ['Admin', 'Read', 'Write'] }] }),
-  );
-  const ports = {};
-  for (const part of ['master', 'volume', 'filer', 's3']) {
-    for (const name of [`${part}.port`, `${part}.port.grpc`]) ports[name] = await unusedPort();
-  }
-  const options = {
-    ...ports,
-    dir,
-    ip: '127.0.0.1',
-    'ip.bind': '127.0.0.1',
-    's3.config': `${dir}/s3.json`,
-    'master.volumeSizeLimitMB': 64,
-    'master.telemetry': false,
-    's3.port.iceberg': 0,
-  };
-  const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
-  const weed = spawn('weed', ['server', '-s3', ...flags], { cwd: dir, stdio: 'ignore' });
-  await once(weed, 'spawn');
-  undo.push(() => weed.kill('SIGKILL'));
-  const bucket = `127.0.0.1:${ports['s3.port']}/hiring`;
-  const client = new AwsClient({ ...KEYS, service: 's3', region: 'us-east-1', retries: 0 });
-  await until(
-    'the store',
-    () =>
-      client.fetch(`http://${bucket}`, { method: 'PUT' }).then(
-        ({ ok }) => ok,
-        () => false,
-      ),
-    120,
-  );
-  return `http://${KEYS.accessKeyId}:${KEYS.secretAccessKey}@${bucket}`;
-}
-
-async function startBalancer(port, targets) {
-  let turn = 0;
-  const balancer = http.createServer((request, response) => {
-    const { method, headers, url } = request;
-    const forward = (reply) => reply.pipe(response.writeHead(reply.statusCode, reply.headers));
-    request.pipe(http.request(targets[turn++ % targets.length] + url, { method, headers }, forward));
-  });
-  await once(balancer.listen(port, '127.0.0.1'), 'listening');
-  undo.push(() => balancer.close().closeAllConnections());
-}
 
 try {
   const PORT = await unusedPort();
   const shared = {
-    STORAGE_URL: await startStore(),
+    STORAGE_URL: await startStore((step) => undo.push(step)),
     SECRET_KEY: 'a key that both servers share, and no other',
     PUBLIC_URL: `http://127.0.0.1:${PORT}`,
   };
@@ -82,10 +26,8 @@ try {
     await start(await installation({ ...shared, DATA_DIR, DATABASE_URL: databaseUrlIn(DATA_DIR) })),
   );
   undo.push(servers[1].stop);
-  await startBalancer(
-    PORT,
-    servers.map(({ origin }) => origin),
-  );
+  const origins = servers.map(({ origin }) => origin);
+  undo.push((await startProxy(PORT, origins)).stop);
 
   const product = attach({ ...first, env: { ...first.env, PORT } });
   await product.sql(`CREATE TABLE runs (job bigint);

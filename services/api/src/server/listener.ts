@@ -1,10 +1,9 @@
 import { once } from 'node:events';
-import fs from 'node:fs';
 import http from 'node:http';
-import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { OperatorError } from '../config/operator-error';
 import type { Settings } from '../config/settings';
+import { createTlsServer } from './own-certificate';
 
 const DRAIN_MS = 5000;
 
@@ -12,15 +11,6 @@ const starting: http.RequestListener = (_, response) => {
   response.writeHead(503, { 'Content-Type': 'application/json', 'Retry-After': '1' });
   response.end(JSON.stringify({ code: 'starting', message: 'The server is starting. Try again shortly.' }));
 };
-
-function createServer({ TLS_CERT, TLS_KEY }: Pick<Settings, 'TLS_CERT' | 'TLS_KEY'>): http.Server {
-  if (!TLS_CERT || !TLS_KEY) return http.createServer();
-  try {
-    return https.createServer({ cert: fs.readFileSync(TLS_CERT), key: fs.readFileSync(TLS_KEY) });
-  } catch (error) {
-    throw new OperatorError(`TLS_CERT and TLS_KEY cannot be used: ${(error as Error).message}.`);
-  }
-}
 
 /** The port. It is taken first, so that a clash is reported before anything else starts, and answers 503 until ready. */
 export class Listener {
@@ -37,10 +27,11 @@ export class Listener {
     settings: Pick<Settings, 'HOST' | 'PORT' | 'TLS_CERT' | 'TLS_KEY'>,
     handler = starting,
   ): Promise<Listener> {
-    const { HOST: host, PORT: port } = settings;
-    const listener = new Listener(createServer(settings), handler);
+    const { HOST: host, PORT: port, TLS_CERT, TLS_KEY } = settings;
+    const server = TLS_CERT && TLS_KEY ? createTlsServer(TLS_CERT, TLS_KEY) : http.createServer();
+    const listener = new Listener(server, handler);
     // Under node:cluster, workers share a port that is named. A port of the system's choosing is each one's own.
-    await once(listener.server.listen({ host, port, exclusive: port === 0 }), 'listening').catch(
+    await once(server.listen({ host, port, exclusive: port === 0 }), 'listening').catch(
       ({ code }: NodeJS.ErrnoException) => {
         throw new OperatorError(
           code === 'EADDRINUSE'
