@@ -61,7 +61,8 @@ test('a policy made in Settings routes the next request, which an admin can reas
   expect(steps.map(({ name }) => name)).toEqual(['Department head', 'Finance']);
 
   await submitted(company, { approverId: company.admin.id });
-  await open(company.admin, '/approvals');
+  await open(company.admin, '/');
+  await button(page, /My approvals/).click();
   await text(page, 'Everyone').click();
   await text(page, 'Data Analyst').click();
   await expect(text(page, 'Waiting on Max Manager')).toBeVisible();

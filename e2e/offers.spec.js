@@ -52,11 +52,14 @@ test('a salary above the range is approved before it can be sent', async ({ page
   await expect(text(page, 'Needs approval before sending')).toBeVisible();
   await button(page, 'Save and preview').click();
   await button(page, 'Request approval').click();
+  await dialog(page).getByLabel('Why these terms?').fill('She has another offer.');
+  await button(page, 'Send for approval').click();
   await expect(text(page, 'Waiting for approval')).toBeVisible();
   await expect(button(page, 'Send for signature')).toHaveCount(0);
 
-  await open(company.manager, '/approvals');
+  await open(company.manager, '/my-approvals');
   await text(page, 'Offer to Mei Tan').click();
+  await expect(text(page, 'She has another offer.')).toBeVisible();
   await button(page, 'Approve').click();
   await expect(button(page, 'Approve')).toHaveCount(0);
 
@@ -87,6 +90,17 @@ test('a revision shows both sides what changed, and ends the old link', async ({
   await expect(text(page, 'This offer was replaced')).toBeVisible();
   await page.goto((await product.mailedLink(person.candidate.email, 'sign', 2)).link);
   await expect(text(page, change)).toBeVisible();
+});
+
+test('a signed offer that is recorded as void can be revised', async ({ page, open, company }) => {
+  const offer = await company.signedOffer(await company.applicant(await company.openRequisition()));
+  await open(company.admin, `/offers/${offer.id}`);
+  await button(page, 'More actions').click();
+  await text(dialog(page), 'Record as void').click();
+  await dialog(page).getByLabel('Reason').fill('The start date must move.');
+  await button(dialog(page), 'Record as void').click();
+  await expect(button(page, 'Revise')).toBeVisible();
+  await expect(text(page, 'Signed PDF')).toBeVisible();
 });
 
 test('an admin countersigns, sends, extends and withdraws', async ({ page, open, company }) => {

@@ -115,11 +115,16 @@ test('a change request shows before and after, while the job stays live on its t
   await fromMenu(page, 'Edit');
   await field(page, 'Seats').fill('5');
   await button(page, 'Request change').click();
+  await expect(dialog(page).getByLabel('Seats: from 1 to 5')).toBeVisible();
+  await field(page, 'Why the change?').fill('A new account');
+  await button(page, 'Send for approval').click();
+  await expect(dialog(page)).toHaveCount(0);
   await expect(text(page, 'Change request')).toBeVisible();
   await expect(text(page, '0 of 1 filled')).toBeVisible();
 
   await open(company.manager, at(job));
   await expect(page.getByLabel('Seats: from 1 to 5')).toBeVisible();
+  await expect(text(page, 'A new account')).toBeVisible();
   await button(page, 'Approve').click();
   await expect(text(page, '0 of 5 filled')).toBeVisible();
 });
@@ -166,11 +171,29 @@ test('a draft saves itself, and a restart shows it as saved, not as cached', asy
   await expect(field(page, 'Location')).toHaveValue('Porto');
 });
 
-test('closing asks whether to reject or keep the open applications', async ({ page, company, open }) => {
+test('a copy that backfills a hire takes over their seat in a full budget', async ({
+  page,
+  company,
+  open,
+}) => {
+  const job = await company.openRequisition({ departmentId: (await company.department(1)).id });
+  await company.move(await company.applicant(job), 'Hired');
+  await open(company.recruiter, at(job));
+  await fromMenu(page, 'Duplicate');
+  await expect(text(page, '2 of 1 if approved')).toBeVisible();
+  await button(page, 'Backfill').click();
+  await choose(page, 'Replaces', 'Mei Tan');
+  await expect(text(page, '1 of 1 if approved')).toBeVisible();
+});
+
+test('closing asks what becomes of open applications, and can be undone', async ({ page, company, open }) => {
   const job = await company.openRequisition();
-  const { application } = await company.applicant(job);
+  const person = await company.applicant(job);
+  const { application } = person;
+  await company.sentOffer(person);
   await open(company.recruiter, at(job));
   await button(page, 'Close').click();
+  await expect(dialog(page)).toContainText('1 unsigned offer will be withdrawn');
   await text(dialog(page), 'Reject them').click();
   await field(page, 'Reason').fill('The project ended');
   await button(dialog(page), 'Close requisition').click();
@@ -178,4 +201,7 @@ test('closing asks whether to reject or keep the open applications', async ({ pa
   expect((await company.admin.get(`/applications/${application.id}`)).stageId).toBe(
     await company.stageId('Rejected'),
   );
+  await button(page, 'Reopen').click();
+  await button(dialog(page), 'Reopen').click();
+  await expect(button(page, 'Put on hold')).toBeVisible();
 });

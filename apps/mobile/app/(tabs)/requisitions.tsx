@@ -20,21 +20,21 @@ export default function RequisitionsRoute(): ReactElement {
     icon: 'add',
     onPress: () => router.push('/requisitions/new'),
   } as const;
-  const empty: PromptProps =
-    q || Object.values(filters).some(Boolean)
-      ? {
-          icon: 'search-outline',
-          title: 'Nothing matches',
-          message: 'Try other words, or take off a filter.',
-        }
-      : {
-          icon: 'briefcase-outline',
-          title: 'No requisitions yet',
-          message: 'Every hire starts with a request.',
-          action: create,
-        };
+  const isNarrowed = Boolean(q) || Object.values(filters).some(Boolean);
+  const empty: PromptProps = isNarrowed
+    ? {
+        icon: 'search-outline',
+        title: 'Nothing matches',
+        message: 'Try other words, or take off a filter.',
+      }
+    : {
+        icon: 'briefcase-outline',
+        title: 'No requisitions yet',
+        message: 'Every hire starts with a request.',
+        action: create,
+      };
   return (
-    <Page scroll={false} floating={<Button {...create} />}>
+    <Page scroll={false} floating={(isNarrowed || query.data?.length !== 0) && <Button {...create} />}>
       <PagedList
         query={query}
         empty={empty}

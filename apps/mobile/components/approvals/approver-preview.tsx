@@ -1,6 +1,8 @@
 import type { ApprovalPreview } from '@hiring/shared/approvals';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Card, Notice, Txt } from '@/components/ui';
+import { Button, Column, Notice, Txt } from '@/components/ui';
+import { useMe } from '@/lib/me';
 import { StepList } from './step-list';
 
 const SET_BY: Record<ApprovalPreview['setBy'], string | undefined> = {
@@ -10,12 +12,31 @@ const SET_BY: Record<ApprovalPreview['setBy'], string | undefined> = {
   requester: undefined,
 };
 
-export function ApproverPreview({ preview }: { preview: ApprovalPreview }): ReactElement {
+export function ApproverPreview({
+  preview: { steps, setBy, problem },
+}: {
+  preview: ApprovalPreview;
+}): ReactElement {
+  const isAdmin = useMe().can('administer');
+  if (problem) {
+    return (
+      <Notice tone="waiting" message={problem}>
+        {isAdmin && (
+          <Button
+            label="Invite an approver"
+            look="plain"
+            small
+            onPress={() => router.push('/settings/members')}
+          />
+        )}
+      </Notice>
+    );
+  }
   return (
-    <Card title="Who will be asked">
-      <StepList steps={preview.steps} />
-      {SET_BY[preview.setBy] && <Txt kind="quiet">{SET_BY[preview.setBy]}</Txt>}
-      {preview.problem && <Notice tone="waiting" message={preview.problem} />}
-    </Card>
+    <Column gap="sm">
+      <Txt kind="label">Who will be asked</Txt>
+      <StepList steps={steps} />
+      {SET_BY[setBy] && <Txt kind="quiet">{SET_BY[setBy]}</Txt>}
+    </Column>
   );
 }

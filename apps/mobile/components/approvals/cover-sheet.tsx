@@ -1,7 +1,7 @@
 import { coverApi, coverInputSchema } from '@hiring/shared/approvals';
 import { dayIn, shiftDay, zoneName } from '@hiring/shared/format';
 import type { ReactElement } from 'react';
-import { Button, DateField, MemberField, Sheet } from '@/components/ui';
+import { DateField, FormSheet, MemberField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
 import { useAction } from '@/lib/queries';
@@ -17,11 +17,7 @@ export function CoverSheet({ onClose }: { onClose: () => void }): ReactElement {
   const create = useAction(coverApi.create, { done: 'Cover arranged' });
   const save = form.submit((body) => create.run({ body }).then(onClose));
   return (
-    <Sheet
-      title="Arrange cover"
-      onClose={onClose}
-      footer={<Button label="Save cover" grow writes busy={form.busy} onPress={save} />}
-    >
+    <FormSheet title="Arrange cover" action={{ label: 'Save cover', onPress: save }} {...{ form, onClose }}>
       {can('administer') && <MemberField label="Who is away" {...form.bind('memberId')} />}
       <MemberField
         label="Who covers"
@@ -34,6 +30,6 @@ export function CoverSheet({ onClose }: { onClose: () => void }): ReactElement {
         hint={`Until midnight, ${zoneName(company.timeZone)} time.`}
         {...form.bind('lastDay')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

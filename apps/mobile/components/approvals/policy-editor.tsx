@@ -7,11 +7,11 @@ import {
 } from '@hiring/shared/approvals';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { Button, Card, ChoiceField, IconButton, MoreMenu, Page, Row } from '@/components/ui';
+import { Button, Card, ChoiceField, FormPage, IconButton, MoreMenu, Row } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useSchemaForm } from '@/lib/form';
 import { useDepartmentOptions } from '@/lib/headcount/departments';
-import { goBack, useLeaveGuard } from '@/lib/navigation';
+import { goBack } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 import { PolicyStepFields } from './policy-step-fields';
 
@@ -38,7 +38,6 @@ export function PolicyEditor({ policy, policies }: { policy?: Policy; policies: 
   const save = useAction(policyApi.save, { done: 'Policy saved' });
   const remove = useAction(policyApi.remove, { done: 'Policy removed' });
   const scopes = [{ value: null, label: 'Whole company' }, ...useDepartmentOptions()];
-  useLeaveGuard(form.unsaved);
 
   async function removePolicy({ id }: Policy): Promise<void> {
     const message = 'Requests that are already pending keep their steps.';
@@ -48,7 +47,7 @@ export function PolicyEditor({ policy, policies }: { policy?: Policy; policies: 
   }
 
   return (
-    <Page
+    <FormPage
       title={policy ? 'Approval policy' : 'New policy'}
       actions={
         policy && (
@@ -65,15 +64,9 @@ export function PolicyEditor({ policy, policies }: { policy?: Policy; policies: 
           />
         )
       }
-      footer={
-        <Button
-          label="Save policy"
-          grow
-          writes
-          busy={form.busy}
-          onPress={form.submit((body) => save.run({ body }).then(goBack))}
-        />
-      }
+      form={form}
+      saveLabel="Save policy"
+      onSave={(body) => save.run({ body }).then(goBack)}
     >
       <ChoiceField
         label="Applies to"
@@ -111,6 +104,6 @@ export function PolicyEditor({ policy, policies }: { policy?: Policy; policies: 
       {steps.fields.length < MAX_STEPS && (
         <Button label="Add step" icon="add" look="plain" onPress={() => steps.append(NEW_STEP)} />
       )}
-    </Page>
+    </FormPage>
   );
 }

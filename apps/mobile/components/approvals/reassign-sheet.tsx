@@ -1,6 +1,6 @@
 import { approvalApi, reassignmentSchema, type Approval } from '@hiring/shared/approvals';
 import type { ReactElement } from 'react';
-import { Button, ChipField, MemberField, Sheet } from '@/components/ui';
+import { ChipField, FormSheet, MemberField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useAction } from '@/lib/queries';
 
@@ -21,10 +21,10 @@ export function ReassignSheet({
   ];
   const save = form.submit((body) => reassign.run({ params: { id }, body }).then(onClose));
   return (
-    <Sheet
+    <FormSheet
       title="Reassign this step"
-      onClose={onClose}
-      footer={<Button label="Reassign" grow writes busy={form.busy} onPress={save} />}
+      action={{ label: 'Reassign', onPress: save }}
+      {...{ form, onClose }}
     >
       {asked.length > 1 && (
         <ChipField
@@ -39,6 +39,6 @@ export function ReassignSheet({
         only={(member) => member.id !== form.values.fromId && !passedOver.includes(member.id)}
         {...form.bind('toId')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

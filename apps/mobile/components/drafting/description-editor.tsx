@@ -1,5 +1,6 @@
 import { applyFix, proseSections } from '@hiring/shared/drafting';
 import { useState, type ReactElement } from 'react';
+import { EditorPage } from '@/components/editor/editor-page';
 import { TextEditor } from '@/components/editor/text-editor';
 import { Badge, Button, MoreMenu, Row, Sheet } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
@@ -7,7 +8,6 @@ import type { ProposalSource } from '@/lib/drafting/use-description';
 import type { Drafting } from '@/lib/drafting/use-drafting';
 import { useKeyboardIsOpen } from '@/lib/drafting/use-keyboard';
 import { BriefFields } from './brief-fields';
-import { Cover } from './cover';
 import { DraftFailure } from './draft-failure';
 import { DraftProgress } from './draft-progress';
 import { ReuseSheet } from './reuse-sheet';
@@ -95,7 +95,7 @@ export function DescriptionEditor({ drafting, onCriteria, onClose }: Description
   );
 
   return (
-    <Cover
+    <EditorPage
       title="Job description"
       actions={!writing.progress && menu}
       footer={<Footer drafting={drafting} onClose={() => void close()} />}
@@ -161,6 +161,7 @@ export function DescriptionEditor({ drafting, onCriteria, onClose }: Description
       )}
       {sheet === 'reuse' && (
         <ReuseSheet
+          title={facts.title}
           onPick={(picked) => {
             closeSheet();
             description.propose('reused', picked);
@@ -168,6 +169,6 @@ export function DescriptionEditor({ drafting, onCriteria, onClose }: Description
           onClose={closeSheet}
         />
       )}
-    </Cover>
+    </EditorPage>
   );
 }

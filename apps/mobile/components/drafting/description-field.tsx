@@ -93,6 +93,7 @@ export function DescriptionField({
       )}
       {open === 'reuse' && (
         <ReuseSheet
+          title={drafting.facts.title}
           onPick={(html) => {
             description.propose('reused', html);
             setOpen('editor');

@@ -1,9 +1,8 @@
 import { companyTextSchema, draftingApi, type CompanyText } from '@hiring/shared/drafting';
 import type { ReactElement } from 'react';
-import { Button, Card, Page, TextField, Txt } from '@/components/ui';
+import { Card, FormPage, TextField, Txt } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
-import { useLeaveGuard } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 import { ModelCard } from './model-card';
 
@@ -11,23 +10,9 @@ export function DraftingSettings({ text }: { text: CompanyText }): ReactElement 
   const canEdit = useMe().can('administer');
   const form = useSchemaForm(companyTextSchema, text);
   const save = useAction(draftingApi.saveCompanyText, { done: 'Saved' });
-  useLeaveGuard(form.unsaved);
   const shared = { multiline: true, disabled: !canEdit };
   return (
-    <Page
-      title="Drafting"
-      footer={
-        canEdit && (
-          <Button
-            label="Save"
-            grow
-            writes
-            busy={form.busy}
-            onPress={form.submit((body) => save.run({ body }))}
-          />
-        )
-      }
-    >
+    <FormPage title="Drafting" form={form} readOnly={!canEdit} onSave={(body) => save.run({ body })}>
       <ModelCard />
       <Card title="In every posting">
         <Txt kind="quiet">
@@ -42,6 +27,6 @@ export function DraftingSettings({ text }: { text: CompanyText }): ReactElement 
         />
         <TextField label="Equal-opportunity statement" {...shared} {...form.bind('equalOpportunity')} />
       </Card>
-    </Page>
+    </FormPage>
   );
 }

@@ -1,6 +1,6 @@
 import { draftingApi, gigabytes, type ModelStatus } from '@hiring/shared/drafting';
 import { useState, type ReactElement } from 'react';
-import { Badge, Button, Card, Facts, Loaded, Meter, Notice, Txt } from '@/components/ui';
+import { Badge, Button, Card, Column, Loaded, Meter, Notice, Txt } from '@/components/ui';
 import { useAction, useRead } from '@/lib/queries';
 import type { Tone } from '@/lib/theme';
 
@@ -11,12 +11,16 @@ const STATES: Record<ModelStatus['state'], { label: string; tone: Tone }> = {
   ready: { label: 'Ready', tone: 'good' },
   failing: { label: 'Not working', tone: 'bad' },
 };
+const PAUSED = { label: 'Paused', tone: 'waiting' } as const;
 
 function Download({
-  download: { receivedBytes, totalBytes },
+  download,
+  isRunning,
 }: {
   download: NonNullable<ModelStatus['download']>;
+  isRunning: boolean;
 }): ReactElement {
+  const { receivedBytes, totalBytes } = download;
   const progress =
     receivedBytes < totalBytes
       ? `${gigabytes(receivedBytes)} of ${gigabytes(totalBytes)}`
@@ -24,7 +28,12 @@ function Download({
   return (
     <>
       <Meter parts={[{ value: receivedBytes / totalBytes, color: 'accent' }]} total={1} label={progress} />
-      <Txt kind="quiet">{progress}. The download runs on the server, so you can leave this screen.</Txt>
+      <Txt kind="quiet">
+        {progress}.{' '}
+        {isRunning
+          ? 'The download runs on the server, so you can leave this screen.'
+          : 'It resumes from here.'}
+      </Txt>
     </>
   );
 }
@@ -39,21 +48,23 @@ function Model({ status }: { status: ModelStatus }): ReactElement {
   const [tested, setTested] = useState<{ problem: string | null; seconds: number }>();
   const fault = tested?.problem ?? problem;
   const hasBegun = state === 'downloading' || Boolean(download?.receivedBytes);
+  const isPaused = hasBegun && state === 'not_set_up' && !problem;
+  const badge = isPaused ? PAUSED : STATES[tested?.problem ? 'failing' : state];
   return (
-    <Card title="Model" aside={<Badge {...STATES[tested?.problem ? 'failing' : state]} />}>
-      <Facts
-        facts={[
-          ['Name', model],
-          ['Runs', backend === 'embedded' ? 'On this server' : 'On your model server'],
-        ]}
-      />
+    <Card title="Model" aside={<Badge {...badge} />}>
+      <Column gap={0}>
+        <Txt kind="strong" selectable>
+          {model}
+        </Txt>
+        <Txt kind="quiet">{backend === 'embedded' ? 'Runs on this server' : 'Runs on your model server'}</Txt>
+      </Column>
       {download && !hasBegun && (
         <Txt>
           The server downloads this model once ({gigabytes(download.totalBytes)}, from Hugging Face) and needs
           about 4 GB of free memory to run it. No company data leaves the server. Outlines work without it.
         </Txt>
       )}
-      {download && hasBegun && <Download download={download} />}
+      {download && hasBegun && <Download download={download} isRunning={state === 'downloading'} />}
       {fault ? (
         <Notice tone="bad" message={fault} />
       ) : (

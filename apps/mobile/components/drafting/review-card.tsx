@@ -1,9 +1,9 @@
 import { isAboutFacts, WORDING_LANGUAGES, type Criteria, type Finding } from '@hiring/shared/drafting';
 import { counted, listed } from '@hiring/shared/format';
 import { EDUCATION_LABELS } from '@hiring/shared/terms';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button, Card, Icon, Row, TONE_ICONS, Txt } from '@/components/ui';
+import { Button, Card, Icon, Row, Tap, TONE_ICONS, Txt } from '@/components/ui';
 import type { Review } from '@/lib/drafting/use-review';
 import { space, TARGET, type Tone } from '@/lib/theme';
 
@@ -49,29 +49,30 @@ export function ReviewCard({
   onCriteria,
   onRewrite,
 }: ReviewCardProps): ReactElement | null {
-  const maxHeight = useWindowDimensions().height * 0.26;
+  const maxHeight = useWindowDimensions().height * 0.22;
+  const [isOpen, setIsOpen] = useState(true);
   if (!findings) return null;
   const offered = criteriaInWords(criteria);
   return (
     <Card style={{ padding: 0, overflow: 'hidden' }}>
+      <Row spread style={{ paddingHorizontal: space.gap }}>
+        <Tap aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={{ flex: 1 }}>
+          <Row gap="xs" style={{ minHeight: TARGET }}>
+            <Txt kind="kicker" color={findings.some(isAboutFacts) ? 'bad' : 'quiet'}>
+              {findings.length ? `Review · ${findings.length}` : 'Review'}
+            </Txt>
+            <Icon name={isOpen ? 'chevron-down' : 'chevron-forward'} size={16} />
+          </Row>
+        </Tap>
+        {onRewrite && (
+          <Button label="Rewrite a section" icon="sparkles-outline" look="link" writes onPress={onRewrite} />
+        )}
+      </Row>
       <ScrollView
-        style={{ maxHeight }}
-        contentContainerStyle={{ paddingHorizontal: space.gap, paddingVertical: space.xs }}
+        tabIndex={0}
+        style={isOpen ? { maxHeight } : { display: 'none' }}
+        contentContainerStyle={{ paddingHorizontal: space.gap, paddingBottom: space.xs }}
       >
-        <Row spread>
-          <Txt kind="kicker" role="heading" style={{ paddingVertical: space.sm }}>
-            {findings.length ? `Review · ${findings.length}` : 'Review'}
-          </Txt>
-          {onRewrite && (
-            <Button
-              label="Rewrite a section"
-              icon="sparkles-outline"
-              look="link"
-              writes
-              onPress={onRewrite}
-            />
-          )}
-        </Row>
         {!findings.some(isAboutFacts) && <Point tone="good" message="No conflict with the request found" />}
         {findings.map((finding, index) => (
           <Point

@@ -35,6 +35,8 @@ export function editorCss({
 .writing-tools button { flex: none; min-width: 44px; height: 44px; display: grid; place-items: center; border: 0; border-radius: 10px;
   background: none; color: ${title}; font: inherit; cursor: pointer; }
 .writing-tools button:is(:active, [aria-pressed='true']) { background: ${action}26; color: ${action}; }
+/* On the narrowest phones the standard tools share the width. A longer bar scrolls. */
+.writing-tools:not(:has(> :nth-child(9))) > button:has(svg) { flex: 0 1 44px; min-width: 38px; padding: 0; }
 .writing-tools button:disabled { opacity: 0.35; cursor: default; }
 .writing-tools svg { width: 20px; height: 20px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
 .writing-link { flex-wrap: wrap; gap: 4px; padding: 4px 8px; }

@@ -1,7 +1,7 @@
 import { counted, dotted } from '@hiring/shared/format';
 import { seatsUsed, type BudgetEffect as Effect } from '@hiring/shared/headcount';
 import type { ReactElement } from 'react';
-import { Card, Legend, Txt } from '@/components/ui';
+import { Card, Legend, Row, Txt } from '@/components/ui';
 import type { ColorName } from '@/lib/theme';
 import { SEAT_COLORS, SeatBar } from './seat-bar';
 
@@ -17,14 +17,15 @@ export function BudgetEffect({ budget }: { budget: Effect }): ReactElement {
     [budgeted - after, 'left', 'line'],
   ];
   return (
-    <Card
-      title={`${name} budget`}
-      aside={
+    <Card>
+      <Row spread wrap style={{ rowGap: 0 }}>
+        <Txt kind="heading" role="heading" style={{ flexShrink: 1 }}>
+          {name} budget
+        </Txt>
         <Txt kind="strong" color={shortfall > 0 ? 'bad' : undefined}>
           {`${after} of ${budgeted} ${requested > 0 ? 'if approved' : 'used'}`}
         </Txt>
-      }
-    >
+      </Row>
       <SeatBar seats={budget} requested={requested} />
       <Legend
         keys={parts.flatMap(([count, label, color]) =>

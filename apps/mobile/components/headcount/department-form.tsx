@@ -1,10 +1,10 @@
 import { departmentApi, departmentInputSchema, type Department } from '@hiring/shared/headcount';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Card, MemberField, MoreMenu, NumberField, Page, TextField } from '@/components/ui';
+import { Card, FormPage, MemberField, MoreMenu, NumberField, TextField } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useSchemaForm } from '@/lib/form';
-import { goBack, useLeaveGuard } from '@/lib/navigation';
+import { goBack } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
 import { showFailure } from '@/lib/toast';
 
@@ -28,17 +28,14 @@ export function DepartmentForm({ department }: { department?: Department }): Rea
   const form = useSchemaForm(departmentInputSchema, department ?? { name: '', approverId: null });
   const create = useAction(departmentApi.create, { done: 'Department added' });
   const update = useAction(departmentApi.update, { done: 'Saved' });
-  useLeaveGuard(form.unsaved);
-  const save = form.submit(async (body) => {
-    await (department ? update.run({ params: { id: department.id }, body }) : create.run({ body }));
-    goBack();
-  });
   return (
-    <Page
+    <FormPage
       title={department ? 'Edit department' : 'New department'}
       actions={department && <RemoveMenu department={department} />}
-      footer={
-        <Button label={department ? 'Save' : 'Add department'} grow writes busy={form.busy} onPress={save} />
+      form={form}
+      saveLabel={department ? 'Save' : 'Add department'}
+      onSave={(body) =>
+        (department ? update.run({ params: { id: department.id }, body }) : create.run({ body })).then(goBack)
       }
     >
       <Card>
@@ -62,6 +59,6 @@ export function DepartmentForm({ department }: { department?: Department }): Rea
           {...form.bind('approverId')}
         />
       </Card>
-    </Page>
+    </FormPage>
   );
 }

@@ -5,7 +5,7 @@ import { Card, Row, Txt } from '@/components/ui';
 import { useIsWide } from '@/lib/theme';
 
 const TILES = [
-  { count: 'approvals', label: 'My approvals', color: 'waiting', path: '/approvals' },
+  { count: 'approvals', label: 'My approvals', color: 'waiting', path: '/my-approvals' },
   { count: 'interviewsToday', label: 'Interviews today', color: 'title', path: '/calendar?view=agenda' },
   { count: 'openRequisitions', label: 'Open requisitions', color: 'good', path: '/requisitions?status=open' },
   { count: 'newApplicants', label: 'New applicants', color: 'action', path: '/candidates?stageId=first' },

@@ -1,6 +1,6 @@
 import { markupProblem, type OfferTemplate } from '@hiring/shared/letters';
 import { useState, type ReactElement } from 'react';
-import { Cover } from '@/components/drafting/cover';
+import { EditorPage } from '@/components/editor/editor-page';
 import { Button, Card, Column, OpenerField, Row, Txt } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { LetterEditor } from './letter-editor';
@@ -42,7 +42,7 @@ export function LetterTextField({ template, value, onChange, error }: LetterText
         </Row>
       )}
       {open && (
-        <Cover
+        <EditorPage
           title="Letter text"
           actions={null}
           onClose={close}
@@ -52,7 +52,7 @@ export function LetterTextField({ template, value, onChange, error }: LetterText
           <Card style={{ flex: 1, padding: 0, overflow: 'hidden' }}>
             <LetterEditor value={value ?? template.bodyHtml} onChange={onChange} fields={template.fields} />
           </Card>
-        </Cover>
+        </EditorPage>
       )}
     </Column>
   );

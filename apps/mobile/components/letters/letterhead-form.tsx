@@ -14,28 +14,18 @@ import {
   Card,
   ChipField,
   Column,
+  FormPage,
   LocaleField,
   optionsOf,
-  Page,
   Row,
-  Tap,
   TextField,
   Txt,
 } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
-import { useLeaveGuard } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
-import { radius, space, TARGET, useColors } from '@/lib/theme';
-
-const SWATCHES = {
-  Blue: '#3568b8',
-  Navy: '#1a2744',
-  Teal: '#0f766e',
-  Plum: '#7e22ce',
-  Red: '#b91c1c',
-  Amber: '#b45309',
-};
+import { radius, space, useColors } from '@/lib/theme';
+import { ColourField } from './colour-field';
 
 // Paper is white in both schemes.
 const styles = StyleSheet.create({
@@ -43,7 +33,6 @@ const styles = StyleSheet.create({
   logo: { width: 56, height: 36 },
   name: { color: '#1a2744' },
   address: { color: '#5b6b82', fontSize: 11, lineHeight: 15, textAlign: 'right', maxWidth: '45%' },
-  swatch: { width: TARGET, height: TARGET, padding: 3, borderRadius: radius.pill, borderWidth: 2 },
 });
 
 function Specimen({ companyName, logo, address, color }: Letterhead): ReactElement {
@@ -104,54 +93,20 @@ function LogoButtons({ hasLogo }: { hasLogo: boolean }): ReactElement {
 
 export function LetterheadForm({ letterhead }: { letterhead: Letterhead }): ReactElement {
   const { company } = useMe();
-  const { quiet } = useColors();
   const form = useSchemaForm(letterheadSettingsSchema, letterhead);
   const update = useAction(letterheadApi.update, { done: 'Letterhead saved' });
-  useLeaveGuard(form.unsaved);
   const { address, locale } = form.values;
   const color = form.bind('color');
   const shownColor = letterheadSettingsSchema.shape.color.safeParse(color.value).data ?? letterhead.color;
   const example = `${letterDay(dayIn(new Date(), company.timeZone), locale)} · ${formatMoney(66_000, company.currency, locale)}`;
 
   return (
-    <Page
-      title="Letterhead"
-      footer={
-        <Button
-          label="Save"
-          grow
-          writes
-          busy={form.busy}
-          onPress={form.submit((body) => update.run({ body }))}
-        />
-      }
-    >
+    <FormPage title="Letterhead" form={form} onSave={(body) => update.run({ body })}>
       <Specimen {...letterhead} address={address} color={shownColor} />
       <Card>
         <LogoButtons hasLogo={letterhead.logo !== null} />
         <TextField label="Address" multiline {...form.bind('address')} />
-        <TextField label="Colour" autoCapitalize="none" autoCorrect={false} {...color} />
-        <Row wrap>
-          {Object.entries(SWATCHES).map(([name, code]) => (
-            <Tap
-              key={name}
-              aria-label={name}
-              aria-pressed={code === shownColor}
-              onPress={() => color.onChange(code)}
-              style={[styles.swatch, { borderColor: code === shownColor ? code : 'transparent' }]}
-            >
-              <View
-                style={{
-                  flex: 1,
-                  borderRadius: radius.pill,
-                  backgroundColor: code,
-                  borderWidth: 1,
-                  borderColor: quiet,
-                }}
-              />
-            </Tap>
-          ))}
-        </Row>
+        <ColourField {...color} />
       </Card>
       <Card title="Signatory">
         <TextField label="Name" kind="name" {...form.bind('signatoryName')} />
@@ -161,6 +116,6 @@ export function LetterheadForm({ letterhead }: { letterhead: Letterhead }): Reac
         <ChipField label="Paper" options={optionsOf(PAPER_LABELS)} {...form.bind('paper')} />
         <LocaleField label="Dates and amounts" hint={example} {...form.bind('locale')} />
       </Card>
-    </Page>
+    </FormPage>
   );
 }

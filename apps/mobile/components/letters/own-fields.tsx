@@ -12,12 +12,12 @@ import {
   Button,
   ChipField,
   Column,
+  FormSheet,
   ListRow,
   Notice,
   optionsOf,
   Prompt,
   RowsCard,
-  Sheet,
   TextField,
   Toggle,
   Txt,
@@ -47,15 +47,15 @@ interface FieldSheetProps {
 function FieldSheet({ field, isUsed, onKeep, onRemove, onClose }: FieldSheetProps): ReactElement {
   const form = useSchemaForm(detailsSchema, field ?? { label: '', type: 'text', inTerms: true });
   return (
-    <Sheet
+    <FormSheet
       title={field ? 'Edit field' : 'New field'}
-      onClose={onClose}
-      footer={
-        <>
-          {field && <Button label="Remove" look="danger" disabled={isUsed} onPress={onRemove} />}
-          <Button label="Done" grow onPress={form.submit((details) => Promise.resolve(onKeep(details)))} />
-        </>
-      }
+      action={{
+        label: 'Done',
+        writes: false,
+        onPress: form.submit((details) => Promise.resolve(onKeep(details))),
+      }}
+      other={field && { label: 'Remove', look: 'danger', writes: false, disabled: isUsed, onPress: onRemove }}
+      {...{ form, onClose }}
     >
       <TextField label="Label" placeholder="Signing bonus" {...form.bind('label')} />
       <ChipField label="Type" options={optionsOf(FIELD_TYPE_LABELS)} {...form.bind('type')} />
@@ -71,7 +71,7 @@ function FieldSheet({ field, isUsed, onKeep, onRemove, onClose }: FieldSheetProp
       {isUsed && (
         <Txt kind="quiet">The text uses this field. To remove it, take it out of the text first.</Txt>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,12 +1,14 @@
 import { dotted } from '@hiring/shared/format';
 import type { FieldValue, FieldValues, TemplateField } from '@hiring/shared/letters';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
+  Chip,
   ChipField,
   Column,
   DateField,
   MoneyField,
   NumberField,
+  Row,
   TextField,
   type FieldProps,
 } from '@/components/ui';
@@ -55,7 +57,7 @@ interface TemplateFieldInputsProps {
   errors?: Record<string, string | undefined>;
 }
 
-/** The offer form's inputs for a template's own fields. */
+/** The offer form's inputs for a template's own fields. An optional one is a chip until it is wanted. */
 export function TemplateFieldInputs({
   fields,
   values = {},
@@ -63,11 +65,15 @@ export function TemplateFieldInputs({
   currency,
   errors = {},
 }: TemplateFieldInputsProps): ReactElement | null {
+  const [added, setAdded] = useState<string[]>([]);
   if (fields.length === 0) return null;
   const [given, problems] = [new Map(Object.entries(values)), new Map(Object.entries(errors))];
+  const isShown = ({ key, required }: TemplateField): boolean =>
+    required || given.has(key) || added.includes(key);
+  const offered = fields.filter((field) => !isShown(field));
   return (
     <Column>
-      {fields.map((field) => (
+      {fields.filter(isShown).map((field) => (
         <FieldInput
           key={field.key}
           field={field}
@@ -82,6 +88,13 @@ export function TemplateFieldInputs({
           onChange={(value) => onChange({ ...values, [field.key]: value })}
         />
       ))}
+      {offered.length > 0 && (
+        <Row wrap role="group" aria-label="Add a term" style={{ rowGap: 0 }}>
+          {offered.map(({ key, label }) => (
+            <Chip key={key} label={label} icon="add" onPress={() => setAdded([...added, key])} />
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }

@@ -12,7 +12,7 @@ import { SETTINGS, TABS, WORK } from './places';
 /** Screens that belong to a place although their address starts otherwise. */
 const BELONGS_TO: Record<string, string> = {
   '/inbox': '/',
-  '/approvals': '/',
+  '/my-approvals': '/',
   '/documents': '/candidates',
   '/emails': '/candidates',
   '/interviews': '/calendar',

@@ -16,7 +16,7 @@ export function OfferCard({ offer }: { offer: OfferSummary }): ReactElement {
   return (
     <Card accent onPress={() => router.push(`/offers/${offer.id}`)}>
       <Column gap="xs">
-        <Row>
+        <Row top>
           <Txt kind="heading" grow>
             {offer.candidateName}
           </Txt>

@@ -1,27 +1,31 @@
 import { dotted } from '@hiring/shared/format';
 import type { Offer } from '@hiring/shared/offers';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ApprovalSteps } from '@/components/approvals/approval-steps';
 import { CommentThread } from '@/components/approvals/comment-thread';
 import { OnboardingCard } from '@/components/onboarding/onboarding-card';
-import { Headline, MoreMenu, Page } from '@/components/ui';
+import { MoreMenu, Page, Row } from '@/components/ui';
+import { RecordHeadline } from '@/components/ui/record-headline';
 import { useMe } from '@/lib/me';
 import { OfferBadge } from './offer-card';
 import { OfferEvents } from './offer-events';
 import { OfferFiles } from './offer-files';
 import { OfferNotices } from './offer-notices';
+import { OfferProgress } from './offer-progress';
 import { OfferTerms } from './offer-terms';
 import { useOfferButtons } from './use-offer-buttons';
 
 /** All that there is to read of an offer, for its own screen and for the candidate's Offer tab. */
-export function OfferStory({ offer }: { offer: Offer }): ReactElement {
+export function OfferStory({ offer, buttons }: { offer: Offer; buttons?: ReactNode }): ReactElement {
   const { review, status, voidedAt, pdfKey } = offer;
   const isAccepted = status === 'signed' && !voidedAt && pdfKey !== null;
   const recruits = useMe().can('recruit');
   return (
     <>
+      <OfferProgress offer={offer} />
       <OfferNotices offer={offer} />
+      {buttons && <Row>{buttons}</Row>}
       <OfferTerms offer={offer} />
       {isAccepted && recruits && <OnboardingCard applicationId={offer.applicationId} />}
       <OfferFiles offer={offer} />
@@ -46,10 +50,10 @@ export function OfferDetail({ offer }: { offer: Offer }): ReactElement {
   };
   return (
     <Page title="Offer" actions={<MoreMenu items={[toCandidate, ...menu]} />} footer={footer}>
-      <Headline
+      <RecordHeadline
         title={offer.candidateName}
-        detail={dotted(offer.jobTitle, offer.version > 1 && `version ${offer.version}`)}
-        aside={<OfferBadge offer={offer} />}
+        kicker={dotted(offer.jobTitle, offer.version > 1 && `version ${offer.version}`)}
+        badge={<OfferBadge offer={offer} />}
       />
       <OfferStory offer={offer} />
       {sheet}

@@ -1,4 +1,4 @@
-import { templateApi } from '@hiring/shared/letters';
+import { firstLetterhead, letterheadApi, templateApi } from '@hiring/shared/letters';
 import { offerApi } from '@hiring/shared/offers';
 import NewOfferRoute from '@/app/offers/new';
 import { fireEvent, onePage, openApp, screen, StandIn, waitFor } from '@/testing/open-app';
@@ -35,6 +35,11 @@ const templates = [
 async function openForm() {
   const server = new StandIn()
     .on(templateApi.list, () => onePage(templates))
+    .on(letterheadApi.read, () => ({
+      ...firstLetterhead('en-GB', 'Ada Admin'),
+      companyName: 'Example Works',
+      logo: null,
+    }))
     .on(offerApi.basis, () => ({
       facts: {
         candidateName: 'Mei Tan',
@@ -49,6 +54,7 @@ async function openForm() {
       targetStartDate: '2099-03-01',
       range: { salaryMin: 58_000, salaryMax: 70_000, currency: 'EUR', payPeriod: 'year' },
       obstacle: null,
+      hasSeat: true,
     }))
     .on(offerApi.create, () => {
       throw conflict('no_offer_possible', 'Data Analyst is on hold.');
@@ -56,6 +62,7 @@ async function openForm() {
   const routes = { 'offers/new': NewOfferRoute };
   await openApp(server, { as: server.recruiter, at: `/offers/new?applicationId=${APPLICATION}`, routes });
   await screen.findByText('Within the approved €58,000–70,000');
+  fireEvent.press(screen.getByRole('button', { name: 'Bonus' }));
   return server;
 }
 
@@ -74,7 +81,7 @@ test('the form starts from the requisition, and a refused save keeps what was ty
   expect(screen.getByLabelText('Bonus')).toHaveDisplayValue('5k');
 });
 
-test('the form says what will need approval as it is typed', async () => {
+test('the letter, and what will need approval, follow what is typed', async () => {
   await openForm();
   expect(screen.queryByText(/Needs approval before sending/)).toBeNull();
   fireEvent.changeText(screen.getByLabelText('Salary a year'), '75,000');
@@ -84,4 +91,5 @@ test('the form says what will need approval as it is typed', async () => {
       'Needs approval before sending: Above the approved €58,000–70,000; Bonus is included.',
     ),
   ).toBeOnTheScreen();
+  expect(await screen.findByText('€75,000 a year')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { dayIn, dotted } from '@hiring/shared/format';
-import { fillLetter, letterheadApi, letterPage, type OfferTemplate } from '@hiring/shared/letters';
+import { fillLetter, letterPage, type OfferTemplate } from '@hiring/shared/letters';
 import {
   approvalReasons,
   offerTermsSchema,
@@ -7,21 +7,30 @@ import {
   type OfferBasis,
   type OfferTerms,
 } from '@hiring/shared/offers';
-import { PAY_PERIOD_LABELS } from '@hiring/shared/terms';
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { LetterPreview } from '@/components/letters/letter-preview';
 import { LetterTextField } from '@/components/letters/letter-text-field';
 import { TemplateFieldInputs } from '@/components/letters/template-field-inputs';
-import { Button, ChoiceField, CurrencyField, DateField, InstantField, MoneyField } from '@/components/ui';
-import { Notice, optionsOf, Page, Row, Section, Txt } from '@/components/ui';
-import { api } from '@/lib/api';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  DateField,
+  FormPage,
+  InstantField,
+  Notice,
+  Section,
+  Txt,
+} from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useSchemaForm } from '@/lib/form';
+import { useLetterhead } from '@/lib/letters/queries';
 import { useMe } from '@/lib/me';
-import { useLeaveGuard } from '@/lib/navigation';
 import { startingTerms, valuesFor } from '@/lib/offers/form-values';
 import { printPage } from '@/lib/offers/print-page';
 import { showFailure } from '@/lib/toast';
-import { RangePosition } from './range-position';
+import { PayFields } from './pay-fields';
 
 interface OfferFormProps {
   basis: OfferBasis;
@@ -35,11 +44,10 @@ interface OfferFormProps {
 
 export function OfferForm({ basis, templates, offer, warning, onSave }: OfferFormProps): ReactElement {
   const { facts, range } = basis;
-  const { locale, timeZone, company } = useMe();
+  const { locale, timeZone, company, can } = useMe();
   const form = useSchemaForm(offerTermsSchema, startingTerms(basis, templates, timeZone, offer));
-  useLeaveGuard(form.unsaved);
+  const letterhead = useLetterhead().data;
   const { salary, currency = range.currency, payPeriod = range.payPeriod, bodyHtml = null } = form.values;
-  const [showsUnits, setShowsUnits] = useState(currency !== range.currency || payPeriod !== range.payPeriod);
   const template = templates.find(({ id }) => id === form.values.templateId);
   const fieldValues = template ? valuesFor(template, form.values.fieldValues) : {};
   const filled = { salary, currency, payPeriod, fieldValues, bodyHtml };
@@ -59,89 +67,95 @@ export function OfferForm({ basis, templates, offer, warning, onSave }: OfferFor
     templateField.onChange(id);
   }
 
-  async function quickPreview(): Promise<void> {
-    if (!(await form.trigger()) || !template) return showFailure('Check the marked fields.');
-    const zone = company.timeZone;
-    const all = { ...facts, ...filled, startDate, expiresAt, timeZone: zone, date: dayIn(new Date(), zone) };
-    await printPage(letterPage(fillLetter(template, await api.call(letterheadApi.read), all)));
-  }
+  const zone = company.timeZone;
+  const dates = { startDate, expiresAt, timeZone: zone, date: dayIn(new Date(), zone) };
+  const isValid = offerTermsSchema.safeParse(form.values).success;
+  const letter =
+    template && letterhead && isValid && fillLetter(template, letterhead, { ...facts, ...filled, ...dates });
 
-  const save = form.submit((terms) => onSave({ ...terms, fieldValues }));
   return (
-    <Page
+    <FormPage
       title={`Offer for ${facts.candidateName}`}
-      footer={
-        <>
-          <Button
-            label="Print"
-            icon="print-outline"
-            look="plain"
-            onPress={() => quickPreview().catch(showFailure)}
-          />
-          <Button label="Save and preview" grow writes busy={form.busy} onPress={save} />
-        </>
+      form={form}
+      saveLabel="Save and preview"
+      onSave={(terms) => onSave({ ...terms, fieldValues })}
+      before={
+        <Button
+          label="Print"
+          icon="print-outline"
+          look="plain"
+          disabled={!letter}
+          onPress={() => letter && printPage(letterPage(letter)).catch(showFailure)}
+        />
       }
     >
       <Txt kind="quiet">{dotted(facts.jobTitle, facts.department, facts.location)}</Txt>
       {basis.obstacle && <Notice tone="bad" message={basis.obstacle} />}
-      {warning && <Notice tone="waiting" message={warning} />}
-      <ChoiceField
-        label="Template"
-        options={templates.map(({ id, name }) => ({ value: id, label: name }))}
-        {...templateField}
-        onChange={(id) => void changeTemplate(id)}
-      />
-      <Row top gap="gap">
-        <MoneyField
-          label={`Salary ${PAY_PERIOD_LABELS[payPeriod]}`}
-          grow
-          currency={currency}
-          {...form.bind('salary')}
+      {!basis.obstacle && !basis.hasSeat && (
+        <Notice
+          tone="waiting"
+          message="Every seat is filled or held by another offer. You can draft this one, and send it once a seat is free."
         />
-        <DateField label="Start date" grow {...form.bind('startDate')} />
-      </Row>
-      {salary > 0 && <RangePosition pay={filled} range={range} />}
-      {showsUnits ? (
-        <Row top gap="gap">
-          <CurrencyField label="Currency" grow {...form.bind('currency')} />
-          <ChoiceField
-            label="Paid as an amount"
-            grow
-            options={optionsOf(PAY_PERIOD_LABELS)}
-            {...form.bind('payPeriod')}
-          />
-        </Row>
-      ) : (
-        <Row>
-          <Button label="Another currency or pay period" look="link" onPress={() => setShowsUnits(true)} />
-        </Row>
       )}
-      <InstantField
-        label="Expires"
-        hint={
-          expiresAt && dayIn(expiresAt, timeZone) > startDate ? 'This is after the start date.' : undefined
-        }
-        {...form.bind('expiresAt')}
-      />
-      {template && template.fields.length > 0 && (
+      {warning && <Notice tone="waiting" message={warning} />}
+      <Card>
+        <ChoiceField
+          label="Template"
+          options={templates.map(({ id, name }) => ({ value: id, label: name }))}
+          {...templateField}
+          onChange={(id) => void changeTemplate(id)}
+        />
+        <PayFields form={form} pay={filled} range={range} />
+        <DateField label="Start date" {...form.bind('startDate')} />
+        <InstantField
+          label="Expires"
+          hint={
+            expiresAt && dayIn(expiresAt, timeZone) > startDate ? 'This is after the start date.' : undefined
+          }
+          {...form.bind('expiresAt')}
+        />
+      </Card>
+      {template && (
         <Section title="Other terms">
-          <TemplateFieldInputs
-            fields={template.fields}
-            currency={currency}
-            values={fieldValues}
-            errors={Object.fromEntries(
-              template.fields.map(({ key }) => [key, form.bind(`fieldValues.${key}`).error]),
-            )}
-            onChange={(values) =>
-              form.bind('fieldValues').onChange({ ...form.values.fieldValues, ...values })
-            }
-          />
+          <Card>
+            <TemplateFieldInputs
+              fields={template.fields}
+              currency={currency}
+              values={fieldValues}
+              errors={Object.fromEntries(
+                template.fields.map(({ key }) => [key, form.bind(`fieldValues.${key}`).error]),
+              )}
+              onChange={(values) =>
+                form.bind('fieldValues').onChange({ ...form.values.fieldValues, ...values })
+              }
+            />
+            <LetterTextField key={template.id} template={template} {...text} />
+          </Card>
         </Section>
       )}
-      {template && <LetterTextField key={template.id} template={template} {...text} />}
       {reasons.length > 0 && (
         <Notice tone="waiting" message={`Needs approval before sending: ${reasons.join('; ')}.`} />
       )}
-    </Page>
+      {letterhead && (
+        <Section
+          title="Preview"
+          aside={
+            can('administer') && (
+              <Button
+                label="Edit letterhead"
+                look="link"
+                onPress={() => router.push('/settings/letterhead')}
+              />
+            )
+          }
+        >
+          {letter ? (
+            <LetterPreview letter={letter} />
+          ) : (
+            <Txt color="quiet">The letter shows here once the terms above are complete.</Txt>
+          )}
+        </Section>
+      )}
+    </FormPage>
   );
 }

@@ -1,11 +1,13 @@
 import { offerApi, type Offer } from '@hiring/shared/offers';
+import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PdfView } from '@/components/documents/pdf-view';
-import { Column, IconButton, Loaded, MoreMenu, Page, Txt } from '@/components/ui';
+import { Column, IconButton, Loaded, MoreMenu, Page } from '@/components/ui';
 import { saveOfferFile, type OfferFile } from '@/lib/offers/open-files';
 import { useRead } from '@/lib/queries';
 import { space } from '@/lib/theme';
+import { showDone, showFailure } from '@/lib/toast';
 import { OfferNotices } from './offer-notices';
 import { useOfferButtons } from './use-offer-buttons';
 
@@ -21,6 +23,13 @@ export function OfferLetter({ offer, file }: { offer: Offer; file: OfferFile }):
     icon: 'list' as const,
     onPress: () => router.dismissTo(`/offers/${offer.id}`),
   };
+  const sha256 = (file === 'signed' ? offer.signedSha256 : offer.letterSha256) ?? '';
+  const copyHash = {
+    label: 'Copy its SHA-256',
+    detail: sha256,
+    icon: 'finger-print' as const,
+    onPress: () => setStringAsync(sha256).then(() => showDone('Copied'), showFailure),
+  };
   return (
     <Page
       title={`${file === 'signed' ? 'Signed by' : 'Letter to'} ${offer.candidateName}`}
@@ -29,7 +38,7 @@ export function OfferLetter({ offer, file }: { offer: Offer; file: OfferFile }):
       actions={
         <>
           <IconButton icon="download-outline" label="Download" onPress={() => saveOfferFile(offer, file)} />
-          {isDraft && <MoreMenu items={[toOffer, ...menu]} />}
+          <MoreMenu items={isDraft ? [toOffer, ...menu] : [toOffer, copyHash]} />
         </>
       }
     >
@@ -41,11 +50,6 @@ export function OfferLetter({ offer, file }: { offer: Offer; file: OfferFile }):
       <Column grow>
         <Loaded query={link}>{({ url }) => <PdfView url={url} />}</Loaded>
       </Column>
-      {offer.sentAt && (
-        <Txt kind="quiet" selectable style={{ padding: space.md, paddingBottom: space.xl }}>
-          SHA-256: {file === 'signed' ? offer.signedSha256 : offer.letterSha256}
-        </Txt>
-      )}
       {sheet}
     </Page>
   );

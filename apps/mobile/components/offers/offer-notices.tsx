@@ -2,7 +2,7 @@ import { DELIVERY_LABELS } from '@hiring/shared/mail';
 import type { Offer } from '@hiring/shared/offers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, DeliveryNotice, Notice, Row } from '@/components/ui';
+import { Button, DeliveryNotice, Notice, Row, Txt } from '@/components/ui';
 
 const NO_MAIL = `${DELIVERY_LABELS.not_set_up}. Whoever runs the server can pass the link on from its outbox.`;
 
@@ -10,12 +10,29 @@ const NO_MAIL = `${DELIVERY_LABELS.not_set_up}. Whoever runs the server can pass
 export function OfferNotices({ offer }: { offer: Offer }): ReactElement {
   const { approval, approvalReasons, problems, nextId } = offer;
   const needsApproval = approvalReasons.length > 0 && approval !== 'approved';
-  const lead = approval === 'pending' ? 'Waiting for approval' : 'Needs approval before sending';
+  const isWaiting = offer.status === 'draft' && approval === 'pending';
+  const asking = offer.events.findLast(({ kind }) => kind === 'approval_asked');
+  const refusal =
+    approval === 'rejected' &&
+    offer.status === 'draft' &&
+    offer.events.findLast(({ kind }) => kind === 'rejected');
   const ending = offer.events.findLast(({ kind }) => ['declined', 'withdrawn', 'voided'].includes(kind));
   return (
     <>
       {problems.length > 0 && <Notice tone="bad" message={problems.join('\n')} />}
-      {needsApproval && <Notice tone="waiting" message={`${lead}: ${approvalReasons.join('; ')}.`} />}
+      {isWaiting && (
+        <Notice tone="waiting" message="Waiting for approval">
+          <Txt selectable>{asking?.note}</Txt>
+        </Notice>
+      )}
+      {refusal && (
+        <Notice tone="bad" message="Why it was not approved">
+          <Txt selectable>{refusal.note}</Txt>
+        </Notice>
+      )}
+      {needsApproval && !isWaiting && !refusal && (
+        <Notice tone="waiting" message={`Needs approval before sending: ${approvalReasons.join('; ')}.`} />
+      )}
       {offer.needsCountersignature && !needsApproval && (
         <Notice message="An admin signs this letter for the company before it is sent." />
       )}

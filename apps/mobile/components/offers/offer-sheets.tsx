@@ -2,7 +2,7 @@ import { formatInstant } from '@hiring/shared/format';
 import { offerApi, suggestedExpiry, type Offer } from '@hiring/shared/offers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormSheet, InstantField, TextField, Toggle } from '@/components/ui';
+import { FormSheet, InstantField, Notice, TextField, Toggle } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
 import { useAction } from '@/lib/queries';
@@ -24,12 +24,37 @@ export function SendSheet({ offer, onClose }: OfferSheetProps): ReactElement {
   const deadline = formatInstant(offer.expiresAt, useMe().timeZone);
   return (
     <FormSheet
-      title={`Send to ${candidateName}`}
-      lead={`A signing link goes to ${candidateEmail}. It works until ${deadline} time, and the letter can no longer be edited.`}
+      title="Send for signature"
+      lead={`${candidateName} gets a signing link at ${candidateEmail}. It works until ${deadline} time, and the letter can no longer be edited.`}
       action={{ label: 'Send', icon: 'send', onPress }}
       {...{ form, onClose }}
     >
       <TextField label="Personal message" hint="Optional" multiline {...form.bind('message')} />
+    </FormSheet>
+  );
+}
+
+export function ApprovalSheet({ offer: { id, approvalReasons }, onClose }: OfferSheetProps): ReactElement {
+  const form = useSchemaForm(offerApi.requestApproval.body, { note: '' });
+  const ask = useAction(offerApi.requestApproval, { done: 'Approval requested' });
+  const onPress = form.submit(async (body) => {
+    await ask.run({ params: { id }, body });
+    onClose();
+    router.dismissTo(`/offers/${id}`);
+  });
+  return (
+    <FormSheet
+      title="Request approval"
+      lead={[...approvalReasons, "It goes to the requisition's final approver."].join('. ')}
+      action={{ label: 'Send for approval', onPress }}
+      {...{ form, onClose }}
+    >
+      <TextField
+        label="Why these terms?"
+        hint="Optional. The candidate does not see it."
+        multiline
+        {...form.bind('note')}
+      />
     </FormSheet>
   );
 }
@@ -64,7 +89,7 @@ export function ResendSheet({ offer, onClose }: OfferSheetProps): ReactElement {
       action={{ label: 'Send a new link', icon: 'send', onPress }}
       {...{ form, onClose }}
     >
-      <TextField label="Personal message" multiline {...form.bind('message')} />
+      <TextField label="Personal message" hint="Optional" multiline {...form.bind('message')} />
     </FormSheet>
   );
 }
@@ -119,6 +144,12 @@ export function VoidSheet({ offer, onClose }: OfferSheetProps): ReactElement {
       action={{ label: 'Record as void', look: 'danger', onPress }}
       {...{ form, onClose }}
     >
+      {!offer.actions.includes('mark_hired') && (
+        <Notice
+          tone="waiting"
+          message={`${offer.candidateName} stays hired, and keeps the seat, until you move them to another stage.`}
+        />
+      )}
       <TextField label="Reason" multiline {...form.bind('reason')} />
     </FormSheet>
   );

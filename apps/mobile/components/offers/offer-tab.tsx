@@ -28,8 +28,7 @@ function CurrentOffer({ offer }: { offer: Offer }): ReactElement {
         <OfferBadge offer={offer} />
         <MoreMenu label="Offer actions" items={menu} />
       </Row>
-      {footer && <Row>{footer}</Row>}
-      <OfferStory offer={offer} />
+      <OfferStory offer={offer} buttons={footer} />
       {sheet}
     </Column>
   );

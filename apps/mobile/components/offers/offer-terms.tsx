@@ -19,7 +19,7 @@ export function OfferTerms({ offer }: { offer: Offer }): ReactElement {
             offer.signedAt
               ? ['Signed on', formatInstant(offer.signedAt, timeZone)]
               : ['Expires', formatInstant(offer.expiresAt, timeZone)],
-            ['Signed as', offer.signerName],
+            ['Signed as', offer.signerName !== offer.candidateName && offer.signerName],
             ['Countersigned by', offer.countersignerName],
             [
               'Template',
@@ -27,7 +27,9 @@ export function OfferTerms({ offer }: { offer: Offer }): ReactElement {
             ],
           ]}
         />
-        {offer.status === 'draft' && <RangePosition pay={offer} range={offer.range} />}
+        {offer.status === 'draft' && offer.approval !== 'approved' && (
+          <RangePosition pay={offer} range={offer.range} />
+        )}
       </Card>
       {offer.changes.length > 0 && (
         <Card title={`Changed since version ${offer.version - 1}`}>

@@ -1,4 +1,4 @@
-import { offerApi, type Offer, type OfferAction } from '@hiring/shared/offers';
+import { awaitsSignature, offerApi, type Offer, type OfferAction } from '@hiring/shared/offers';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { DecisionBar } from '@/components/approvals/decision-bar';
@@ -7,6 +7,7 @@ import { confirm } from '@/lib/confirm';
 import { useAction } from '@/lib/queries';
 import { HireButton } from './hire-button';
 import {
+  ApprovalSheet,
   CountersignSheet,
   ExtendSheet,
   ResendSheet,
@@ -38,10 +39,9 @@ export function useOfferButtons(offer: Offer, { showsLetter }: { showsLetter: bo
   const { id, actions, revision, review } = offer;
   const params = { id };
   const [open, setOpen] = useState<{ Form: (props: OfferSheetProps) => ReactElement }>();
-  const askApproval = useAction(offerApi.requestApproval, { done: 'Approval requested' });
   const askSignature = useAction(offerApi.requestCountersignature, { done: 'The admins have been asked' });
-  const approve = useAction(offerApi.approve);
-  const reject = useAction(offerApi.reject);
+  const approve = useAction(offerApi.approve, { done: 'Your approval is recorded' });
+  const reject = useAction(offerApi.reject, { done: 'Your rejection is recorded' });
   const discard = useAction(offerApi.withdraw, { done: 'Draft discarded' });
 
   const item = (label: string, icon: IconName, onPress: () => unknown, danger = false): MenuItem => ({
@@ -62,7 +62,7 @@ export function useOfferButtons(offer: Offer, { showsLetter }: { showsLetter: bo
       ? item('Countersign', 'create', () => setOpen({ Form: CountersignSheet }))
       : item('Read and countersign', 'document-text', preview),
     request_countersignature: item('Ask an admin to sign', 'create', () => askSignature.press({ params })),
-    request_approval: item('Request approval', 'checkmark-done', () => askApproval.press({ params })),
+    request_approval: item('Request approval', 'checkmark-done', () => setOpen({ Form: ApprovalSheet })),
     edit: item('Edit', 'pencil', edit),
     extend: item('Extend', 'time', () => setOpen({ Form: ExtendSheet })),
     revise: item('Revise', 'pencil', edit),
@@ -75,6 +75,10 @@ export function useOfferButtons(offer: Offer, { showsLetter }: { showsLetter: bo
   const decides = review && actions.includes('approve');
   const inBar = decides ? [] : IN_BAR.filter((action) => actions.includes(action)).slice(0, 2);
   const [main, second] = inBar.map((action) => items[action]);
+
+  // While it waits on someone else, no button is the next step.
+  const isWaiting =
+    awaitsSignature(offer.status) || (offer.status === 'draft' && offer.approval === 'pending');
 
   function footer(): ReactNode {
     if (decides) {
@@ -90,8 +94,15 @@ export function useOfferButtons(offer: Offer, { showsLetter }: { showsLetter: bo
     return (
       main && (
         <>
-          {second && <Button label={second.label} look="plain" writes onPress={second.onPress} />}
-          <Button {...main} grow busy={askApproval.busy || askSignature.busy} />
+          {second && (
+            <Button label={second.label} look="plain" grow={isWaiting} writes onPress={second.onPress} />
+          )}
+          <Button
+            {...main}
+            {...(isWaiting && { look: 'plain', icon: undefined })}
+            grow
+            busy={askSignature.busy}
+          />
         </>
       )
     );

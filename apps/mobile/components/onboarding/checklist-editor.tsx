@@ -12,12 +12,12 @@ import {
   Button,
   ChipField,
   ChoiceField,
+  FormSheet,
   ListRow,
   NumberField,
   optionsOf,
   Page,
   RowsCard,
-  Sheet,
   TextField,
   Txt,
   useMemberOptions,
@@ -45,27 +45,20 @@ function ItemSheet({ item, onSave, onClose }: ItemSheetProps): ReactElement {
   const [side, setSide] = useState(dueDays > 0 ? 1 : -1);
   const owners = [...optionsOf(OWNER_ROLE_LABELS), ...useMemberOptions([owner])];
   return (
-    <Sheet
+    <FormSheet
       title={item ? 'Edit task' : 'New task'}
-      onClose={onClose}
-      footer={
-        <>
-          {item && <Button label="Remove" look="danger" writes onPress={() => onSave().catch(showFailure)} />}
-          <Button
-            label="Save task"
-            grow
-            writes
-            busy={form.busy}
-            onPress={form.submit((next) => onSave({ ...next, dueDays: next.dueDays * side }))}
-          />
-        </>
-      }
+      action={{
+        label: 'Save task',
+        onPress: form.submit((next) => onSave({ ...next, dueDays: next.dueDays * side })),
+      }}
+      other={item && { label: 'Remove', look: 'danger', onPress: () => onSave().catch(showFailure) }}
+      {...{ form, onClose }}
     >
       <TextField label="Task" {...form.bind('title')} />
       <ChoiceField label="Owner" options={owners} {...form.bind('owner')} />
       <NumberField label="Due" unit="days" hint="Use 0 for the first day." {...form.bind('dueDays')} />
       <ChipField label="When" options={SIDES} value={side} onChange={setSide} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,7 +1,7 @@
 import { dayIn } from '@hiring/shared/format';
 import { onboardingApi, taskDetailsSchema, type OnboardingTask } from '@hiring/shared/onboarding';
 import type { ReactElement } from 'react';
-import { Button, DateField, MemberField, Sheet, TextField } from '@/components/ui';
+import { DateField, FormSheet, MemberField, TextField } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
@@ -37,27 +37,17 @@ export function TaskSheet({ applicationId, task, onClose }: TaskSheetProps): Rea
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={task ? 'Edit task' : 'New task'}
-      onClose={onClose}
-      footer={
-        <>
-          {task && (
-            <Button
-              label="Remove"
-              look="danger"
-              writes
-              busy={remove.busy}
-              onPress={() => removeTask(task.id)}
-            />
-          )}
-          <Button label="Save task" grow writes busy={form.busy} onPress={save} />
-        </>
+      action={{ label: 'Save task', onPress: save }}
+      other={
+        task && { label: 'Remove', look: 'danger', busy: remove.busy, onPress: () => removeTask(task.id) }
       }
+      {...{ form, onClose }}
     >
       <TextField label="Task" {...form.bind('title')} />
       <MemberField label="Owner" {...form.bind('ownerId')} />
       <DateField label="Due" {...form.bind('due')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,19 +1,12 @@
-import { departmentApi } from '@hiring/shared/headcount';
-import { describeChanges, termChanges, type Term } from '@hiring/shared/requisitions';
+import type { Term } from '@hiring/shared/requisitions';
 import { useState, type ReactElement } from 'react';
 import { Button, Icon, ListRow, RowsCard, Section, Sheet, Txt } from '@/components/ui';
-import { useMe } from '@/lib/me';
-import { useMemberName } from '@/lib/members';
-import { useAll } from '@/lib/queries';
+import { useDifferences } from '@/lib/requisitions/use-differences';
 import type { OpenClash } from '@/lib/requisitions/use-draft';
 
 export function ClashSheet({ clash: { names, mine, theirs, answer } }: { clash: OpenClash }): ReactElement {
   const [yielded, setYielded] = useState<Term[]>([]);
-  const memberName = useMemberName();
-  const departments = useAll(departmentApi.list).data;
-  const nameOf = (id: string): string | undefined =>
-    memberName(id) ?? departments?.find((each) => each.id === id)?.name;
-  const differences = describeChanges(termChanges(theirs, mine, names), { locale: useMe().locale, nameOf });
+  const differences = useDifferences(theirs, mine, names);
 
   function side(term: Term, title: string, isTheirs: boolean): ReactElement {
     const isChosen = yielded.includes(term) === isTheirs;

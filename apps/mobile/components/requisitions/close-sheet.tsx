@@ -1,48 +1,51 @@
 import { counted } from '@hiring/shared/format';
-import { requisitionApi, type OpenApplications, type Requisition } from '@hiring/shared/requisitions';
-import { useState, type ReactElement } from 'react';
-import { ChipField, Notice, Txt } from '@/components/ui';
+import {
+  noteSchema,
+  requisitionApi,
+  type OpenApplications,
+  type Requisition,
+} from '@hiring/shared/requisitions';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { ChipField, FormSheet, Notice, optionsOf, TextField } from '@/components/ui';
+import { useSchemaForm } from '@/lib/form';
 import { useAction } from '@/lib/queries';
-import { openApplicationsOf } from '@/lib/requisitions/wording';
-import { NoteSheet } from './note-sheet';
+import { openApplicationsOf, REJECTION_EFFECTS } from '@/lib/requisitions/wording';
 
-const CHOICES = [
-  { value: 'reject', label: 'Reject them' },
-  { value: 'keep', label: 'Keep them' },
-] as const;
+const CHOICES: Record<OpenApplications, string> = { reject: 'Reject them', keep: 'Keep them' };
+const choiceSchema = z.enum(['reject', 'keep'], 'Choose one.');
 
 export function CloseSheet({ job, onClose }: { job: Requisition; onClose: () => void }): ReactElement {
   const verb = job.status === 'approved' ? 'Cancel' : 'Close';
   const close = useAction(requisitionApi.close, { done: verb === 'Close' ? 'Closed' : 'Cancelled' });
-  const [openApplications, choose] = useState<OpenApplications>();
   const open = openApplicationsOf(job);
+  const form = useSchemaForm(
+    z.object({ reason: noteSchema, openApplications: open > 0 ? choiceSchema : choiceSchema.optional() }),
+    { reason: '' },
+  );
+  const onPress = form.submit((body) => close.run({ params: { id: job.id }, body }).then(onClose));
   return (
-    <NoteSheet
+    <FormSheet
       title={`${verb} ${job.title}?`}
-      label="Reason"
-      required
-      yes={`${verb} requisition`}
-      disabled={open > 0 && !openApplications}
-      onConfirm={(reason) =>
-        close.run({ params: { id: job.id }, body: { reason, openApplications } }).then(onClose)
-      }
-      onClose={onClose}
+      lead={`The budget gets back ${counted(job.headcount - job.filled, 'unfilled seat')}.`}
+      action={{ label: `${verb} requisition`, onPress }}
+      {...{ form, onClose }}
     >
-      <Txt>The budget gets back {counted(job.headcount - job.filled, 'unfilled seat')}.</Txt>
       {job.unsignedOffers > 0 && (
         <Notice
           tone="waiting"
-          message={`${counted(job.unsignedOffers, 'unsigned offer')} will be withdrawn.`}
+          message={`${counted(job.unsignedOffers, 'unsigned offer')} will be withdrawn, without an email.`}
         />
       )}
       {open > 0 && (
-        <ChipField<OpenApplications>
+        <ChipField
           label={`What becomes of its ${counted(open, 'open application')}?`}
-          options={[...CHOICES]}
-          value={openApplications}
-          onChange={choose}
+          hint={form.values.openApplications === 'reject' ? REJECTION_EFFECTS : undefined}
+          options={optionsOf(CHOICES)}
+          {...form.bind('openApplications')}
         />
       )}
-    </NoteSheet>
+      <TextField label="Reason" multiline {...form.bind('reason')} />
+    </FormSheet>
   );
 }

@@ -1,25 +1,25 @@
 import { counted, formatDay, listed } from '@hiring/shared/format';
 import { yearlyCost, type Requisition } from '@hiring/shared/requisitions';
+import { readBlocks } from '@hiring/shared/rich-text';
 import { EDUCATION_LABELS, EMPLOYMENT_LABELS, PAY_PERIOD_LABELS } from '@hiring/shared/terms';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RichTextView } from '@/components/editor/rich-text-view';
 import {
   Avatar,
   Button,
   Card,
-  Chip,
+  Column,
   Divider,
   Facts,
   ListRow,
-  Row,
   RowsCard,
   Section,
   Txt,
 } from '@/components/ui';
 import { useMe } from '@/lib/me';
 import { costText, payRange, placeText } from '@/lib/requisitions/wording';
-import { FilledMeter } from './requisition-card';
+
+const OPENING_BLOCKS = 6;
 
 interface Props {
   job: Requisition;
@@ -27,16 +27,27 @@ interface Props {
 
 export function TermsCard({ job }: Props): ReactElement {
   const { locale } = useMe();
+  const pay = payRange(job, locale);
+  const cost = costText(yearlyCost(job), job.currency, locale);
   return (
     <Card>
+      {pay && (
+        <>
+          <Column gap={0}>
+            <Txt kind="heading" selectable>
+              {pay} <Txt color="quiet">{PAY_PERIOD_LABELS[job.payPeriod]}</Txt>
+            </Txt>
+            {cost !== pay && <Txt kind="quiet">Yearly cost {cost}</Txt>}
+          </Column>
+          <Divider />
+        </>
+      )}
       <Facts
         facts={[
-          ['Seats', `${job.headcount}, ${EMPLOYMENT_LABELS[job.employmentType].toLowerCase()}`],
-          ['Department', job.departmentName],
+          ['Seats', `${job.headcount}`],
+          ['Employment', EMPLOYMENT_LABELS[job.employmentType]],
           ['Where', placeText(job)],
           ['Start', job.targetStartDate && formatDay(job.targetStartDate)],
-          [`Pay ${PAY_PERIOD_LABELS[job.payPeriod]}`, payRange(job, locale)],
-          ['Yearly cost', costText(yearlyCost(job), job.currency, locale)],
           ['Deadline', job.deadline && formatDay(job.deadline)],
           ['Replaces', job.replacesName],
           ['Careers page', job.listed ? !job.publishPay && 'Without the pay range' : 'Not listed'],
@@ -46,33 +57,18 @@ export function TermsCard({ job }: Props): ReactElement {
   );
 }
 
-export function PipelineCard({ job }: Props): ReactElement {
-  const show = (stageId?: string) => () =>
-    router.navigate({ pathname: '/candidates', params: { requisitionId: job.id, stageId } });
-  const all = job.applicants !== null && (
-    <Button look="link" label={counted(job.applicants, 'candidate')} onPress={show()} />
-  );
-  return (
-    <Card title={`${job.filled} of ${job.headcount} filled`} aside={all}>
-      <FilledMeter job={job} />
-      {job.stages.length > 0 && (
-        <Row wrap style={{ rowGap: 0 }}>
-          {job.stages.map(({ id, name, count }) => (
-            <Chip key={id} label={`${name} ${count}`} onPress={show(id)} />
-          ))}
-        </Row>
-      )}
-    </Card>
-  );
-}
-
 export function DescriptionCard({ job }: Props): ReactElement {
+  const [showsAll, setShowsAll] = useState(false);
+  const isCut = !showsAll && readBlocks(job.descriptionHtml).length > OPENING_BLOCKS;
   return (
     <Card title="Job description">
       {job.descriptionHtml ? (
-        <RichTextView html={job.descriptionHtml} />
+        <RichTextView html={job.descriptionHtml} maxBlocks={isCut ? OPENING_BLOCKS : undefined} />
       ) : (
         <Txt color="quiet">Not written yet.</Txt>
+      )}
+      {isCut && (
+        <Button label="Read it all" icon="chevron-down" look="link" onPress={() => setShowsAll(true)} />
       )}
       <Divider />
       <Facts

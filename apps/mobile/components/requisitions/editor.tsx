@@ -1,19 +1,16 @@
-import { invalid, isRefusal } from '@hiring/shared/api';
-import { dayIn, listed, shiftDay } from '@hiring/shared/format';
+import { isRefusal } from '@hiring/shared/api';
+import { dayIn, shiftDay } from '@hiring/shared/format';
 import {
   blankTerms,
   changedTerms,
-  contradictions,
-  gaps,
   requisitionApi,
   splitEdit,
-  TERM_LABELS,
   type Requisition,
   type Terms,
 } from '@hiring/shared/requisitions';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Button, Loaded, Notice, Page, Section, TextField, Txt } from '@/components/ui';
+import { Button, Card, Loaded, Notice, Page, Section, TextField, Txt } from '@/components/ui';
 import { useMe, type Me } from '@/lib/me';
 import { useOnline } from '@/lib/online';
 import { refreshAll, useAction } from '@/lib/queries';
@@ -23,18 +20,20 @@ import { useDraft, type Draft } from '@/lib/requisitions/use-draft';
 import { useOutlook } from '@/lib/requisitions/use-outlook';
 import { useOverBudget } from '@/lib/requisitions/use-over-budget';
 import { messageOf, showDone } from '@/lib/toast';
+import { ChangeSheet } from './change-sheet';
 import { ClashSheet } from './clash-sheet';
-import {
-  ApproverFields,
-  DescriptionFields,
-  PayFields,
-  PeopleFields,
-  ReasonFields,
-  RoleFields,
-} from './editor-sections';
+import { ApproverFields } from './fields/approver-fields';
+import { ContractFields } from './fields/contract-fields';
+import { DescriptionFields } from './fields/description-fields';
+import { RoleFields } from './fields/role-fields';
+import { TeamFields } from './fields/team-fields';
 import { OverBudgetSheet } from './over-budget-sheet';
 
 const USUAL_DAYS_TO_START = 60;
+const NEEDS_APPROVAL =
+  'More seats, higher pay, or another title, department, location or kind of contract needs approval. Other edits apply when you save.';
+const CHANGE_WAITS =
+  'A change is waiting for approval. Withdraw it before you ask for another. Edits that need no approval apply when you save.';
 
 function freshStart(me: Me, job: Requisition | undefined): KeptDraft {
   const terms: Terms = {
@@ -48,7 +47,7 @@ function freshStart(me: Me, job: Requisition | undefined): KeptDraft {
 }
 
 function savingText({ base, isDirty, failure }: Draft, online: boolean): string {
-  if (!isDirty) return base.id ? 'Draft saved' : '';
+  if (!isDirty) return base.id ? 'Draft saved' : 'Saves as you type';
   return failure && online ? `Not saved. ${messageOf(failure)}` : 'Kept on this device';
 }
 
@@ -59,7 +58,7 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
   const [isResumed] = useState(draft.isDirty);
   const online = useOnline();
   const outlook = useOutlook(form.values, job);
-  const [changeNote, setChangeNote] = useState('');
+  const [isAsking, setIsAsking] = useState(false);
   const { blocked, attempt } = useOverBudget();
   const submit = useAction(requisitionApi.submit, { done: 'Submitted for approval', refresh: false });
   const proposed = isDraft
@@ -72,17 +71,20 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
     throw error;
   }
 
-  const finish = form.submit(async (terms) => {
-    const problems = { ...gaps(terms), ...contradictions(terms) };
-    if (Object.keys(problems).length > 0) throw invalid(problems);
-    await attempt(async (overriding) => {
+  function leave(id: string): void {
+    setIsAsking(false);
+    router.dismissTo(`/requisitions/${id}`);
+    void refreshAll();
+  }
+
+  const send = (changeNote?: string): Promise<void> =>
+    attempt(async (overriding) => {
       const { id = '', version } = await save(isDraft ? {} : { ...overriding, changeNote });
       if (isDraft) await submit.run({ params: { id }, body: { version, ...overriding } }).catch(showNewer);
       else showDone(proposed.length > 0 ? 'Sent for approval' : 'Saved');
-      router.dismissTo(`/requisitions/${id}`);
-      void refreshAll();
+      leave(id);
     });
-  });
+  const finish = form.submit(() => (proposed.length > 0 ? Promise.resolve(setIsAsking(true)) : send()));
 
   const mainLabel = isDraft ? 'Submit' : proposed.length > 0 ? 'Request change' : 'Save';
   const footer = (
@@ -110,44 +112,46 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
     </>
   );
   return (
-    <Page title={job ? 'Edit requisition' : 'New request'} footer={footer}>
+    <Page title={job ? (isDraft ? 'Draft request' : 'Edit requisition') : 'New request'} footer={footer}>
       {isDraft && job?.rejectReason && (
         <Notice tone="bad" message={`Rejected last time: ${job.rejectReason}`} />
       )}
-      {!isDraft && (
-        <Notice message="More seats, higher pay, or another title, department, location or kind of contract needs approval. Other edits apply when you save." />
-      )}
+      {!isDraft && <Notice message={job?.change ? CHANGE_WAITS : NEEDS_APPROVAL} />}
       {isResumed && draft.isDirty && !(isDraft && job) && (
         <Notice tone="waiting" message="This is what you typed earlier. It is not saved yet." />
       )}
-      <RoleFields form={form} budget={outlook.budget} />
-      <PayFields form={form} />
+      <RoleFields form={form} budget={outlook.budget} isDraft={isDraft} />
+      <ContractFields form={form} />
       <DescriptionFields form={form} department={outlook.budget?.name} />
-      <ReasonFields form={form} isDraft={isDraft} />
-      <PeopleFields form={form} />
-      {(isDraft || proposed.length > 0) && (
-        <Section title="Approval">
-          {!isDraft && (
-            <Notice
-              tone="waiting"
-              message={`Needs approval: ${listed(proposed.map((name) => TERM_LABELS[name].toLowerCase()))}.`}
-            />
-          )}
-          {!isDraft && (
-            <TextField
-              label="Why the change?"
-              multiline
-              maxLength={2000}
-              value={changeNote}
-              onChange={setChangeNote}
-            />
-          )}
-          <ApproverFields form={form} preview={outlook.approvers} />
-        </Section>
+      <TeamFields form={form} />
+      <Section title="Approval">
+        <Card>
+          <TextField
+            label="Justification"
+            hint="For the approver. It is never published."
+            multiline
+            {...form.bind('justification')}
+          />
+          {isDraft && <ApproverFields form={form} preview={outlook.approvers} />}
+        </Card>
+      </Section>
+      {isAsking && (
+        <ChangeSheet
+          {...{ form, proposed }}
+          approved={base.terms}
+          approvers={outlook.approvers}
+          onSend={send}
+          onClose={() => setIsAsking(false)}
+        />
       )}
       {clash && <ClashSheet clash={clash} />}
       {blocked && base.id && (
-        <OverBudgetSheet id={base.id} blocked={blocked} wanted={isDraft ? undefined : form.values} />
+        <OverBudgetSheet
+          id={base.id}
+          blocked={blocked}
+          wanted={isDraft ? undefined : form.values}
+          onAsked={leave}
+        />
       )}
     </Page>
   );

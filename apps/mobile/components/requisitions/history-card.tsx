@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Button, Card, Column, ListRow, Loaded, Row, RowsCard, Section, Txt } from '@/components/ui';
 import { useMe } from '@/lib/me';
 import { useRead } from '@/lib/queries';
-import { foldDraftEdits } from '@/lib/requisitions/wording';
+import { foldDraftEdits } from '@/lib/requisitions/history';
 import { Differences } from './differences';
 import { StatusMark } from './status-mark';
 

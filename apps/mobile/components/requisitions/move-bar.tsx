@@ -9,11 +9,12 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { DecisionBar } from '@/components/approvals/decision-bar';
-import { Button, Txt, type ButtonProps } from '@/components/ui';
+import { Button, type ButtonProps } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useAction } from '@/lib/queries';
 import { useOverBudget } from '@/lib/requisitions/use-over-budget';
-import { openApplicationsOf } from '@/lib/requisitions/wording';
+import { useWithdraw } from '@/lib/requisitions/use-withdraw';
+import { openApplicationsOf, REJECTION_EFFECTS } from '@/lib/requisitions/wording';
 import { showFailure } from '@/lib/toast';
 import { CloseSheet } from './close-sheet';
 import { NoteSheet } from './note-sheet';
@@ -23,7 +24,6 @@ const IN_BAR = [
   'withdraw',
   'revise',
   'submit',
-  'cancel',
   'open',
   'hold',
   'close',
@@ -46,7 +46,7 @@ export function MoveBar({ job }: { job: Requisition }): ReactElement {
   const submit = useAction(requisitionApi.submit, { done: 'Submitted for approval' });
   const approve = useAction(requisitionApi.approve, { done: 'Your approval is recorded' });
   const reject = useAction(requisitionApi.reject, { done: 'Your rejection is recorded' });
-  const withdraw = useAction(requisitionApi.withdraw, { done: 'It is a draft again' });
+  const withdraw = useWithdraw(job);
   const revise = useAction(requisitionApi.revise);
   const open = useAction(requisitionApi.open, { done: 'It is open for applications' });
   const hold = useAction(requisitionApi.hold, { done: 'It is on hold' });
@@ -63,10 +63,16 @@ export function MoveBar({ job }: { job: Requisition }): ReactElement {
     showFailure(gap);
     edit();
   }
+  async function askToReopen(): Promise<void> {
+    const seats = counted(job.headcount - job.filled, 'seat');
+    const message = `It takes ${seats} from the budget again${job.listed ? ', and returns to the careers page' : ''}.`;
+    if (await confirm({ title: `Reopen ${job.title}?`, message, yes: 'Reopen' }))
+      await attempt((body) => reopen.run({ params, body })).catch(showFailure);
+  }
   async function settleAs(openApplications: OpenApplications): Promise<void> {
     const question = {
       title: `Reject ${counted(openApplicationsOf(job), 'applicant')}?`,
-      message: 'They move to Rejected. No email is sent.',
+      message: REJECTION_EFFECTS,
       yes: 'Reject',
       danger: true,
     };
@@ -79,24 +85,15 @@ export function MoveBar({ job }: { job: Requisition }): ReactElement {
       { label: 'Edit', look: 'plain', writes: false, onPress: edit },
       { label: 'Submit', icon: 'paper-plane', busy: submit.busy, onPress: submitDraft },
     ],
-    withdraw: [
-      { label: 'Withdraw', look: 'plain', busy: withdraw.busy, onPress: () => withdraw.press({ params }) },
-    ],
+    withdraw: [{ label: 'Withdraw', look: 'plain', ...withdraw }],
     revise: [
       { label: 'Revise', busy: revise.busy, onPress: async () => (await revise.press({ params })) && edit() },
     ],
-    cancel: [{ label: 'Cancel', look: 'danger', grow: false, onPress: () => setSheet('close') }],
     open: [{ label: 'Open for applications', busy: open.busy, onPress: () => open.press({ params }) }],
     hold: [{ label: 'Put on hold', look: 'plain', onPress: () => setSheet('hold') }],
     close: [{ label: 'Close', look: 'danger', onPress: () => setSheet('close') }],
     resume: [{ label: 'Resume', busy: open.busy, onPress: () => open.press({ params }) }],
-    reopen: [
-      {
-        label: 'Reopen',
-        busy: reopen.busy,
-        onPress: () => attempt((body) => reopen.run({ params, body })).catch(showFailure),
-      },
-    ],
+    reopen: [{ label: 'Reopen', busy: reopen.busy, onPress: askToReopen }],
     settle: [
       { label: 'Keep them', look: 'plain', disabled: settle.busy, onPress: () => settleAs('keep') },
       { label: 'Reject them', look: 'danger', disabled: settle.busy, onPress: () => settleAs('reject') },
@@ -125,13 +122,12 @@ export function MoveBar({ job }: { job: Requisition }): ReactElement {
       {sheet === 'hold' && (
         <NoteSheet
           title={`Put ${job.title} on hold?`}
+          lead="It leaves the careers page, and keeps its seats and candidates."
           label="Reason"
           yes="Put on hold"
           onConfirm={(reason) => hold.run({ params, body: { reason } }).then(closeSheet)}
           onClose={closeSheet}
-        >
-          <Txt>It leaves the careers page, and keeps its seats and candidates.</Txt>
-        </NoteSheet>
+        />
       )}
     </>
   );

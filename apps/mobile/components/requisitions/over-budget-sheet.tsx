@@ -13,13 +13,17 @@ interface OverBudgetProps {
   blocked: Blocked;
   /** Seats that are asked for and not yet saved, as in a change request. */
   wanted?: Pick<Terms, 'departmentId' | 'headcount'>;
+  onAsked?: (id: string) => void;
 }
 
-export function OverBudgetSheet({ id, blocked, wanted }: OverBudgetProps): ReactElement {
+export function OverBudgetSheet({ id, blocked, wanted, onAsked }: OverBudgetProps): ReactElement {
   const { budget, shortfall, usedBy, usedElsewhere, retry, close } = blocked;
   const ask = useAction(requisitionApi.askAdmin, { done: 'Sent to the admins' });
-  const askAdmin = (note: string): Promise<void> =>
-    ask.run({ params: { id }, body: { note, wanted } }).then(close);
+  async function askAdmin(note: string): Promise<void> {
+    await ask.run({ params: { id }, body: { note, wanted } });
+    close();
+    onAsked?.(id);
+  }
   const way = useMe().can('administer')
     ? { label: 'Override note', required: true, yes: 'Override', onConfirm: retry }
     : { label: 'Message to the admins', yes: 'Ask an admin', onConfirm: askAdmin };
@@ -34,6 +38,7 @@ export function OverBudgetSheet({ id, blocked, wanted }: OverBudgetProps): React
         message={`${budget.name} is short by ${counted(shortfall, 'seat')}. It uses ${seatsUsed(budget)} of ${budget.budgeted}, and this needs ${budget.requested} more.`}
       />
       <Column gap="xs">
+        {holders.length > 0 && <Txt kind="kicker">Its seats go to</Txt>}
         {holders.map((holder) => (
           <Row key={holder.id}>
             <Txt grow>{holder.title}</Txt>

@@ -20,18 +20,26 @@ function BudgetNeed({ job }: { job: Requisition }): ReactElement | null {
   if (!isShort && (!job.overrideAskedAt || job.budget)) return null;
   const asked =
     job.overrideAskedAt && `The admins were asked for budget ${formatAge(job.overrideAskedAt, timeZone)}.`;
+  const budgetPath = job.budget ? `/headcount/${job.budget.departmentId}/edit` : '/headcount';
   const close = (): void => setOverriding(false);
   return (
     <Notice tone="waiting" message={asked ?? 'This needs an override, or a larger budget.'}>
       {can('administer') && (
         <Row wrap>
           {isShort && <Button small writes label="Override the budget" onPress={() => setOverriding(true)} />}
-          <Button small look="plain" label="Headcount" onPress={() => router.push('/headcount')} />
+          <Button
+            small
+            writes
+            look="plain"
+            label="Raise the budget"
+            onPress={() => router.push(budgetPath)}
+          />
         </Row>
       )}
       {overriding && (
         <NoteSheet
           title={`Allow ${counted(shortfall, 'seat')} beyond the budget`}
+          lead="The approvers see your note, and it stays in the history."
           label="Override note"
           required
           yes="Override"

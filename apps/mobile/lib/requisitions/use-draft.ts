@@ -1,5 +1,5 @@
 import { conflict } from '@hiring/shared/api';
-import { changedTerms, termsSchema, type Term, type Terms } from '@hiring/shared/requisitions';
+import { changedTerms, completeTermsSchema, type Term, type Terms } from '@hiring/shared/requisitions';
 import { useEffect, useState } from 'react';
 import { api } from '../api';
 import { useSchemaForm, type Form } from '../form';
@@ -34,7 +34,7 @@ export interface Draft {
 export function useDraft(start: KeptDraft, autosave: boolean, latestVersion = 0): Draft {
   const memberId = useMe().id;
   const online = useOnline();
-  const form = useSchemaForm(termsSchema, start.terms);
+  const form = useSchemaForm(completeTermsSchema, start.terms);
   const [base, setBase] = useState(start.base);
   const [failure, setFailure] = useState<unknown>();
   const [clash, setClash] = useState<OpenClash>();

@@ -1,11 +1,9 @@
 import { counted, dotted, formatAge, formatDay, formatMoneyRange } from '@hiring/shared/format';
-import {
-  wasApproved,
-  type HistoryEntry,
-  type Requisition,
-  type RequisitionSummary,
-} from '@hiring/shared/requisitions';
+import { wasApproved, type Requisition, type RequisitionSummary } from '@hiring/shared/requisitions';
 import { PAY_PERIOD_LABELS, WORKPLACE_LABELS } from '@hiring/shared/terms';
+
+export const REJECTION_EFFECTS =
+  'They move to Rejected, and their upcoming interviews are cancelled. They are not emailed.';
 
 export function payRange(
   { salaryMin, salaryMax, currency }: RequisitionSummary,
@@ -45,26 +43,6 @@ export function standingText(job: RequisitionSummary, zone: string): string {
     on_hold: `Held ${since}`,
     closed: `Closed ${since}`,
   }[job.status];
-}
-
-const isDraftEdit = ({ kind, toStatus }: HistoryEntry): boolean => kind === 'edit' && toStatus === 'draft';
-
-/** A draft saves at every pause, so one person's run of edits reads as one. Entries come newest first. */
-export function foldDraftEdits(entries: HistoryEntry[]): HistoryEntry[] {
-  const folded: HistoryEntry[] = [];
-  for (const entry of entries) {
-    const later = folded.at(-1);
-    if (!later || !isDraftEdit(later) || !isDraftEdit(entry) || later.actorId !== entry.actorId) {
-      folded.push(entry);
-      continue;
-    }
-    const byTerm = new Map(entry.differences.map((difference) => [difference.term, difference]));
-    for (const each of later.differences) {
-      byTerm.set(each.term, { ...each, before: byTerm.get(each.term)?.before ?? each.before });
-    }
-    folded[folded.length - 1] = { ...later, differences: [...byTerm.values()] };
-  }
-  return folded;
 }
 
 export function costText(

@@ -12,7 +12,7 @@ const viewThatFits = (): View => (matchMedia('(min-width: 600px)').matches ? 'pd
 const unwatched = () => (): void => undefined;
 
 const TABLES =
-  '[&_h1]:text-title [&_h1]:mb-2 [&_h1]:text-xl [&_h1]:font-bold [&_table]:my-4 [&_table]:w-full [&_tr]:border-line [&_tr]:border-b [&_th]:text-quiet [&_th]:py-2 [&_th]:pe-4 [&_th]:text-start [&_th]:align-top [&_th]:font-normal [&_td]:text-title [&_td]:py-2 [&_td]:font-semibold';
+  '[&_h1]:text-title [&_h1]:mb-2 [&_h1]:text-xl [&_h1]:font-bold [&_table]:my-4 [&_table]:w-full [&_tr]:border-line [&_tr]:border-b [&_th]:text-quiet [&_th]:py-2 [&_th]:pe-4 [&_th]:text-start [&_th]:align-top [&_th]:font-normal [&_td]:text-title [&_table]:leading-6 [&_td]:py-2 [&_td]:align-top [&_td]:font-semibold';
 
 export function LetterPanel({ letter }: { letter: NonNullable<SigningPage['letter']> }): ReactElement {
   const [chosen, setChosen] = useState<View>();
@@ -51,9 +51,17 @@ export function LetterPanel({ letter }: { letter: NonNullable<SigningPage['lette
         className={`rich-text ${TABLES}`}
         dangerouslySetInnerHTML={{ __html: letter.html }}
       />
-      <a href={letter.pdfPath} download className={buttonStyle(letter.signedAt ? 'main' : 'plain')}>
-        {letter.signedAt ? 'Download your copy' : 'Download the PDF'}
-      </a>
+      {!letter.signedAt && (
+        // It rides along the bottom of the screen for as long as the letter is read.
+        <div className="bg-card border-line rounded-b-card sticky bottom-0 -mx-5 -mb-5 flex flex-wrap gap-2 border-t p-3 *:grow *:px-4">
+          <a href={letter.pdfPath} download className={buttonStyle('plain')}>
+            Download
+          </a>
+          <a href="#answer" className={buttonStyle()}>
+            Go to signing
+          </a>
+        </div>
+      )}
     </Panel>
   );
 }

@@ -1,13 +1,13 @@
 'use client';
 
 import { isRefusal } from '@hiring/shared/api';
-import { formatInstant } from '@hiring/shared/format';
 import { signingApi, type SigningPage } from '@hiring/shared/offers';
 import { useState, type ReactElement } from 'react';
 import { api } from '../../lib/api';
 import { Callout, Panel, Shell } from '../ui/shell';
 import { DeclineForm } from './decline-form';
 import { LetterPanel } from './letter-panel';
+import { OfferSummary } from './offer-summary';
 import { Outcome } from './outcome';
 import { SignForm } from './sign-form';
 import { useViewed } from './use-viewed';
@@ -50,18 +50,15 @@ export function OfferPage({ initial, token }: OfferPageProps): ReactElement {
   return (
     <Shell
       kicker={companyName}
-      title={`Your offer: ${letter.jobTitle}`}
+      title="Your offer"
       lead={
         <>
-          For <bdi>{letter.candidateName}</bdi>. Please answer by{' '}
-          <strong className="text-title">{formatInstant(letter.expiresAt, letter.timeZone)}</strong> time.{' '}
-          <a href="#answer" className="text-action font-semibold underline">
-            Go to signing
-          </a>
+          For <bdi>{letter.candidateName}</bdi>
         </>
       }
     >
       {copyNotice}
+      <OfferSummary letter={letter} />
       {letter.message && (
         <Panel>
           <blockquote dir="auto" className="border-accent border-s-4 ps-4 whitespace-pre-line">

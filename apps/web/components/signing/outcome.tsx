@@ -1,6 +1,7 @@
 import { formatInstant } from '@hiring/shared/format';
 import { explainLink, type SigningPage } from '@hiring/shared/offers';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { buttonStyle } from '../ui/controls';
 import { Callout, Panel, Shell } from '../ui/shell';
 import { LetterPanel } from './letter-panel';
 
@@ -36,6 +37,11 @@ export function Outcome({
             </Callout>
           )}
           <p>{text}</p>
+          {letter?.signedAt && (
+            <a href={letter.pdfPath} download className={buttonStyle()}>
+              Download your copy
+            </a>
+          )}
         </Panel>
         {letter && <LetterPanel letter={letter} />}
       </Shell>

@@ -55,6 +55,7 @@ export const offerApi = {
   requestApproval: endpoint('POST', '/offers/:id/request-approval', {
     ...recruiting,
     summary: 'Ask for the approval that a draft needs',
+    body: z.object({ note: field.prose(2000).optional() }),
   }),
   approve: endpoint('POST', '/offers/:id/approve', {
     summary: 'Approve the revision that you saw',

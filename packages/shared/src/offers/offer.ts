@@ -120,5 +120,7 @@ export const offerBasisSchema = z.object({
   range: payRangeSchema,
   /** Why no offer can be made, if none can. */
   obstacle: z.string().nullable(),
+  /** False while every seat is filled or held by other offers. A draft can be saved, and not sent. */
+  hasSeat: z.boolean(),
 });
 export type OfferBasis = z.output<typeof offerBasisSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint, field, out } from '../api';
+import { PAY_PERIODS } from '../terms';
 import { offerChangeSchema } from './changes';
 import type { OfferState } from './status';
 
@@ -82,6 +83,12 @@ export const signingPageSchema = z.object({
     .object({
       candidateName: z.string(),
       jobTitle: z.string(),
+      salary: out.money,
+      currency: z.string(),
+      payPeriod: z.enum(PAY_PERIODS),
+      startDate: out.day,
+      /** How the company writes amounts. */
+      locale: z.string(),
       html: z.string(),
       /** Relative to the server. Once the offer is signed, it gives the sealed PDF. */
       pdfPath: z.string(),

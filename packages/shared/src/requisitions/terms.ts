@@ -131,6 +131,12 @@ export function gaps(terms: Terms): TermProblems {
   );
 }
 
+/** Terms that are ready to submit, so that a form marks all that is missing at once. */
+export const completeTermsSchema = termsSchema.superRefine((terms, context) => {
+  for (const [name, message] of Object.entries({ ...gaps(terms), ...contradictions(terms) }))
+    context.addIssue({ code: 'custom', path: [name], message });
+});
+
 /** The pay for all seats over a year, before employer's costs. */
 export function yearlyCost({
   salaryMin,

@@ -26,7 +26,7 @@ export class OfferApprovalsService {
     });
   }
 
-  request(caller: Caller, seen: OfferRow): Promise<void> {
+  request(caller: Caller, seen: OfferRow, note = ''): Promise<void> {
     return this.database.transaction(caller, async (db) => {
       const offer = await lockOffer(db, seen);
       requireDraft(offer, 'put up for approval');
@@ -51,7 +51,7 @@ export class OfferApprovalsService {
       await logEvent(db, offer, {
         kind: 'approval_asked',
         actorId: caller.id,
-        note: approvalReasons.join('. '),
+        note: [...approvalReasons.map((reason) => `${reason}.`), note].join('\n').trim(),
       });
     });
   }

@@ -11,6 +11,7 @@ import type { Offer, Prisma } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { Mail } from '../mail/mail';
 import { memberNames } from '../members/directory';
+import { SeatsService } from '../requisitions/seats.service';
 import { Files } from '../storage/files';
 import { DraftsService } from './drafts.service';
 import { jobFacts } from './job-facts';
@@ -53,6 +54,7 @@ export class OfferViewsService {
     private readonly mail: Mail,
     private readonly drafts: DraftsService,
     private readonly approvals: OfferApprovalsService,
+    private readonly seats: SeatsService,
   ) {}
 
   async list(caller: Caller, query: ParsedInputOf<typeof offerApi.list>['query']): Promise<Page<Summary>> {
@@ -75,14 +77,16 @@ export class OfferViewsService {
   }
 
   async basis(caller: Caller, applicationId: string): Promise<OfferBasis> {
-    const application = await visibleApplication(this.database.of(caller), caller, applicationId);
-    const { candidate, requisition } = application;
+    const db = this.database.of(caller);
+    const application = await visibleApplication(db, caller, applicationId);
+    const { candidate, requisition, hiredAt } = application;
     refuseErased(candidate);
     return {
-      facts: await jobFacts(this.database.of(caller), application),
+      facts: await jobFacts(db, application),
       targetStartDate: requisition.targetStartDate?.toISOString() ?? null,
       range: rangeOf(requisition),
       obstacle: obstacleTo(application),
+      hasSeat: hiredAt !== null || (await this.seats.freeSeats(db, requisition, applicationId)) > 0,
     };
   }
 

@@ -60,8 +60,8 @@ export class OffersController {
   }
 
   @Route(api.requestApproval)
-  async requestApproval({ caller, params }: Call<typeof api.requestApproval>): Reply<typeof api.read> {
-    await this.approvals.request(caller, await this.drafts.current(caller, params.id));
+  async requestApproval({ caller, params, body }: Call<typeof api.requestApproval>): Reply<typeof api.read> {
+    await this.approvals.request(caller, await this.drafts.current(caller, params.id), body.note);
     return this.views.read(caller, params.id);
   }
 

@@ -161,6 +161,25 @@ describe('sending', () => {
     expect([await stateOf(token), await stateOf(next.token)]).toEqual(['resent', 'open']);
   });
 
+  test('resending keeps the personal message, unless it is emptied', async () => {
+    const { offer } = await sent();
+    const resend = async (body) => (await act(recruiter, offer, 'resend', body)).body.message;
+    expect([await resend({ message: 'Hello' }), await resend({}), await resend({ message: '' })]).toEqual([
+      'Hello',
+      'Hello',
+      null,
+    ]);
+  });
+
+  test("the form is told when someone else's offer holds the last seat", async () => {
+    const single = await company.openRequisition();
+    const people = [(await sent(single)).person, await company.applicant(single)];
+    const bases = await Promise.all(
+      people.map(({ application }) => recruiter.get(`/applications/${application.id}/offer-basis`)),
+    );
+    expect(bases.map(({ hasSeat }) => hasSeat)).toEqual([true, false]);
+  });
+
   test('revising makes one new version, shows what changed, and kills the old link', async () => {
     const { person, offer, token } = await sent();
     const next = await recruiter.post(`/offers/${offer.id}/revise`, { salary: 69_000 });

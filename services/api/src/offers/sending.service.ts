@@ -76,7 +76,11 @@ export class SendingService {
       await this.post.recall(db, sent);
       await db.offerLink.updateMany({ where: { offerId: id }, data: { retired: true } });
       const sentTo = sent.application.candidate.email;
-      const offer = await this.change(db, sent, { sentTo, message: message || sent.message, codeHash: null });
+      const offer = await this.change(db, sent, {
+        sentTo,
+        message: (message ?? sent.message) || null,
+        codeHash: null,
+      });
       await this.post.invite(db, offer, {
         kind: 'resent',
         actorId: caller.id,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { HistoryCard } from '@/components/requisitions/history-card';
 import { Page, PagedList } from '@/components/ui';
 import { usePaged } from '@/lib/queries';
-import { foldDraftEdits } from '@/lib/requisitions/wording';
+import { foldDraftEdits } from '@/lib/requisitions/history';
 
 export default function HistoryRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -22,6 +22,7 @@ export interface Opened {
   offer: OfferRow;
   state: LinkState;
   companyName: string;
+  locale: string;
   pdfPath: string;
   /** Of the candidate's token; absent for staff's copy. */
   hash?: string;
@@ -45,10 +46,10 @@ export function requireOpen(opened: Opened): Opened {
 }
 
 export function pageOf(opened: Opened): SigningPageReply {
-  const { offer, state, companyName, pdfPath } = opened;
+  const { offer, state, companyName, locale, pdfPath } = opened;
   const letter = showsLetter(opened) ? letterIfKept(offer) : null;
   const changes = offer.changes as OfferChange[];
-  return { state, companyName, letter: letter && { ...letter, ...offer, changes, pdfPath } };
+  return { state, companyName, letter: letter && { ...letter, ...offer, changes, locale, pdfPath } };
 }
 
 export function pdfOf(opened: Opened): Omit<Download, 'mime'> {
@@ -114,6 +115,6 @@ export class LinksService {
     const db = this.database.of(link);
     const [offer, company] = await Promise.all([readOffer(db, link.offerId), db.company.findFirstOrThrow()]);
     const state = company.status === 'active' ? linkStateOf(stateOf(offer), isRetired) : 'unavailable';
-    return { offer, state, companyName: company.name };
+    return { offer, state, companyName: company.name, locale: company.locale };
   }
 }

@@ -1,4 +1,4 @@
-import { foldDraftEdits } from './wording';
+import { foldDraftEdits } from './history';
 
 const edit = (actorId, before, after, toStatus = 'draft') => ({
   kind: 'edit',

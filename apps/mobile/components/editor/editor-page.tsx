@@ -6,7 +6,7 @@ import { Column, IconButton, Page, Row, Txt } from '@/components/ui';
 import { IdentityContext } from '@/lib/me';
 import { space, useColors } from '@/lib/theme';
 
-interface CoverProps {
+interface EditorPageProps {
   title: string;
   actions: ReactNode;
   footer: ReactNode;
@@ -19,7 +19,7 @@ function takeFocus(view: View | null): void {
 }
 
 /** A whole page over a form. It is no route, so the form stays mounted and no text passes through navigation state. */
-export function Cover({ title, actions, footer, onClose, children }: CoverProps): ReactElement {
+export function EditorPage({ title, actions, footer, onClose, children }: EditorPageProps): ReactElement {
   const identity = use(IdentityContext);
   const look = { backgroundColor: useColors().card, paddingBottom: useSafeAreaInsets().bottom };
   const close = useRef(onClose);
