@@ -23,7 +23,7 @@ export default function CompanyRoute(): ReactElement {
   const form = useSchemaForm(companySettingsSchema, useMe().company);
   const update = useAction(companyApi.update, { done: 'Company saved' });
   return (
-    <FormPage title="Company" form={form} onSave={(body) => update.run({ body })}>
+    <FormPage needs="administer" title="Company" form={form} onSave={(body) => update.run({ body })}>
       <Card>
         <TextField label="Name" kind="name" {...form.bind('name')} />
         <TimeZoneField label="Time zone" {...form.bind('timeZone')} />

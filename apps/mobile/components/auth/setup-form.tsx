@@ -11,7 +11,6 @@ import {
   TimeZoneField,
 } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
-import { goHome } from '@/lib/navigation';
 import { useEntry } from '@/lib/sign-in';
 import { PASSWORD_HINT } from './new-password';
 
@@ -45,7 +44,6 @@ export function SetupForm({ token }: { token: string }): ReactElement {
       />
       {entry.failure && <Notice tone="bad" message={entry.failure} />}
       <Button label="Create company" busy={form.busy} onPress={create} />
-      {entry.failure && <Button look="link" label="Go to sign in" onPress={goHome} />}
     </>
   );
 }

@@ -57,7 +57,7 @@ export function EditCandidateForm({ candidate }: { candidate: Candidate }): Reac
     goBack();
   }
   return (
-    <FormPage title="Edit details" form={form} onSave={save}>
+    <FormPage needs="recruit" title="Edit details" form={form} onSave={save}>
       <DetailFields form={form} />
       <Txt kind="quiet">What you correct here outranks the CV, and the scores follow at once.</Txt>
     </FormPage>

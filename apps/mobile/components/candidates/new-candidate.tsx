@@ -51,6 +51,7 @@ export function NewCandidateForm({ requisitionId }: { requisitionId?: string }):
   }
   return (
     <FormPage
+      needs="recruit"
       title="Add candidate"
       form={{ ...form, unsaved: form.unsaved && !saved }}
       saveLabel="Save candidate"

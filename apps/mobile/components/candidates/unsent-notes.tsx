@@ -6,7 +6,7 @@ import { discardNote, requeueNote, type QueuedNote } from '@/lib/notes/note-queu
 import { useUnsentNotes } from '@/lib/notes/use-notes';
 import { showDone } from '@/lib/toast';
 
-export function UnsentNote({ note }: { note: QueuedNote }): ReactElement {
+function UnsentNote({ note }: { note: QueuedNote }): ReactElement {
   const { refusal, body, candidateName } = note;
   async function discard(): Promise<void> {
     if (await confirm({ title: 'Discard this note?', yes: 'Discard', no: 'Keep it', danger: true }))

@@ -27,7 +27,7 @@ export function EmailForm({ candidate, applicationId }: EmailFormProps): ReactEl
     goBack();
   }
   return (
-    <FormPage title="New email" form={form} saveLabel="Send email" onSave={send}>
+    <FormPage needs="recruit" title="New email" form={form} saveLabel="Send email" onSave={send}>
       <Headline title={candidate.name} detail={candidate.email} />
       <TextField label="Subject" {...form.bind('subject')} />
       <TextField

@@ -102,6 +102,7 @@ export function InterviewForm({ about, interview }: InterviewFormProps): ReactEl
   }));
   return (
     <FormPage
+      needs="recruit"
       title={interview ? 'Reschedule interview' : 'Schedule interview'}
       form={form}
       saveLabel={interview ? 'Save changes' : 'Schedule and invite'}

@@ -52,6 +52,7 @@ export function QuestionnaireBuilder({ saved }: { saved?: Questionnaire }): Reac
 
   return (
     <FormPage
+      needs="recruit"
       title={saved ? 'Questionnaire' : 'New questionnaire'}
       form={{ ...form, unsaved: form.unsaved && !deleting }}
       saveLabel="Save questionnaire"

@@ -1,7 +1,10 @@
+import type { Permission } from '@hiring/shared/access';
 import type { ReactElement, ReactNode } from 'react';
 import { useLeaveGuard } from '@/lib/navigation';
 import type { Form } from '@/lib/form';
+import { useMe } from '@/lib/me';
 import { Button } from './button';
+import { Unavailable } from './loaded';
 import { Page } from './page';
 
 interface FormPageProps<Values> {
@@ -18,6 +21,8 @@ interface FormPageProps<Values> {
   before?: ReactNode;
   /** For someone who may only look: there is no bottom bar. */
   readOnly?: boolean;
+  /** A member without it, who came by a link, is told so before they fill anything in. */
+  needs?: Permission;
   children: ReactNode;
 }
 
@@ -29,9 +34,18 @@ export function FormPage<Values>({
   waiting,
   before,
   readOnly,
+  needs,
   ...page
 }: FormPageProps<Values>): ReactElement {
   useLeaveGuard(form.unsaved);
+  const me = useMe();
+  if (needs && !me.can(needs)) {
+    return (
+      <Page title={page.title}>
+        <Unavailable message="Your role does not allow this. An admin can change it." />
+      </Page>
+    );
+  }
   const footer = (
     <>
       {before}

@@ -16,6 +16,7 @@ export * from './meter';
 export * from './more-menu';
 export * from './notice';
 export * from './number-fields';
+export * from './option-sheet';
 export * from './page';
 export * from './paged-list';
 export * from './pill';

@@ -18,19 +18,22 @@ export function Spinner(): ReactElement {
   return <ActivityIndicator aria-label="Loading" style={{ padding: space.xl }} />;
 }
 
+/** For what is gone or not this member's to see, where trying again would not help. */
+export function Unavailable({ message }: { message: string }): ReactElement {
+  return (
+    <Prompt
+      icon="lock-closed-outline"
+      title="This is not available"
+      message={message}
+      action={{ label: 'Go back', look: 'plain', onPress: goBack }}
+    />
+  );
+}
+
 /** What stands in for data that is not there: it is loading, or it failed. */
 export function NotLoaded({ query }: { query: Readable<unknown> }): ReactElement {
   if (!query.error) return <Spinner />;
-  if (isDenied(query.error)) {
-    return (
-      <Prompt
-        icon="lock-closed-outline"
-        title="This is not available"
-        message={messageOf(query.error)}
-        action={{ label: 'Go back', look: 'plain', onPress: goBack }}
-      />
-    );
-  }
+  if (isDenied(query.error)) return <Unavailable message={messageOf(query.error)} />;
   return (
     <Prompt
       icon="cloud-offline-outline"

@@ -2,13 +2,8 @@ import { ROLE_LABELS } from '@hiring/shared/access';
 import type { Member } from '@hiring/shared/accounts';
 import type { ReactElement } from 'react';
 import { useMembers } from '@/lib/members';
-import {
-  ChoiceField,
-  MultiChoiceField,
-  type ChoiceProps,
-  type MultiChoiceProps,
-  type Option,
-} from './choice-field';
+import { ChoiceField, MultiChoiceField, type ChoiceProps, type MultiChoiceProps } from './choice-field';
+import type { Option } from './option-sheet';
 
 interface Offered {
   /** Narrows the active members that are offered. */

@@ -2,7 +2,8 @@ import { serverApi } from '@hiring/shared/accounts';
 import { CURRENCIES } from '@hiring/shared/format';
 import type { ReactElement } from 'react';
 import { useRead } from '@/lib/queries';
-import { ChoiceField, type ChoiceProps, type Option } from './choice-field';
+import { ChoiceField, type ChoiceProps } from './choice-field';
+import type { Option } from './option-sheet';
 
 type RegionFieldProps<Value> = Omit<ChoiceProps<Value>, 'options'> & {
   /** The label of choosing none, which gives null. */
@@ -44,9 +45,17 @@ export function TimeZoneField<Value extends Code>(field: RegionFieldProps<Value>
   );
 }
 
+/** Hermes has no names, so a phone shows the codes alone. */
+const CURRENCY_NAMES =
+  'DisplayNames' in Intl ? new Intl.DisplayNames('en', { type: 'currency', fallback: 'none' }) : undefined;
+
 export function CurrencyField<Value extends Code>(field: RegionFieldProps<Value>): ReactElement {
   return (
-    <CodeField {...field} codes={['EUR', 'USD', 'GBP', ...CURRENCIES]} describe={(label) => ({ label })} />
+    <CodeField
+      {...field}
+      codes={['EUR', 'USD', 'GBP', ...CURRENCIES]}
+      describe={(label) => ({ label, detail: CURRENCY_NAMES?.of(label) })}
+    />
   );
 }
 

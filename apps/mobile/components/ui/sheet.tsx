@@ -147,7 +147,13 @@ export function QuestionSheet(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  // Unless it is clipped, a browser scrolls the whole page to a field of a sheet that is still rising.
+  screen: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    ...Platform.select({ web: { overflow: 'clip' as 'hidden' } }),
+  },
   centred: { justifyContent: 'center' },
   panel: {
     width: '100%',

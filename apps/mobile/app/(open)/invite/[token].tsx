@@ -4,10 +4,10 @@ import { dotted } from '@hiring/shared/format';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AuthFrame } from '@/components/auth/auth-frame';
+import { DeadLink } from '@/components/auth/dead-link';
 import { NewPassword } from '@/components/auth/new-password';
-import { Button, Loaded, Notice, Txt } from '@/components/ui';
+import { Button, Loaded, Notice } from '@/components/ui';
 import { isDenied } from '@/lib/cache';
-import { goHome } from '@/lib/navigation';
 import { useRead } from '@/lib/queries';
 import { useEntry } from '@/lib/sign-in';
 
@@ -19,10 +19,7 @@ export default function InviteRoute(): ReactElement {
   const { data, error } = query;
   if (isDenied(error)) {
     return (
-      <AuthFrame title="This link no longer works">
-        <Txt>If you have already joined, sign in. Otherwise ask your admin for a new invitation.</Txt>
-        <Button label="Go to sign in" onPress={goHome} />
-      </AuthFrame>
+      <DeadLink advice="If you have already joined, sign in. Otherwise ask your admin for a new invitation." />
     );
   }
   return (
