@@ -5,7 +5,7 @@ import { v7 as newId } from 'uuid';
 import { refuseErased } from '../candidates/access';
 import { Config } from '../config/config';
 import { replyAddress } from '../correspondence/reply-address';
-import { COMPANY, type Db } from '../database/scope';
+import { anyOf, COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
 import type { Stage } from '../generated/client';
 import { Mail } from '../mail/mail';
@@ -30,13 +30,13 @@ type Moving = Standing & { from: Stage };
 async function lockApplications(db: Db, ids: string[]): Promise<Standing[]> {
   await db.prepared`
     SELECT 1 FROM "Requisition" WHERE "companyId" = ${COMPANY}
-      AND id IN (SELECT "requisitionId" FROM "Application" WHERE id = ANY(${ids}::uuid[]))
+      AND id IN (SELECT "requisitionId" FROM "Application" WHERE id = ${anyOf(ids)})
     ORDER BY id FOR NO KEY UPDATE`;
   return db.prepared<Standing>`
     SELECT a.id, a."candidateId", a."requisitionId", a."stageId", c.name, c.email, c."deletedAt",
       (SELECT title FROM "Requisition" WHERE id = a."requisitionId") AS job
     FROM "Candidate" c JOIN "Application" a ON a."candidateId" = c.id
-    WHERE a."companyId" = ${COMPANY} AND a.id = ANY(${ids}::uuid[])
+    WHERE a."companyId" = ${COMPANY} AND a.id = ${anyOf(ids)}
     ORDER BY c.id, a.id FOR NO KEY UPDATE OF c, a`;
 }
 
@@ -70,7 +70,7 @@ async function saveMoves(
     )
     UPDATE "Application" SET "stageId" = ${to.id}::uuid,
       "hiredAt" = CASE WHEN ${to.kind === 'hired'}::boolean THEN coalesce("hiredAt", ${now}::timestamptz) END
-    WHERE "companyId" = ${COMPANY} AND id = ANY(${rows.map(({ id }) => id)}::uuid[])`;
+    WHERE "companyId" = ${COMPANY} AND id = ${anyOf(rows.map(({ id }) => id))}`;
 }
 
 @Injectable()

@@ -2,7 +2,7 @@ import type { ITXClientDenyList } from '@prisma/client/runtime/client';
 import { Prisma, type PrismaClient } from '../generated/client';
 import { statementsOn, type Runner, type Statements } from './statements';
 
-export { COMPANY } from './statements';
+export { anyOf, COMPANY } from './statements';
 
 type Models = Omit<PrismaClient, ITXClientDenyList | `$${'query' | 'execute'}Raw${'' | 'Unsafe'}`>;
 

@@ -15,6 +15,9 @@ export interface Statements {
   prepared: Statement;
 }
 
+/** For `id = ${anyOf(ids)}` in a prepared statement, which PostgreSQL would plan anew for each length of list. */
+export const anyOf = (ids: string[]): Prisma.Sql => Prisma.sql`ANY ((SELECT ${ids}::uuid[])::uuid[])`;
+
 export type Runner = (query: pg.QueryConfig) => Promise<pg.QueryResult>;
 
 // Columns come back as Prisma's models have them.

@@ -10,7 +10,7 @@ import {
   type SeatHolders,
 } from '@hiring/shared/headcount';
 import { Injectable } from '@nestjs/common';
-import { COMPANY, type Db } from '../database/scope';
+import { anyOf, COMPANY, type Db } from '../database/scope';
 import type { Caller } from '../http/caller';
 import { readableRequisitionsSql } from '../requisitions/visibility';
 import { SEAT_SUMS, seatRows } from './seat-sql';
@@ -31,7 +31,7 @@ export class BudgetService {
   async lock(db: Db, ...departmentIds: (string | null | undefined)[]): Promise<void> {
     const ids = departmentIds.filter((id) => typeof id === 'string');
     await db.prepared`
-      SELECT id FROM "Department" WHERE "companyId" = ${COMPANY} AND id = ANY(${ids}::uuid[])
+      SELECT id FROM "Department" WHERE "companyId" = ${COMPANY} AND id = ${anyOf(ids)}
       ORDER BY id FOR NO KEY UPDATE`;
   }
 

@@ -20,17 +20,18 @@ interface Timing {
   key?: string;
 }
 
-/** Queues a job in the caller's transaction: it runs if and only if the change is saved. */
+/** Queues jobs in the caller's transaction: they run if and only if the change is saved. */
 export async function enqueue<Payload extends object>(
   db: Db | UnscopedDb,
   job: Job<Payload>,
-  payload: Payload,
+  payloads: Payload | Payload[],
   { runAt, key }: Timing = {},
 ): Promise<void> {
   await (db as UnscopedDb).$executeRaw`
     SELECT graphile_worker.add_job(
-      ${job.name}::text, ${JSON.stringify(payload)}::json,
+      ${job.name}::text, payload,
       run_at => ${runAt ?? null}::timestamptz,
       max_attempts => ${job.maxAttempts}::int,
-      job_key => ${key ? `${job.name}:${key}` : null}::text)`;
+      job_key => ${key ? `${job.name}:${key}` : null}::text)
+    FROM json_array_elements(${JSON.stringify([payloads].flat())}::json) payload`;
 }

@@ -1,10 +1,11 @@
 import type { Delivery } from '@hiring/shared/mail';
 import { Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
 import { Config } from '../config/config';
 import { Database, type UnscopedDb } from '../database/database';
 import type { Db } from '../database/scope';
 import { Events } from '../events/events';
-import type { Prisma } from '../generated/client';
+import type { Email, Prisma } from '../generated/client';
 import { defineJob, enqueue } from '../jobs/job';
 import { Jobs, type Attempt } from '../jobs/jobs';
 import { Vault } from '../secrets/vault';
@@ -45,17 +46,26 @@ export class Mail {
 
   /** Queues an email in the caller's transaction. */
   async queue(db: Db | UnscopedDb, message: Message): Promise<QueuedEmail> {
-    const email = await db.email.create({
-      data: {
-        to: message.to.email,
-        candidateId: message.candidateId,
-        content: this.vault.encrypt('email', message),
-        delivery: this.isSetUp ? 'waiting' : 'not_set_up',
-      },
-      select: { id: true, delivery: true },
-    });
-    await enqueue(db, sendEmail, { emailId: email.id });
-    return email;
+    return (await this.queueAll(db, [message]))[0] as QueuedEmail;
+  }
+
+  async queueAll(db: Db | UnscopedDb, messages: Message[]): Promise<QueuedEmail[]> {
+    if (messages.length === 0) return [];
+    const delivery: Delivery = this.isSetUp ? 'waiting' : 'not_set_up';
+    const data = messages.map((message) => ({
+      id: newId(),
+      to: message.to.email,
+      candidateId: message.candidateId,
+      content: this.vault.encrypt('email', message),
+      delivery,
+    }));
+    await db.email.createMany({ data });
+    await enqueue(
+      db,
+      sendEmail,
+      data.map(({ id }) => ({ emailId: id })),
+    );
+    return data.map(({ id }) => ({ id, delivery }));
   }
 
   /** A look-up of how each of these emails has fared. */
@@ -80,8 +90,9 @@ export class Mail {
   }
 
   private async send(id: string, { isLast }: Attempt): Promise<void> {
-    const { email: emails } = this.database.unscoped;
-    const email = await emails.findUnique({ where: { id } });
+    // Most changes send an email, so these two go straight to the driver.
+    const { pool } = this.database;
+    const [email] = (await pool.query<Email>('SELECT content FROM "Email" WHERE id = $1', [id])).rows;
     if (!email?.content) return;
     const delivery = await this.courier
       .deliver(id, this.vault.decrypt('email', email.content))
@@ -89,8 +100,11 @@ export class Mail {
         if (!isLast) throw error;
         return 'failed' as const;
       });
-    const { count } = await emails.updateMany({ where: { id }, data: { delivery, content: null } });
+    const { rowCount } = await pool.query('UPDATE "Email" SET delivery = $2, content = NULL WHERE id = $1', [
+      id,
+      delivery,
+    ]);
     // It was erased while it was being written.
-    if (count === 0) await this.courier.outbox.remove(id);
+    if (rowCount === 0) await this.courier.outbox.remove(id);
   }
 }

@@ -1,5 +1,5 @@
 import { invalid, notFound } from '@hiring/shared/api';
-import { COMPANY, type Db } from '../database/scope';
+import { anyOf, COMPANY, type Db } from '../database/scope';
 
 /** A look-up of these members' names, from one query. */
 export async function memberNames(
@@ -9,7 +9,7 @@ export async function memberNames(
   const wanted = [...new Set(ids)].filter((id) => typeof id === 'string');
   const members = wanted.length
     ? await db.prepared<{ id: string; name: string }>`
-        SELECT id, name FROM "Member" WHERE "companyId" = ${COMPANY} AND id = ANY (${wanted}::uuid[])`
+        SELECT id, name FROM "Member" WHERE "companyId" = ${COMPANY} AND id = ${anyOf(wanted)}`
     : [];
   const names = new Map<unknown, string>(members.map(({ id, name }) => [id, name]));
   return (id) => names.get(id) ?? null;

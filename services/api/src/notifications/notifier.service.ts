@@ -1,7 +1,7 @@
 import { channelsFor, type Preferences, type Topic } from '@hiring/shared/notifications';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../config/config';
-import { COMPANY, type Db } from '../database/scope';
+import { anyOf, COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
 import type { Member } from '../generated/client';
 import { Mail } from '../mail/mail';
@@ -44,7 +44,7 @@ export class NotifierService {
     if (ids.length === 0) return;
     const members = await db.prepared<Pick<Member, 'id' | 'companyId' | 'name' | 'email' | 'notifications'>>`
       SELECT id, "companyId", name, email, notifications FROM "Member"
-      WHERE "companyId" = ${COMPANY} AND id = ANY (${ids}::uuid[]) AND active`;
+      WHERE "companyId" = ${COMPANY} AND id = ${anyOf(ids)} AND active`;
     const wanting = (channel: 'inbox' | 'email'): typeof members =>
       members.filter((member) => channelsFor(member.notifications as Preferences, topic)[channel]);
 
@@ -59,8 +59,9 @@ export class NotifierService {
         candidateId,
       })),
     });
-    for (const { name, email } of wanting('email')) {
-      await this.mail.queue(db, {
+    await this.mail.queueAll(
+      db,
+      wanting('email').map(({ name, email }) => ({
         to: { name, email },
         subject: title,
         heading: title,
@@ -70,7 +71,7 @@ export class NotifierService {
         action: { label: 'Open in Hiring', url: this.config.appLink(path) },
         footnote: 'Choose which emails you get under Settings, Notifications.',
         candidateId,
-      });
-    }
+      })),
+    );
   }
 }

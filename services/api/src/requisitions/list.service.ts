@@ -30,7 +30,8 @@ const COLUMNS = Prisma.raw(
     .join(),
 );
 
-const waitsOn = ({ id }: Caller): Prisma.Sql => Prisma.sql`${id}::uuid = ANY (r."askedIds")`;
+const waitsOn = ({ id }: Caller): Prisma.Sql =>
+  Prisma.sql`r."askedIds" <> '{}' AND ${id}::uuid = ANY (r."askedIds")`;
 
 const containing = (word: string): string => `%${word.replace(/[%_\\]/g, '\\$&')}%`;
 
@@ -55,8 +56,13 @@ export class ListService {
   /** One statement, with each row as JSON: decoding a page column by column costs more than reading it. */
   async list(caller: Caller, query: ParsedInputOf<Api['list']>['query']): Reply<Api['list']> {
     const last = readCursor(query, z.guid());
-    // With its limit in a sub-select, it is planned once and not for each page.
-    const rows = await this.database.of(caller).prepared<{ json: string }>`
+    const db = this.database.of(caller);
+    // A filter's best plan depends on how much it lets through. With none, and the limit hidden, one plan serves.
+    const [run, limit] =
+      query.q || query.departmentId || query.status || query.scope
+        ? [db.sql, Prisma.sql`${query.limit + 1}`]
+        : [db.prepared, Prisma.sql`(SELECT ${query.limit + 1}::int)`];
+    const rows = await run<{ json: string }>`
       SELECT row_to_json(page)::text AS json FROM (
         SELECT r.*,
           (SELECT name FROM "Department" WHERE id = r."departmentId") AS "departmentName",
@@ -67,7 +73,7 @@ export class ListService {
         FROM (
           SELECT ${COLUMNS} FROM "Requisition" r
           WHERE ${matching(caller, query)} ${last ? Prisma.sql`AND r.id < ${last}::uuid` : Prisma.empty}
-          ORDER BY r.id DESC LIMIT (SELECT ${query.limit + 1}::int)) r
+          ORDER BY r.id DESC LIMIT ${limit}) r
       ) page ORDER BY id DESC`;
     const items = rows.map(({ json }) => {
       const row = JSON.parse(json) as Row;
@@ -81,16 +87,19 @@ export class ListService {
   }
 
   async counts(caller: Caller, filters: Filters): Reply<Api['counts']> {
-    const groups = await this.database.of(caller).prepared<{
-      status: RequisitionStatus;
-      all: number;
-      waiting: number;
-    }>`
-      SELECT r.status, count(*)::int AS all, count(*) FILTER (WHERE ${waitsOn(caller)})::int AS waiting
-      FROM "Requisition" r WHERE ${matching(caller, filters)} GROUP BY r.status`;
+    const db = this.database.of(caller);
+    const from = Prisma.sql`FROM "Requisition" r WHERE ${matching(caller, filters)}`;
+    // Apart, each is answered from an index.
+    const [groups, [waiting]] = await Promise.all([
+      db.sql<{
+        status: RequisitionStatus;
+        count: number;
+      }>`SELECT r.status, count(*)::int ${from} GROUP BY r.status`,
+      db.sql<{ count: number }>`SELECT count(*)::int ${from} AND ${waitsOn(caller)}`,
+    ]);
     return {
-      statuses: Object.fromEntries(groups.map(({ status, all }) => [status, all])),
-      waiting: groups.reduce((sum, { waiting }) => sum + waiting, 0),
+      statuses: Object.fromEntries(groups.map(({ status, count }) => [status, count])),
+      waiting: waiting?.count ?? 0,
     };
   }
 }
