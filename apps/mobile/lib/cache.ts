@@ -1,6 +1,8 @@
 import { isRefusal } from '@hiring/shared/api';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { storedForm } from './cache-contents';
 import { CACHE_PREFIX, cacheStorage } from './cache-storage';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
@@ -8,6 +10,9 @@ const WEEK_MS = 7 * 24 * 3_600_000;
 export const persister = createQueryPersister({
   storage: cacheStorage,
   prefix: CACHE_PREFIX,
+  serialize: storedForm,
+  // Replies that another version stored may lack what this one shows.
+  buster: Constants.expoConfig?.version,
   maxAge: WEEK_MS,
   refetchOnRestore: 'always',
 });

@@ -1,5 +1,6 @@
 import {
   everyPage,
+  LIMITS,
   type AnyInput,
   type Endpoint,
   type InputOf,
@@ -18,13 +19,14 @@ import {
 } from '@tanstack/react-query';
 import { api } from './api';
 import { persister, queryClient } from './cache';
+import { isStorable } from './cache-contents';
 import { useSession } from './session';
 import { showDone, showFailure } from './toast';
 
-export type ItemOf<E extends Endpoint> = ReplyOf<E> extends Page<infer Item> ? Item : never;
+type ItemOf<E extends Endpoint> = ReplyOf<E> extends Page<infer Item> ? Item : never;
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-export interface ReadOptions<Data> {
+interface ReadOptions<Data> {
   enabled?: boolean;
   /** Never cached, on the device or in memory: for short-lived links, and for what a form starts from. */
   fresh?: boolean;
@@ -41,10 +43,6 @@ type ReadArguments<E extends Endpoint, Data> =
 
 const call = <Reply>(endpoint: Endpoint, input: AnyInput | undefined): Promise<Reply> =>
   api.call(endpoint, input as never) as Promise<Reply>;
-
-/** Offers, and links that open without a session, never reach the device's storage. */
-const isStorable = ({ method, path }: Endpoint): boolean =>
-  method === 'GET' && !/\/offers|\/url$|^\/(auth|public)\//.test(path);
 
 function useQueryOptions<Data>(
   kind: string,
@@ -92,7 +90,7 @@ export function useAll<E extends Endpoint>(
 
 const rowsOf = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] => pages.flatMap(({ items }) => items);
 
-/** A long list, for `PagedList`. */
+/** A long list, for `PagedList`. Pages after the first are large, since a refresh reads them all, in turn. */
 export function usePaged<E extends Endpoint>(
   endpoint: E,
   ...[input, options]: ReadArguments<E, never>
@@ -100,7 +98,10 @@ export function usePaged<E extends Endpoint>(
   return useInfiniteQuery({
     ...useQueryOptions('paged', endpoint, input, options),
     queryFn: ({ pageParam }) =>
-      call<Page<ItemOf<E>>>(endpoint, withQuery(input as AnyInput, { cursor: pageParam })),
+      call<Page<ItemOf<E>>>(
+        endpoint,
+        withQuery(input as AnyInput, pageParam ? { cursor: pageParam, limit: LIMITS.pageRows } : {}),
+      ),
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: rowsOf<ItemOf<E>>,
@@ -112,7 +113,7 @@ export function refreshAll(): Promise<void> {
   return queryClient.invalidateQueries();
 }
 
-export interface Action<E extends Endpoint> {
+interface Action<E extends Endpoint> {
   /** For buttons: shows a refusal as a message, and then gives `undefined`. */
   press: (input: InputOf<E>) => Promise<ReplyOf<E> | undefined>;
   /** For forms, and for refusals that the screen answers itself: rejects with the `Refusal`. */
