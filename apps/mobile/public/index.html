@@ -28,6 +28,14 @@
         font: 600 15px system-ui;
         color: #55657c;
       }
+      /* A covered screen keeps its layout, so going back is quick. No hidden screen is painted or takes the focus. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'],
+        [style*='z-index: -1'] > [aria-hidden='true'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #080d18;

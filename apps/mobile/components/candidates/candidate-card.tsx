@@ -1,21 +1,25 @@
 import type { CandidateRow } from '@hiring/shared/candidates';
 import { counted, dotted } from '@hiring/shared/format';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Card, Column, Icon, Row, Txt } from '@/components/ui';
 import { ScoreRing, StageMark } from './marks';
 
 interface CandidateCardProps {
   row: CandidateRow;
-  onPress?: () => void;
+  onPress?: (row: CandidateRow) => void;
   /** Set while several are being chosen. */
   selected?: boolean;
 }
 
-export function CandidateCard({ row, onPress, selected }: CandidateCardProps): ReactElement {
+export const CandidateCard = memo(function CandidateCard({
+  row,
+  onPress,
+  selected,
+}: CandidateCardProps): ReactElement {
   const { name, application, applicationCount, yearsExperience, score } = row;
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress && (() => onPress(row))}>
       <Row gap="gap">
         {selected === undefined ? (
           <Avatar name={name} />
@@ -35,7 +39,9 @@ export function CandidateCard({ row, onPress, selected }: CandidateCardProps): R
           </View>
         )}
         <Column gap="xs" grow>
-          <Txt kind="strong">{name}</Txt>
+          <Txt kind="strong" numberOfLines={2}>
+            {name}
+          </Txt>
           <Txt kind="quiet" numberOfLines={2}>
             {dotted(
               application?.requisitionTitle ?? 'No application',
@@ -53,4 +59,4 @@ export function CandidateCard({ row, onPress, selected }: CandidateCardProps): R
       </Row>
     </Card>
   );
-}
+});

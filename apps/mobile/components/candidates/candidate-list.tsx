@@ -1,7 +1,7 @@
 import { candidateSearchApi, type CandidateFilters, type CandidateRow } from '@hiring/shared/candidates';
 import { counted } from '@hiring/shared/format';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Button, Headline, Page, PagedList, type PromptProps } from '@/components/ui';
 import { useSettled } from '@/lib/debounce';
 import { useMe } from '@/lib/me';
@@ -11,11 +11,9 @@ import { FilterBar } from './filter-bar';
 import { MoveSheet } from './move-sheet';
 import { RefusedNotes } from './unsent-notes';
 
-const NO_MATCH: PromptProps = {
-  icon: 'search-outline',
-  title: 'Nobody matches',
-  message: 'Try other words, or take off a filter.',
-};
+function openRecord({ id, application }: CandidateRow): void {
+  router.push(`/candidates/${id}${application ? `?applicationId=${application.id}` : ''}`);
+}
 
 interface CandidateListProps {
   filters: CandidateFilters;
@@ -36,13 +34,11 @@ export function CandidateList({ filters, onFilter }: CandidateListProps): ReactE
     application && ticked?.includes(application.id) ? [{ ...application, candidateName: name }] : [],
   );
 
-  function press({ id, application }: CandidateRow): void {
-    if (!ticked)
-      return router.push(`/candidates/${id}${application ? `?applicationId=${application.id}` : ''}`);
+  const tick = useCallback(({ application }: CandidateRow) => {
     if (!application) return;
-    const others = ticked.filter((each) => each !== application.id);
-    setTicked(others.length < ticked.length ? others : [...ticked, application.id]);
-  }
+    const { id } = application;
+    setTicked((ids = []) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
+  }, []);
 
   const add = {
     label: 'Add candidate',
@@ -59,7 +55,21 @@ export function CandidateList({ filters, onFilter }: CandidateListProps): ReactE
       : 'People who apply to your requisitions appear here.',
     action: recruits && add,
   };
-  const isNarrowed = q || Object.keys(filters).some((name) => name !== 'sort');
+  const narrowing = Object.keys(filters).filter((name) => name !== 'sort');
+  const isNarrowed = q || narrowing.length > 0;
+  const noMatch: PromptProps = {
+    icon: 'search-outline',
+    title: 'Nobody matches',
+    message: 'Try other words, or take off a filter.',
+    action: {
+      label: 'Clear filters',
+      look: 'plain',
+      onPress() {
+        setSearch('');
+        onFilter(Object.fromEntries(narrowing.map((name) => [name, undefined])));
+      },
+    },
+  };
   const hasRows = Boolean(query.data?.length);
   const onChosen = { writes: true, disabled: chosen.length === 0 };
   const counts = total === undefined ? 'Hiring' : counted(total, 'person', 'people');
@@ -78,7 +88,7 @@ export function CandidateList({ filters, onFilter }: CandidateListProps): ReactE
     >
       <PagedList
         query={query}
-        empty={isNarrowed ? NO_MATCH : nobodyYet}
+        empty={isNarrowed ? noMatch : nobodyYet}
         header={
           <>
             <Headline
@@ -105,7 +115,7 @@ export function CandidateList({ filters, onFilter }: CandidateListProps): ReactE
           <CandidateCard
             row={row}
             selected={ticked?.includes(row.application?.id ?? '')}
-            onPress={() => press(row)}
+            onPress={ticked ? tick : openRecord}
           />
         )}
       </PagedList>

@@ -1,8 +1,8 @@
 import type { StageKind } from '@hiring/shared/candidates';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { Badge, Txt } from '@/components/ui';
+import { Circle, Svg } from '@/components/ui/shapes';
 import { useColors, type Tone } from '@/lib/theme';
 
 const STAGE_TONES: Record<StageKind, Tone> = { active: 'action', hired: 'good', rejected: 'bad' };

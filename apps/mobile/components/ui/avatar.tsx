@@ -1,12 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { BRAND, radius } from '@/lib/theme';
+import { Wash } from './shapes';
 import { Txt } from './txt';
 
 export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
   const letters = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []);
   return (
-    <LinearGradient
+    <Wash
       aria-hidden
       colors={BRAND.avatar}
       style={{
@@ -20,6 +20,6 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
       <Txt kind="strong" color="onBrand" allowFontScaling={false} style={{ fontSize: size * 0.34 }}>
         {(letters.length > 2 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase()}
       </Txt>
-    </LinearGradient>
+    </Wash>
   );
 }

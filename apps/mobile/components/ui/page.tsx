@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { IconButton } from './button';
 import { FieldScroller } from './field-scroller';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline-banner';
+import { Wash } from './shapes';
 import { Txt } from './txt';
 
 export const InsidePage = createContext(false);
@@ -62,7 +62,7 @@ export function Page({ title, actions, footer, floating, scroll = true, children
         { backgroundColor: colors.page, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <LinearGradient colors={[colors.glow, colors.page]} style={pageStyles.glow} />
+      <Wash colors={[colors.glow, colors.page]} style={pageStyles.glow} />
       <View style={[{ paddingTop: insets.top }, !isTab && { ...bar, borderBottomWidth: 1 }]}>
         {!isTab && (
           <Row gap={0} style={[pageStyles.readable, { minHeight: 56, paddingHorizontal: space.xs }]}>

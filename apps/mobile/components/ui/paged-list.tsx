@@ -1,14 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { isDenied } from '@/lib/cache';
 import { useOnline } from '@/lib/online';
 import type { PagedQuery } from '@/lib/queries';
 import { space } from '@/lib/theme';
 import { Column } from './layout';
+import { ListView } from './list-view';
 import { NotLoaded } from './loaded';
 import { Prompt, type PromptProps } from './notice';
-import { usePullToRefresh } from './page';
+
+const NO_ROWS: never[] = [];
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -29,18 +29,12 @@ export function PagedList<Item extends { id: string }>({
   // Offline, the banner already explains rows that could not be refreshed.
   const failed = useOnline() && query.isError;
   return (
-    <FlashList
-      {...usePullToRefresh()}
-      data={rows}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={{ paddingBottom: space.gap }}>{children(item)}</View>}
-      onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ padding: space.md, paddingBottom: 96 }}
-      ListHeaderComponent={header ? <Column style={{ paddingBottom: space.gap }}>{header}</Column> : null}
-      ListFooterComponent={
+    <ListView
+      rows={rows ?? NO_ROWS}
+      renderRow={children}
+      onNearEnd={query.hasNextPage && !query.isFetching && !query.isError ? query.fetchNextPage : undefined}
+      header={header ? <Column style={{ paddingBottom: space.gap }}>{header}</Column> : null}
+      footer={
         !rows || failed || query.isFetchingNextPage ? (
           <NotLoaded query={query} />
         ) : rows.length === 0 ? (
