@@ -1,5 +1,9 @@
 module.exports = {
   presets: [['babel-preset-expo', { unstable_transformImportMeta: true }]],
   // Bundles only the Paper components that are used.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    production: {
+      plugins: [['react-native-paper/babel', { mappings: require.resolve('./bundling/paper-mappings') }]],
+    },
+  },
 };

@@ -25,6 +25,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+// It needs its native module as soon as it is imported.
+jest.mock('expo/fetch', () => ({ fetch: jest.fn(() => Promise.reject(new Error('No network'))) }));
 // FlashList measures real views, and there are none.
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 // Every call goes to the stand-in.

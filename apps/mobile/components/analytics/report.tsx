@@ -3,9 +3,9 @@ import { SOURCE_LABELS } from '@hiring/shared/candidates';
 import { counted } from '@hiring/shared/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Bars } from '@/components/shell/on-demand';
 import { Card, Legend, Prompt, Txt } from '@/components/ui';
 import { useMe } from '@/lib/me';
-import { Bars } from './bars';
 import { FigureTable } from './figure-table';
 
 function TimeToHire({ report: { medianTimeToHireDays: days, hires } }: { report: Analytics }): ReactElement {

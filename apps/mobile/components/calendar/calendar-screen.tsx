@@ -2,6 +2,7 @@ import { calendarApi } from '@hiring/shared/calendar';
 import { dayIn, formatDay, shiftDay, zoneName } from '@hiring/shared/format';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { MonthGrid } from '@/components/shell/on-demand';
 import {
   Button,
   Chip,
@@ -22,7 +23,6 @@ import { useMemberName } from '@/lib/members';
 import { useRead } from '@/lib/queries';
 import { BusyBlockSheet } from './busy-block-sheet';
 import { DayEntries } from './day-entries';
-import { MonthGrid } from './month-grid';
 
 type View = 'month' | 'agenda';
 

@@ -1,10 +1,8 @@
 import type { TemplateField } from '@hiring/shared/letters';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EDITOR_DOM, useEditorColors } from '@/components/editor/editor-colors';
-import { Spinner } from '@/components/ui';
-
-const LetterEditorDom = lazy(() => import('./editor/letter-editor.dom'));
+import { LetterEditorDom } from '@/components/shell/on-demand';
 
 interface LetterEditorProps {
   value: string;
@@ -17,18 +15,16 @@ export function LetterEditor({ value, onChange, fields }: LetterEditorProps): Re
   const colors = useEditorColors();
   return (
     <View style={{ flex: 1 }}>
-      <Suspense fallback={<Spinner />}>
-        <LetterEditorDom
-          label="Letter text"
-          placeholder="Write the letter"
-          html={value}
-          revision={0}
-          onChange={onChange}
-          fields={fields}
-          colors={colors}
-          dom={EDITOR_DOM}
-        />
-      </Suspense>
+      <LetterEditorDom
+        label="Letter text"
+        placeholder="Write the letter"
+        html={value}
+        revision={0}
+        onChange={onChange}
+        fields={fields}
+        colors={colors}
+        dom={EDITOR_DOM}
+      />
     </View>
   );
 }

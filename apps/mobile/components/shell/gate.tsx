@@ -3,12 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { SignIn } from '@/components/auth/sign-in';
 import { WithoutCompany } from '@/components/auth/without-company';
 import { Loaded } from '@/components/ui';
-import { useBackgroundWork } from '@/lib/background-work';
 import { useConnectionWatch } from '@/lib/connection-watch';
 import { IdentityContext } from '@/lib/me';
+import { useNoteReplay } from '@/lib/notes/use-notes';
 import { useRead } from '@/lib/queries';
+import { useReminders } from '@/lib/reminders/use-reminders';
 import { useSession } from '@/lib/session';
-import { useScreensAhead } from './screens-ahead';
+import { useScriptsAhead } from './scripts-ahead';
 
 function AwaitingIdentity(): ReactNode {
   return <Loaded query={useRead(authApi.me, {}, { fresh: true })}>{() => null}</Loaded>;
@@ -27,9 +28,11 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** Runs for as long as a member is signed in. */
 function MemberWork(): null {
-  useBackgroundWork();
-  useScreensAhead();
+  useReminders();
+  useNoteReplay();
+  useScriptsAhead();
   return null;
 }
 

@@ -2,7 +2,7 @@ import { API_PREFIX, isRefusal, type InputOf } from '@hiring/shared/api';
 import { refusalFrom, unreachable } from '@hiring/shared/client';
 import { draftingApi, type Draft, type DraftEvent } from '@hiring/shared/drafting';
 import { createParser } from 'eventsource-parser';
-
+import { fetch } from 'expo/fetch';
 import { heed } from '../api';
 import { useSession } from '../session';
 
@@ -41,8 +41,6 @@ export async function streamDraft(
   };
   signal.addEventListener('abort', hangUp);
   try {
-    // Loaded here, since it needs its native module as soon as it is imported.
-    const { fetch } = await import('expo/fetch');
     const reply = await fetch(origin + API_PREFIX + draftingApi[kind].path, {
       method: 'POST',
       headers: {

@@ -1,0 +1,2 @@
+/** A phone has everything in its bundle. */
+export function useScriptsAhead(): void {}
