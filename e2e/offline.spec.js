@@ -55,6 +55,8 @@ test('a tab that outlives a server upgrade loads the new version, but not over t
   );
   upgrade();
   await noticed;
+  // Longer than the app waits before it reloads.
+  await page.waitForTimeout(2000);
   await field(page, 'Email').fill('mei@example.com');
   await expect(field(page, 'Name')).toHaveValue('Mei Tan');
 

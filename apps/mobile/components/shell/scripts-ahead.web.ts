@@ -33,7 +33,10 @@ function useReloadWhenSafe(wanted: boolean): void {
     if (onTab && !router.canDismiss()) typed.current = false;
   }, [onTab, pathname]);
   useEffect(() => {
-    if (wanted && !typed.current) location.reload();
+    if (!wanted) return;
+    // The address bar follows a move a moment later, and the reload must end on the new screen.
+    const timer = setTimeout(() => typed.current || location.reload(), PAUSE_MS);
+    return () => clearTimeout(timer);
   }, [wanted, pathname]);
 }
 
