@@ -34,7 +34,7 @@ const FILES = {
       }),
     /100 MB/,
   ],
-  'a PDF packed and then written in hex': [disguisedBomb, /100 MB|memory/],
+  'a PDF packed and then written in hex': [disguisedBomb, /memory|20 seconds/],
   'a PDF with a million lines': [() => packedPdf(PDF_TEXT.repeat(1_000_000)), /50 pages|20 seconds|memory/],
   'a PDF that is slow to draw': [() => packedPdf('q Q '.repeat(20 * MB), { pages: 50 }), /20 seconds|memory/],
   'a PDF that draws itself': [

@@ -5,20 +5,28 @@ import { ANSWER_MS, type FileStore } from './store';
 
 /** A hung disk keeps each thread that touches it, and signing in needs one of Node's four too. */
 const THREADS = 3;
+/** A busy disk can take long to make a write safe. */
+const FLUSH_MS = 2 * ANSWER_MS;
 
 export function diskStore(root: string): FileStore {
   const limit = pLimit(THREADS);
 
-  function inTime<Result>(work: () => Promise<Result>): Promise<Result> {
+  /** The timers of calls that have not begun. While the queue moves, they are only busy, and get more time. */
+  const waiting = new Set<NodeJS.Timeout>();
+
+  function inTime<Result>(ms: number, work: () => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      let isLate = false;
       const timer = setTimeout(() => {
-        isLate = true;
+        waiting.delete(timer);
         reject(Object.assign(new Error('The disk did not answer'), { code: 'DISK_SILENT' }));
-      }, ANSWER_MS);
-      void limit(async () => (isLate ? undefined : work().then(resolve, reject))).then(() =>
-        clearTimeout(timer),
-      );
+      }, ms);
+      waiting.add(timer);
+      void limit(async () => {
+        if (!waiting.delete(timer)) return;
+        await work().then(resolve, reject);
+        clearTimeout(timer);
+        for (const other of waiting) other.refresh();
+      });
     });
   }
 
@@ -27,7 +35,7 @@ export function diskStore(root: string): FileStore {
     key: string,
     work: (file: string) => Promise<Result>,
   ): Promise<Result | undefined> =>
-    inTime(() =>
+    inTime(ANSWER_MS, () =>
       work(path.join(root, key)).catch(async (error: NodeJS.ErrnoException) => {
         if (error.code !== 'ENOENT') throw error;
         await fs.access(path.join(root, path.dirname(key)));
@@ -37,7 +45,7 @@ export function diskStore(root: string): FileStore {
 
   return {
     write: (key, bytes) =>
-      inTime(async () => {
+      inTime(FLUSH_MS, async () => {
         const file = path.join(root, key);
         await fs.mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
         await fs.writeFile(file, bytes, { mode: 0o600, flush: true });
