@@ -5,7 +5,8 @@ import { CLOSED, endsSession, fieldsFor } from './targets.js';
 
 /** The first role that is let in gets every value. The others get each id and search, and one in so many of the rest. */
 const SAMPLE = 11;
-const SLOW_MS = 15_000;
+/** A letter, the slowest thing that a call makes, is given 30 seconds. */
+const SLOW_MS = 35_000;
 
 /** Planted in another company's records, and in those that a hiring manager and the public may not see. */
 export const [FOREIGN, HIDDEN] = ['Foreignword', 'Hiddenword'];

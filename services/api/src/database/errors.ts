@@ -20,6 +20,9 @@ export const isUniqueViolation = (error: unknown): boolean => hasCode(error, /^(
 /** A NUL byte or half a surrogate pair. */
 export const isUnstorableText = (error: unknown): boolean => hasCode(error, /^(22021|22P05)$/);
 
+/** A date or number that PostgreSQL cannot hold, such as the year 0. */
+export const isOutOfRange = (error: unknown): boolean => hasCode(error, /^(P2020|2200[378])$/);
+
 /** A row that is missing, or is another company's: the composite foreign keys refuse both alike. */
 export const isUnknownReference = (error: unknown): boolean => hasCode(error, /^(P2003|P2025|23503)$/);
 

@@ -1,7 +1,13 @@
 import { invalid, LIMITS, notFound, Refusal } from '@hiring/shared/api';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Request, Response } from 'express';
-import { isOutage, isRetryable, isUnstorableText, isUnknownReference } from '../database/errors';
+import {
+  isOutage,
+  isOutOfRange,
+  isRetryable,
+  isUnstorableText,
+  isUnknownReference,
+} from '../database/errors';
 import { log } from '../logging/log';
 
 const megabytes = (bytes: number): string => `${bytes / 1024 / 1024} MB`;
@@ -30,6 +36,7 @@ function asRefusal(error: unknown, request: Request): Refusal | undefined {
   if (status) return invalid({ '': `The request could not be read: ${(error as Error).message}` });
   if (isUnstorableText(error))
     return invalid({ '': 'The text holds a control character that cannot be stored.' });
+  if (isOutOfRange(error)) return invalid({ '': 'A date or number is out of range.' });
   if (isUnknownReference(error)) return notFound('record');
   if (isRetryable(error))
     return new Refusal(409, 'busy', 'Someone changed this at the same moment. Try again.');

@@ -22,3 +22,9 @@ test.each([
   const reply = await fetch(`${server.origin}/api/v1/auth/magic-link`, { method: 'POST', headers, body });
   expect([reply.status, (await reply.json()).message]).toEqual([status, expect.stringMatching(words)]);
 });
+
+test('a cursor with a date that the database cannot hold is refused', async () => {
+  const { admin, id } = await server.newCompany();
+  const cursor = Buffer.from(JSON.stringify(['0000-01-01T00:00:00Z', id, id])).toString('base64url');
+  expect((await admin.try('GET', `/applications?cursor=${cursor}`)).status).toBe(400);
+});
