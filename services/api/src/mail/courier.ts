@@ -9,7 +9,7 @@ import { Files } from '../storage/files';
 import { toHtml, toText } from './layout';
 import type { Message } from './message';
 import { Outbox } from './outbox';
-import { handOver } from './smtp';
+import { handOver, isFinal } from './smtp';
 
 /** The id of our email that a Message-ID, In-Reply-To or References value names. */
 export function emailIdIn(header: string): string | undefined {
@@ -33,12 +33,16 @@ export class Courier {
   async deliver(id: string, message: Message): Promise<Delivery> {
     const { SMTP_URL } = this.config.settings;
     const email = await this.compose(id, message);
-    if (!SMTP_URL) return this.keep(id, email, message);
-    const err = await this.service.call(() => handOver(SMTP_URL, email));
-    if (!err) return 'sent';
-    if ((err.responseCode ?? 0) < 500) throw err;
-    log.warn({ err, emailId: id }, 'the mail server refused an email');
-    return 'failed';
+    try {
+      if (!SMTP_URL) return await this.keep(id, email, message);
+      const refusal = await this.service.call(() => handOver(SMTP_URL, email));
+      if (refusal) throw refusal;
+      return 'sent';
+    } catch (err) {
+      if (!isFinal(err as Error)) throw err;
+      log.warn({ err, emailId: id }, 'an email was refused');
+      return 'failed';
+    }
   }
 
   private async keep(id: string, email: SendMailOptions, { to, action }: Message): Promise<Delivery> {

@@ -63,6 +63,11 @@ test('an address that the mail server refuses for good is shown as not delivered
   await expect.poll(() => deliveryOf(member), { timeout: 20_000 }).toBe('failed');
 });
 
+test('an address that no mail server could take is shown as not delivered, and is not tried for days', async () => {
+  const member = await invite('.@example.com');
+  await expect.poll(() => deliveryOf(member), { timeout: 20_000 }).toBe('failed');
+});
+
 test('a mail server on another machine must offer TLS', () => {
   expect(smtpOptions('smtp://mail.example.com')).toMatchObject({ requireTLS: true, ignoreTLS: false });
 });

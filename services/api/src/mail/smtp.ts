@@ -24,8 +24,20 @@ export function smtpOptions(smtpUrl: string): object {
 }
 
 interface SmtpError extends Error {
+  code?: string;
+  command?: string;
   responseCode?: number;
 }
+
+/** An address that no mail server could take, such as `.@example.com`. */
+const isMisaddressed = ({ code, command }: SmtpError): boolean => code === 'EENVELOPE' && command === 'API';
+
+const concernsOneEmail = (error: SmtpError): boolean =>
+  isMisaddressed(error) ||
+  (['RCPT TO', 'DATA'].includes(error.command ?? '') && error.responseCode !== CLOSING);
+
+export const isFinal = (error: SmtpError): boolean =>
+  isMisaddressed(error) || (concernsOneEmail(error) && (error.responseCode ?? 0) >= 500);
 
 /** Gives back a refusal of this recipient or message. Any other failure, of our own login too, stops every email. */
 export async function handOver(smtpUrl: string, email: SendMailOptions): Promise<SmtpError | undefined> {
@@ -33,8 +45,7 @@ export async function handOver(smtpUrl: string, email: SendMailOptions): Promise
     await nodemailer.createTransport(smtpOptions(smtpUrl)).sendMail(email);
     return undefined;
   } catch (error) {
-    const { command = '', responseCode } = error as SmtpError & { command?: string };
-    if (['API', 'RCPT TO', 'DATA'].includes(command) && responseCode !== CLOSING) return error as SmtpError;
+    if (concernsOneEmail(error as SmtpError)) return error as SmtpError;
     throw error;
   }
 }
