@@ -1,8 +1,9 @@
 import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { create } from 'zustand';
 
 const light = {
   page: '#f4f7fb',
@@ -74,8 +75,12 @@ export const FONT_FILES = {
 /** A faint wash of a colour, behind text in that colour. */
 export const tint = (color: string): string => `${color}14`;
 
+// One listener for all: `useColorScheme` adds one for each reader, and a long list has thousands.
+const useScheme = create(() => ({ scheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState({ scheme: colorScheme }));
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useScheme(({ scheme }) => scheme === 'dark');
 }
 
 /** A tablet or a desktop, where the tabs become a side rail. */

@@ -49,6 +49,7 @@ export function Bars({ bars }: { bars: Bar[] }): ReactElement {
           yAxisThickness={0}
           xAxisColor={colors.line}
           xAxisLabelTextStyle={{ color: colors.quiet, fontFamily: font.regular, fontSize: 10 }}
+          xAxisTextNumberOfLines={2}
           disableScroll
           disablePress
         />

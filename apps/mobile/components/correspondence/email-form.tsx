@@ -33,7 +33,7 @@ export function EmailForm({ candidate, applicationId }: EmailFormProps): ReactEl
       <TextField
         label="Message"
         multiline
-        numberOfLines={10}
+        style={{ minHeight: 220 }}
         hint={
           applicationId
             ? 'It joins the timeline, where the hiring team can read it.'

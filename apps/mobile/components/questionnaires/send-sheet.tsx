@@ -3,7 +3,7 @@ import { DAYS_TO_ANSWER, questionnaireApi } from '@hiring/shared/questionnaires'
 import { addDays } from 'date-fns/addDays';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Button, ChipField, Column, Icon, ListRow, Loaded, Sheet } from '@/components/ui';
+import { Button, ChipField, Column, ListRow, Loaded, Sheet } from '@/components/ui';
 import { useAction, useAll } from '@/lib/queries';
 
 const PERIODS = [3, 7, DAYS_TO_ANSWER, 30].map((value) => ({ value, label: `${value} days` }));
@@ -67,7 +67,7 @@ export function SendSheet({
                   key={id}
                   title={title}
                   detail={counted(questions.length, 'question')}
-                  aside={id === chosenId ? <Icon name="checkmark-circle" color="action" size={22} /> : null}
+                  chosen={id === chosenId}
                   onPress={() => setPicked(id)}
                 />
               ))}

@@ -20,6 +20,7 @@ export * from './option-sheet';
 export * from './page';
 export * from './paged-list';
 export * from './pill';
+export * from './record-headline';
 export * from './region-fields';
 export * from './sheet';
 export * from './skills-field';

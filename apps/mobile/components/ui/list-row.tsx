@@ -16,6 +16,8 @@ interface ListRowProps {
   aside?: ReactNode;
   onPress?: () => unknown;
   disabled?: boolean;
+  /** For a row that is one option of a choice: it shows a tick or an empty ring. */
+  chosen?: boolean;
 }
 
 export function ListRow({
@@ -27,11 +29,22 @@ export function ListRow({
   aside,
   onPress,
   disabled,
+  chosen,
 }: ListRowProps): ReactElement {
   const Frame = onPress ? Tap : View;
+  const mark =
+    chosen === undefined ? (
+      <Icon name="chevron-forward" />
+    ) : (
+      <Icon
+        name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+        color={chosen ? 'action' : 'faint'}
+        size={22}
+      />
+    );
   return (
     <Frame
-      {...(onPress && { onPress: () => void onPress(), disabled })}
+      {...(onPress && { onPress: () => void onPress(), disabled, 'aria-pressed': chosen })}
       style={{
         flexDirection: 'row',
         alignItems: 'center',
@@ -47,7 +60,7 @@ export function ListRow({
         </Txt>
         {detail ? <Txt kind="quiet">{detail}</Txt> : null}
       </Column>
-      {aside === undefined ? onPress && <Icon name="chevron-forward" /> : aside}
+      {aside === undefined ? onPress && mark : aside}
     </Frame>
   );
 }

@@ -1,6 +1,5 @@
 import { fold } from '@hiring/shared/format';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Icon } from './icon';
 import { Column } from './layout';
 import { ListRow } from './list-row';
 import { Sheet } from './sheet';
@@ -55,7 +54,7 @@ export function OptionSheet<Value>({
             key={String(value)}
             title={label}
             detail={detail}
-            aside={chosen.includes(value) ? <Icon name="checkmark-circle" color="action" size={22} /> : null}
+            chosen={chosen.includes(value)}
             onPress={() => onPick(value)}
           />
         ))}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { space, useColors } from '@/lib/theme';
 import { IconButton } from './button';
 import { FieldFrame, useFieldLook, type FieldProps } from './field-frame';
@@ -11,6 +11,13 @@ const KINDS = {
   phone: { inputMode: 'tel' },
   name: { autoCapitalize: 'words', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
+
+/** It grows with its text, in a browser as on a phone. */
+const MULTILINE = {
+  minHeight: 104,
+  textAlignVertical: 'top',
+  ...Platform.select({ web: { fieldSizing: 'content' } }),
+} as const;
 
 interface InputProps extends Omit<TextInputProps, 'value' | 'onChange'> {
   value: string | null | undefined;
@@ -47,12 +54,7 @@ function Input({
         }}
         placeholderTextColor={useColors().quiet}
         {...input}
-        style={[
-          text,
-          { outlineWidth: 0, outlineStyle: 'solid' },
-          input.multiline && { minHeight: 104, textAlignVertical: 'top' },
-          input.style,
-        ]}
+        style={[text, { outlineWidth: 0, outlineStyle: 'solid' }, input.multiline && MULTILINE, input.style]}
       />
       {after}
     </View>

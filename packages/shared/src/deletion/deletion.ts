@@ -34,7 +34,7 @@ export const deletionSubjectSchema = z
   .refine(({ candidateId, memberId }) => !candidateId !== !memberId, 'Name either a candidate or a member.');
 export type DeletionSubject = z.output<typeof deletionSubjectSchema>;
 
-export const privacyAskSchema = z.object({ email: field.email });
+const privacyAskSchema = z.object({ email: field.email });
 
 const confirmationSchema = z.object({
   companyName: z.string(),

@@ -11,7 +11,7 @@ export const INTERVIEW_STATUS_LABELS: Record<InterviewStatus, string> = {
   cancelled: 'Cancelled',
 };
 
-export const INTERVIEW_ACTIONS = ['reschedule', 'cancel', 'complete', 'feedback'] as const;
+const INTERVIEW_ACTIONS = ['reschedule', 'cancel', 'complete', 'feedback'] as const;
 export type InterviewAction = (typeof INTERVIEW_ACTIONS)[number];
 
 export const LONGEST_INTERVIEW_MIN = 720;

@@ -3,7 +3,7 @@ import { field, out } from '../api';
 import { fold, type Moment } from '../format';
 import { deliverySchema } from '../mail';
 
-export const QUESTION_TYPES = ['text', 'single_choice', 'number'] as const;
+const QUESTION_TYPES = ['text', 'single_choice', 'number'] as const;
 export type QuestionType = (typeof QUESTION_TYPES)[number];
 export const QUESTION_TYPE_LABELS: Record<QuestionType, string> = {
   text: 'Text',
@@ -68,7 +68,7 @@ export const answerSchema = z.object({
 });
 export type Answer = z.output<typeof answerSchema>;
 
-export const SEND_STATUSES = ['sent', 'answered', 'expired'] as const;
+const SEND_STATUSES = ['sent', 'answered', 'expired'] as const;
 export type SendStatus = (typeof SEND_STATUSES)[number];
 
 export const questionnaireSendSchema = z.object({
