@@ -49,7 +49,6 @@ export function Bars({ bars }: { bars: Bar[] }): ReactElement {
           yAxisThickness={0}
           xAxisColor={colors.line}
           xAxisLabelTextStyle={{ color: colors.quiet, fontFamily: font.regular, fontSize: 10 }}
-          xAxisTextNumberOfLines={2}
           disableScroll
           disablePress
         />

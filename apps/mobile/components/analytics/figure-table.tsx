@@ -8,7 +8,7 @@ export interface FigureRow {
   spoken: string;
 }
 
-const CELL = { minWidth: 60, textAlign: 'right' } as const;
+const CELL = { minWidth: 66, textAlign: 'right' } as const;
 
 export function FigureTable({ headings, rows }: { headings: string[]; rows: FigureRow[] }): ReactElement {
   return (

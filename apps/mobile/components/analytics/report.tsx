@@ -59,7 +59,8 @@ function Sources({ report: { sources } }: { report: Analytics }): ReactElement {
       {sources.some(({ hires }) => hires > 0) && (
         <Bars
           bars={sources.map(({ source, rate }) => ({
-            label: SOURCE_LABELS[source],
+            // A bar has room for one word.
+            label: SOURCE_LABELS[source].split(' ')[0] ?? '',
             parts: [{ value: rate * 100, color: 'good' }],
           }))}
         />

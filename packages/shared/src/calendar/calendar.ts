@@ -4,13 +4,12 @@ import { interviewSummarySchema } from '../interviews';
 
 export const LONGEST_SPAN_DAYS = 366;
 
-export const busyBlockSchema = z.object({
+const busyBlockSchema = z.object({
   id: out.id,
   memberId: out.id,
   start: out.instant,
   end: out.instant,
 });
-export type BusyBlock = z.output<typeof busyBlockSchema>;
 
 export const newBusyBlockSchema = z
   .object({ memberId: field.id.optional(), start: field.instant, end: field.instant })
