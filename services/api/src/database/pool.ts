@@ -16,6 +16,16 @@ export const loans = new AsyncLocalStorage<Loan>();
 
 type Connect = pg.Pool['connect'];
 
+/** Prisma never gives back a connection that is lost during a transaction, so outages would use up the pool. */
+function returnWhenLost(connection: pg.PoolClient): void {
+  const release = connection.release.bind(connection);
+  const onLost = (): void => connection.release(true);
+  connection.once('end', onLost).release = (error) => {
+    connection.off('end', onLost).release = () => undefined;
+    release(error);
+  };
+}
+
 /** Prisma keeps a transaction's connection to itself. This pool tells which one it took. */
 class LendingPool extends pg.Pool {
   override connect = ((callback?: Parameters<Connect>[0]) => {
@@ -23,6 +33,7 @@ class LendingPool extends pg.Pool {
     const loan = loans.getStore();
     return super.connect().then((connection) => {
       if (loan) loan.connection ??= connection;
+      returnWhenLost(connection);
       return connection;
     });
   }) as Connect;

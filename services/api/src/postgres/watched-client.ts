@@ -62,6 +62,12 @@ export class WatchedClient extends pg.Client {
     this.once('connect', () => this.watch(this.connection.stream as Socket, lookout));
   }
 
+  /** A lost connection is rolled back anyway. Prisma also rolls back from a timer, where a failure would end the process. */
+  override query = ((...args: [{ text?: string }]) => {
+    const result = (super.query as (...given: unknown[]) => Promise<unknown>)(...args);
+    return args[0].text === 'ROLLBACK' && result ? result.catch(() => ({ rowCount: 0 })) : result;
+  }) as pg.Client['query'];
+
   private watch(socket: Socket, lookout: Lookout): void {
     lookout.sockets.add(socket.once('close', () => lookout.sockets.delete(socket)));
     let [heard, since] = [0, 0];
