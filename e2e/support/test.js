@@ -49,10 +49,8 @@ export const test = base.extend({
       problems.push(`The content security policy refused ${what}`),
     );
     await page.addInitScript(() =>
-      addEventListener(
-        'securitypolicyviolation',
-        ({ effectiveDirective, blockedURI }) =>
-          blockedURI !== 'eval' && globalThis.reportRefusal(`${effectiveDirective} ${blockedURI}`),
+      addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI }) =>
+        globalThis.reportRefusal(`${effectiveDirective} ${blockedURI}`),
       ),
     );
     await use(page);

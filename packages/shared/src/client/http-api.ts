@@ -1,6 +1,10 @@
 import axios, { type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 import { API_PREFIX, pathOf, Refusal, refusalSchema, UNREACHABLE } from '../api';
 import type { AnyInput, Api, Endpoint } from '../api';
+
+// In a browser Zod would try `eval`, which the server's content security policy refuses and reports.
+if ('document' in globalThis) z.config({ jitless: true });
 
 export interface Connection {
   /** The server's address without a path; empty for the page's own server. */
@@ -20,11 +24,7 @@ function multipart({ body, file }: AnyInput): FormData {
   return form;
 }
 
-export function requestFor(
-  { origin, token }: Connection,
-  endpoint: Endpoint,
-  input: AnyInput,
-): AxiosRequestConfig {
+function requestFor({ origin, token }: Connection, endpoint: Endpoint, input: AnyInput): AxiosRequestConfig {
   const query = Object.entries(input.query ?? {}).filter(
     ([, value]) => value !== undefined && value !== null,
   );
