@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { renderRouter } from 'expo-router/testing-library';
 import { act } from 'react';
 import * as nativeIntent from '@/app/+native-intent';
@@ -19,4 +21,9 @@ test.each([
   const app = renderRouter(routes);
   await act(async () => listen.mock.lastCall[1]({ url }));
   expect(app.getPathnameWithParams()).toBe(screen);
+});
+
+test('no screen’s path starts with "app", which a release build would cut off as its base', () => {
+  const files = fs.readdirSync(path.join(__dirname, '../app'), { recursive: true });
+  expect(files.filter((file) => /^(\(\w+\).)*app/.test(file))).toEqual([]);
 });
