@@ -18,6 +18,13 @@ const flag = z.stringbool({ error: 'must be true or false' }).default(false);
 const isProxyAddress = (text: string): boolean =>
   text === 'loopback' || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
 
+/** The driver's default is no TLS, which the operator must not get without choosing it. */
+function isTransportSettled({ hostname, searchParams }: URL): boolean {
+  const host = searchParams.get('host') ?? hostname;
+  const isSocket = /^(\/|%2f|$)/i.test(host);
+  return isSocket || isLoopback(host) || Boolean(searchParams.get('sslmode') || searchParams.get('ssl'));
+}
+
 const variables = z.object({
   PORT: whole(1, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -27,7 +34,10 @@ const variables = z.object({
     'must not have a path',
   ),
   DATA_DIR: z.string().default(envPaths('hiring', { suffix: '' }).data),
-  DATABASE_URL: address(/^postgres(ql)?$/, 'postgresql://user:password@host/hiring'),
+  DATABASE_URL: address(/^postgres(ql)?$/, 'postgresql://user:password@host/hiring').refine(
+    (url) => !url || !URL.canParse(url) || isTransportSettled(new URL(url)),
+    'names another machine, so add ?sslmode=verify-full for TLS, or ?sslmode=disable if the network is private',
+  ),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
   STORAGE_URL: address(/^https?$/, 'https://KEY:SECRET@s3.example.com/bucket').refine(
     (url) => !url?.startsWith('http:') || !URL.canParse(url) || isLoopback(new URL(url).hostname),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isDatabaseInTheClear, requireEncryption } from './require-encryption';
+import { requireEncryption } from './require-encryption';
 
 const check = (settings) => () =>
   requireEncryption({ HOST: '127.0.0.1', PUBLIC_URL: 'http://localhost:3000', ...settings });
@@ -18,13 +18,3 @@ test.each([
   [{ PUBLIC_URL: 'http://hiring.example.com', TLS_PROXY: 'loopback' }, /https/],
   [{ TLS_CERT: 'cert.pem', TLS_KEY: 'key.pem' }, /https/],
 ])('refuses %j', (settings, reason) => expect(check(settings)).toThrow(reason));
-
-test.each([
-  ['db.example.com/hiring', true],
-  ['db.example.com/hiring?sslmode=disable', true],
-  ['db.example.com/hiring?sslmode=verify-full', false],
-  ['127.0.0.1/hiring', false],
-  ['%2Frun%2Fpostgresql/hiring', false],
-])('the database at %s draws a warning: %s', (place, warned) =>
-  expect(isDatabaseInTheClear({ DATABASE_URL: `postgresql://hiring@${place}` })).toBe(warned),
-);

@@ -16,13 +16,3 @@ export function requireEncryption({ HOST, PUBLIC_URL, TLS_CERT, TLS_PROXY, demo 
   if (protocol !== 'https:')
     throw new OperatorError('Beyond this machine, PUBLIC_URL must start with https.');
 }
-
-/** A private network between containers is the usual home of such a database, so it is a warning and no refusal. */
-export function isDatabaseInTheClear({ DATABASE_URL }: Settings): boolean {
-  if (!DATABASE_URL) return false;
-  const { hostname, searchParams } = new URL(DATABASE_URL);
-  const host = searchParams.get('host') ?? decodeURIComponent(hostname);
-  const isLocal = !host || host.startsWith('/') || isLoopback(host);
-  const mode = searchParams.get('sslmode') ?? searchParams.get('ssl') ?? process.env.PGSSLMODE;
-  return !isLocal && (!mode || ['disable', '0'].includes(mode));
-}

@@ -4,7 +4,7 @@ import { openDatabase } from '../database/open-database';
 import { log } from '../logging/log';
 import { Listener } from './listener';
 import { requireConnections } from './require-connections';
-import { isDatabaseInTheClear, requireEncryption } from './require-encryption';
+import { requireEncryption } from './require-encryption';
 import { untilStopped, type Shutdown } from './shutdown';
 import { Workers } from './workers';
 
@@ -41,8 +41,6 @@ const inWorkers: Serving = async (opening, listener, shutdown) => {
 export async function serve(settings: Settings): Promise<void> {
   requireEncryption(settings);
   log.level = settings.LOG_LEVEL;
-  if (isDatabaseInTheClear(settings))
-    log.warn('the database is on another machine, without TLS; add ?sslmode=verify-full to DATABASE_URL');
   await untilStopped(async (shutdown) => {
     const listener = await Listener.open(settings);
     console.error('Starting the database…');
