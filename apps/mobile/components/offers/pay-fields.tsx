@@ -1,7 +1,8 @@
 import type { OfferTerms, Pay, PayRange } from '@hiring/shared/offers';
 import { PAY_PERIOD_LABELS } from '@hiring/shared/terms';
 import { useState, type ReactElement } from 'react';
-import { Button, ChoiceField, Column, CurrencyField, MoneyField, optionsOf, Row } from '@/components/ui';
+import { PayUnitFields } from '@/components/requisitions/fields/pay-unit-fields';
+import { Button, Column, MoneyField, Row } from '@/components/ui';
 import type { Form } from '@/lib/form';
 import { RangePosition } from './range-position';
 
@@ -23,15 +24,7 @@ export function PayFields({ form, pay, range }: PayFieldsProps): ReactElement {
       />
       {salary > 0 && <RangePosition pay={pay} range={range} />}
       {showsUnits ? (
-        <Row top gap="gap">
-          <CurrencyField label="Currency" grow {...form.bind('currency')} />
-          <ChoiceField
-            label="Pay period"
-            grow
-            options={optionsOf(PAY_PERIOD_LABELS)}
-            {...form.bind('payPeriod')}
-          />
-        </Row>
+        <PayUnitFields currency={form.bind('currency')} payPeriod={form.bind('payPeriod')} />
       ) : (
         <Row>
           <Button label="Another currency or pay period" look="link" onPress={() => setShowsUnits(true)} />

@@ -10,7 +10,7 @@ export function decisionLine({ verdict, name, how, forNames }: Decision): string
   return `${verdict === 'approved' ? 'Approved' : 'Rejected'} by ${name}${standingIn(forNames)}${manner}`;
 }
 
-export function askedNames({ asked, mode }: ApprovalStep, viewerId: string): string {
+function askedNames({ asked, mode }: ApprovalStep, viewerId: string): string {
   const names = asked.map(
     ({ id, name, forNames }) => (id === viewerId ? 'you' : name) + standingIn(forNames),
   );

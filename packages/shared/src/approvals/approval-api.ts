@@ -6,7 +6,7 @@ import { requestFactsSchema } from './policy';
 export const APPROVAL_VIEWS = ['waiting', 'mine', 'all'] as const;
 export type ApprovalView = (typeof APPROVAL_VIEWS)[number];
 
-export const commentInputSchema = z.object({
+const commentInputSchema = z.object({
   /** Made by the client, so that sending it again adds nothing. */
   id: field.id.optional(),
   body: field.prose(4000).min(1, 'Write a comment.'),

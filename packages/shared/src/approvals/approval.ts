@@ -4,7 +4,7 @@ import { out } from '../api';
 import { STEP_MODES } from './policy';
 import { mayDecide } from './routing';
 
-export const SUBJECT_KINDS = ['requisition', 'change', 'offer'] as const;
+const SUBJECT_KINDS = ['requisition', 'change', 'offer'] as const;
 export type SubjectKind = (typeof SUBJECT_KINDS)[number];
 export const SUBJECT_LABELS: Record<SubjectKind, string> = {
   requisition: 'Request',
@@ -18,7 +18,7 @@ export interface Subject {
 }
 
 export const REMIND_AFTER_DAYS = 2;
-export const NUDGE_AFTER_HOURS = 24;
+const NUDGE_AFTER_HOURS = 24;
 
 const APPROVAL_ACTIONS = ['approve', 'reject', 'nudge', 'reassign'] as const;
 export type ApprovalAction = (typeof APPROVAL_ACTIONS)[number];

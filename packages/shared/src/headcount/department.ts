@@ -20,7 +20,7 @@ export const departmentInputSchema = z.object({
 });
 export type DepartmentInput = z.output<typeof departmentInputSchema>;
 
-export const budgetChangeSchema = z.object({
+const budgetChangeSchema = z.object({
   id: out.id,
   /** Empty for the budget that the department began with. */
   before: z.int().nullable(),
@@ -29,7 +29,6 @@ export const budgetChangeSchema = z.object({
   memberName: z.string().nullable(),
   at: out.instant,
 });
-export type BudgetChange = z.output<typeof budgetChangeSchema>;
 
 export const departmentApi = {
   list: endpoint('GET', '/departments', {

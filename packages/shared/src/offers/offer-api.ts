@@ -10,9 +10,9 @@ const revision = z.int();
 const letterSha256 = z.string().max(64).optional();
 
 export const sendOfferSchema = z.object({ message, letterSha256 });
-export const extendOfferSchema = z.object({ expiresAt: futureInstant });
+const extendOfferSchema = z.object({ expiresAt: futureInstant });
 export const countersignSchema = z.object({ name: field.text(120), letterSha256 });
-export const signingSettingsSchema = z.object({ requireCode: z.boolean() });
+const signingSettingsSchema = z.object({ requireCode: z.boolean() });
 
 const recruiting = { needs: 'recruit', reply: offerSchema } as const;
 

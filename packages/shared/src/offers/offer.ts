@@ -28,7 +28,7 @@ export const offerTermsSchema = z.object({
 });
 export type OfferTerms = z.output<typeof offerTermsSchema>;
 
-export const payRangeSchema = z.object({
+const payRangeSchema = z.object({
   salaryMin: out.money.nullable(),
   salaryMax: out.money.nullable(),
   currency: z.string(),
@@ -60,7 +60,7 @@ export const offerSummarySchema = z.object({
 });
 export type OfferSummary = z.output<typeof offerSummarySchema>;
 
-export const offerEventSchema = z.object({
+const offerEventSchema = z.object({
   id: out.id,
   kind: z.enum(OFFER_EVENT_KINDS),
   at: out.instant,
@@ -70,7 +70,6 @@ export const offerEventSchema = z.object({
   browser: z.string().nullable(),
   delivery: deliverySchema.nullable(),
 });
-export type OfferEvent = z.output<typeof offerEventSchema>;
 
 export const offerSchema = offerSummarySchema.extend({
   revision: z.int(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, field } from '../api';
 import { counted } from '../format';
 
-export const OWNER_ROLES = ['recruiter', 'hiring_manager'] as const;
+const OWNER_ROLES = ['recruiter', 'hiring_manager'] as const;
 export type OwnerRole = (typeof OWNER_ROLES)[number];
 export const OWNER_ROLE_LABELS: Record<OwnerRole, string> = {
   recruiter: "The job's recruiter",

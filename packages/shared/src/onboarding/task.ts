@@ -3,7 +3,7 @@ import { can, type Actor } from '../access';
 import { endpoint, field, out, pageOf, pageQuery } from '../api';
 import { formatDay, shiftDay } from '../format';
 
-export const TASK_ACTIONS = ['tick', 'edit'] as const;
+const TASK_ACTIONS = ['tick', 'edit'] as const;
 export type TaskAction = (typeof TASK_ACTIONS)[number];
 
 export function taskActions(actor: Actor, { ownerId }: { ownerId: string }): TaskAction[] {

@@ -1,18 +1,8 @@
-import { EMPLOYMENT_LABELS, PAY_PERIOD_LABELS, WORKPLACE_LABELS } from '@hiring/shared/terms';
+import { EMPLOYMENT_LABELS, WORKPLACE_LABELS } from '@hiring/shared/terms';
 import type { ReactElement } from 'react';
-import {
-  Card,
-  ChipField,
-  ChoiceField,
-  CurrencyField,
-  DateField,
-  MoneyField,
-  optionsOf,
-  Row,
-  Section,
-  TextField,
-} from '@/components/ui';
+import { Card, ChipField, DateField, MoneyField, optionsOf, Row, Section, TextField } from '@/components/ui';
 import type { TermsForm } from '@/lib/requisitions/use-draft';
+import { PayUnitFields } from './pay-unit-fields';
 
 export function ContractFields({ form }: { form: TermsForm }): ReactElement {
   const { currency } = form.values;
@@ -30,15 +20,7 @@ export function ContractFields({ form }: { form: TermsForm }): ReactElement {
           <MoneyField label="Pay from" grow currency={currency} {...form.bind('salaryMin')} />
           <MoneyField label="Pay to" grow currency={currency} {...form.bind('salaryMax')} />
         </Row>
-        <Row top gap="gap">
-          <CurrencyField label="Currency" grow {...form.bind('currency')} />
-          <ChoiceField
-            label="Pay period"
-            grow
-            options={optionsOf(PAY_PERIOD_LABELS)}
-            {...form.bind('payPeriod')}
-          />
-        </Row>
+        <PayUnitFields currency={form.bind('currency')} payPeriod={form.bind('payPeriod')} />
         <DateField label="Target start date" {...form.bind('targetStartDate')} />
       </Card>
     </Section>
