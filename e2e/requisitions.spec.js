@@ -171,6 +171,21 @@ test('a draft saves itself, and a restart shows it as saved, not as cached', asy
   await expect(field(page, 'Location')).toHaveValue('Porto');
 });
 
+test('a description with the wrong pay is not submitted or approved unnoticed', async ({
+  page,
+  company,
+  open,
+}) => {
+  const draft = await company.draftRequisition({ descriptionHtml: '<p>The salary is €90,000 a year.</p>' });
+  await open(company.recruiter, at(draft));
+  await button(page, 'Correct it').click();
+  await expect(text(page, 'Draft saved')).toBeVisible();
+  await button(page, 'Submit').filter({ visible: true }).click();
+  await button(dialog(page), 'Submit anyway').click();
+  await expect(text(page, 'Pending approval')).toBeVisible();
+  await expect(text(page, /The description says “€90,000/)).toBeVisible();
+});
+
 test('a copy that backfills a hire takes over their seat in a full budget', async ({
   page,
   company,

@@ -2,7 +2,7 @@ import { SUBJECT_LABELS, type ApprovalSummary } from '@hiring/shared/approvals';
 import { dotted, formatAge, listed } from '@hiring/shared/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Badge, Card, Divider, Row, Txt } from '@/components/ui';
+import { Card, Column, Divider, Row, Txt } from '@/components/ui';
 import { useMe } from '@/lib/me';
 
 export function ApprovalCard({ approval }: { approval: ApprovalSummary }): ReactElement {
@@ -11,13 +11,14 @@ export function ApprovalCard({ approval }: { approval: ApprovalSummary }): React
     approval;
   const waitingOn = askedIds.includes(me.id) ? 'you' : listed(askedNames) || 'an admin to reassign it';
   return (
-    <Card
-      accent
-      title={title}
-      aside={<Badge label={SUBJECT_LABELS[kind]} tone="waiting" />}
-      onPress={() => router.push(path)}
-    >
-      <Txt kind="quiet">{dotted(detail, `from ${requesterName}`)}</Txt>
+    <Card accent onPress={() => router.push(path)}>
+      <Column gap="xs">
+        <Txt kind="kicker" color="waiting">
+          {SUBJECT_LABELS[kind]}
+        </Txt>
+        <Txt kind="heading">{title}</Txt>
+        <Txt kind="quiet">{dotted(detail, `from ${requesterName}`)}</Txt>
+      </Column>
       <Divider />
       <Row top>
         <Txt kind="quiet" grow>

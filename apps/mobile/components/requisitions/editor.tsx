@@ -11,6 +11,8 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Loaded, Notice, Page, Section, TextField, Txt } from '@/components/ui';
+import { confirm } from '@/lib/confirm';
+import { useMisstatement } from '@/lib/drafting/use-misstatement';
 import { useMe, type Me } from '@/lib/me';
 import { useOnline } from '@/lib/online';
 import { refreshAll, useAction } from '@/lib/queries';
@@ -57,6 +59,7 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
   const { form, base, save, catchUp, clash } = draft;
   const [isResumed] = useState(draft.isDirty);
   const online = useOnline();
+  const misstatementIn = useMisstatement();
   const outlook = useOutlook(form.values, job);
   const [isAsking, setIsAsking] = useState(false);
   const { blocked, attempt } = useOverBudget();
@@ -84,7 +87,14 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
       else showDone(proposed.length > 0 ? 'Sent for approval' : 'Saved');
       leave(id);
     });
-  const finish = form.submit(() => (proposed.length > 0 ? Promise.resolve(setIsAsking(true)) : send()));
+  const finish = form.submit(async (terms) => {
+    // A change is not in force yet, so the description rightly keeps the approved terms.
+    if (proposed.length > 0) return setIsAsking(true);
+    const message = misstatementIn(terms);
+    const yes = isDraft ? 'Submit anyway' : 'Save anyway';
+    if (!message || (await confirm({ title: 'Check the description', message, yes, no: 'Keep editing' })))
+      await send();
+  });
 
   const mainLabel = isDraft ? 'Submit' : proposed.length > 0 ? 'Request change' : 'Save';
   const footer = (

@@ -3,6 +3,7 @@ import { requisitionApi, type Requisition } from '@hiring/shared/requisitions';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button, Notice, Row, Txt } from '@/components/ui';
+import { useMisstatement } from '@/lib/drafting/use-misstatement';
 import { useMe } from '@/lib/me';
 import { useAction } from '@/lib/queries';
 import { NoteSheet } from './note-sheet';
@@ -53,6 +54,26 @@ function BudgetNeed({ job }: { job: Requisition }): ReactElement | null {
   );
 }
 
+/** The terms can move after the description is written, as when a change is approved. */
+function StaleDescription({ job }: { job: Requisition }): ReactElement | null {
+  const message = useMisstatement()(job);
+  if (!message) return null;
+  return (
+    <Notice tone="waiting" message={message}>
+      {job.actions.includes('edit') && (
+        <Row>
+          <Button
+            small
+            look="plain"
+            label="Correct it"
+            onPress={() => router.push(`/requisitions/${job.id}/edit`)}
+          />
+        </Row>
+      )}
+    </Notice>
+  );
+}
+
 /** What a reader should know before the terms. */
 export function StandingNotices({ job }: { job: Requisition }): ReactElement {
   const { timeZone } = useMe();
@@ -84,6 +105,7 @@ export function StandingNotices({ job }: { job: Requisition }): ReactElement {
         </Notice>
       )}
       <BudgetNeed job={job} />
+      {status !== 'closed' && <StaleDescription job={job} />}
     </>
   );
 }

@@ -1,9 +1,8 @@
-import { NO_COMPANY_TEXT, draftingApi, factsAmong, outlinePosting } from '@hiring/shared/drafting';
-import type { DraftRequest, Employer, JobFacts } from '@hiring/shared/drafting';
+import { factsAmong, outlinePosting } from '@hiring/shared/drafting';
+import type { DraftRequest, JobFacts } from '@hiring/shared/drafting';
 import { useState } from 'react';
-import { useMe } from '../me';
-import { useRead } from '../queries';
 import { useDescription, type Description } from './use-description';
+import { useEmployer } from './use-employer';
 import { useReview, type Review } from './use-review';
 import { useWriting, type Writing } from './use-writing';
 
@@ -25,9 +24,7 @@ export interface Drafting {
 
 /** Everything behind a requisition's description field. */
 export function useDrafting(value: string, onChange: (html: string) => void, formFacts: JobFacts): Drafting {
-  const { name, locale, currency } = useMe().company;
-  const companyText = useRead(draftingApi.companyText).data;
-  const employer: Employer = { ...NO_COMPANY_TEXT, ...companyText, name, locale, currency };
+  const { employer, isLoaded } = useEmployer();
   const [brief, setBrief] = useState<Brief>({
     notes: '',
     tone: 'friendly',
@@ -38,7 +35,7 @@ export function useDrafting(value: string, onChange: (html: string) => void, for
 
   const description = useDescription(value, onChange);
   const writing = useWriting(({ html }) => description.propose('ai', html));
-  const review = useReview(description.html, facts, companyText && employer);
+  const review = useReview(description.html, facts, isLoaded ? employer : undefined);
   return {
     facts,
     brief,
