@@ -4,8 +4,10 @@ import { EDUCATION_LEVELS, type EducationLevel } from '../terms';
 import type { JobFacts } from './facts';
 import { ANY_JOB, JOB_FAMILIES } from './job-families';
 import { PHRASES } from './phrases';
-import { degreesAsked, isOptional, yearsAsked } from './review/requirements';
+import { degreesAsked } from './review/education';
 import { sentencesOf } from './review/sentences';
+import { hasWish } from './review/wishes';
+import { yearsAsked } from './review/years';
 
 export interface Criteria {
   requiredSkills: string[];
@@ -31,11 +33,11 @@ const STARTERS = new Set(
 /** The scoring criteria that a description asks for and its request does not have yet. */
 export function newCriteria(html: string, facts: JobFacts): Partial<Criteria> {
   const sentences = sentencesOf(readBlocks(html)).filter(
-    (sentence) =>
-      !NOT_ABOUT_THE_APPLICANT.has(sentence.heading) && !isOptional(sentence) && !STARTERS.has(sentence.text),
+    ({ heading, text }) => !NOT_ABOUT_THE_APPLICANT.has(heading) && !STARTERS.has(text),
   );
+  const required = sentences.filter((sentence) => !hasWish(sentence));
   const held = new Set(facts.requiredSkills?.map(skillKey));
-  const skills = findSkills(sentences.map(({ text }) => text).join('\n')).filter(
+  const skills = findSkills(required.map(({ text }) => text).join('\n')).filter(
     (skill) => !held.has(skillKey(skill)),
   );
   const years = Math.max(0, ...yearsAsked(sentences).map((mention) => mention.years));

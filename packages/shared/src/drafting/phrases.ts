@@ -204,3 +204,8 @@ export function languageOf(headings: string[]): Language {
     Object.values(PHRASES[language].headings).filter((name) => headings.includes(name)).length;
   return (Object.keys(PHRASES) as Language[]).reduce((best, next) => (hits(next) > hits(best) ? next : best));
 }
+
+/** One phrase in every language, as a pattern's alternatives. */
+export function inAnyLanguage(pick: (phrases: Phrases) => string): string {
+  return [...new Set(Object.values(PHRASES).map(pick))].join('|');
+}

@@ -1,5 +1,7 @@
 import type { Finding } from './finding';
-import { flag, has, isDenied, mentions, REMOVE, words, type Sentence, type Subject } from './sentences';
+import { flag, REMOVE, type Subject } from './flag';
+import { has, isDenied, mentions, words } from './mentions';
+import type { Sentence } from './sentences';
 
 const LEAVE = '(?:paid )?(?:annual )?(?:holidays?|vacation|leave|pto|time off)';
 const DAYS_OFF = words(
@@ -8,27 +10,27 @@ const DAYS_OFF = words(
 
 /** Each pattern holds the names of one benefit, so "share options" in Settings supports "equity" in the text. */
 const BENEFITS = [
-  'equity(?! and inclusion|,? inclusion| research)|(?:stock|share) options|rsus?|employee shares',
+  '(?<!(?:diversity,|private|racial|health|pay|internal|brand) )equity(?!,? (?:and|&) inclusion|,? inclusion| research)|(?:stock|share) options|rsus?|employee shares',
   '(?:sign(?:ing| on)|joining|welcome) bonus',
-  'bonus(?:es)?(?! points| if|:)|profit shar(?:e|ing)',
+  '(?<!(?:is|be|are) a )bonus(?:es)?(?! points| if| skills|:)|profit shar(?:e|ing)',
   'commission|ote',
   '(?:health|medical)(?: )?(?:care)?(?: )?(?:insurance|cover(?:age)?|plan|benefits)|private (?:health(?:care)?|medical)',
-  'dental',
+  'dental(?= (?:insurance|cover|plans?|benefits|care plan|and (?:vision|life|medical|health))|,|/|$)|(?<=(?:medical|health|vision)(?:,|, and| and|/)\\s?)dental',
   'life (?:insurance|assurance)',
-  'pension|401\\s?\\(?k\\)?|retirement (?:plan|savings)',
+  'pension|401\\s?(?:k|\\(k\\))|403\\s?\\(?b\\)?|retirement (?:plans?|savings)',
   `unlimited ${LEAVE}`,
   '(?:parental|maternity|paternity|family) leave',
   'sabbaticals?',
   '(?:four|4) day (?:work(?:ing)?(?: )?)?week',
   'flexible (?:working )?(?:hours|schedule)|flexi?time',
   'company (?:car|vehicle)|car allowance',
-  'relocation',
+  '(?<!(?:to|before|after) )relocation(?! (?:is )?required)',
   'visa sponsorship|sponsor (?:your |work )?visas?',
   'gym|fitness (?:membership|allowance)|wellness (?:budget|allowance|stipend)',
   '(?:free|catered) (?:daily )?(?:lunch(?:es)?|meals?|food|breakfast)|meal (?:vouchers|allowance)',
   '(?:learning|training|development|education|conference) (?:budget|allowance|stipend)|tuition',
   '(?:home office|equipment) (?:budget|allowance|stipend)',
-  'child(?: )?care',
+  'child(?: )?care(?! cent| exper| setting| licen)',
   '(?:transport|transit|travel|commuter) (?:pass|ticket|card|allowance)|free parking',
   '(?:staff|employee) discounts?',
 ].map(words);
@@ -43,8 +45,11 @@ const IS_DUTY = words(
   'administer\\p{L}*|manag(?:e|ing)|process(?:ing)?|advis(?:e|ing)|calculat\\p{L}+|sell(?:ing)?|experience|knowledge|customers|clients|patients',
 );
 
+/** A line that is little more than a benefit's name offers it. */
+const isPerk = (text: string): boolean => text.split(' ').length <= 5 && !/\p{L}\.$/u.test(text);
+
 const promises = ({ text, heading }: Sentence): boolean =>
-  has(heading, OFFER_HEADING) || (has(text, OFFERS) && !has(text, IS_DUTY));
+  has(heading, OFFER_HEADING) || ((has(text, OFFERS) || isPerk(text)) && !has(text, IS_DUTY));
 
 export function checkBenefits({ sentences, facts, employer }: Subject): Finding[] {
   const backing = `${employer.benefits}\n${employer.about}\n${facts.notes ?? ''}`;

@@ -2,12 +2,13 @@ import { listed } from '../../format';
 import { matchSkills } from '../../skills';
 import { PHRASES } from '../phrases';
 import type { Finding } from './finding';
-import { flag, mentions, REMOVE, type Subject } from './sentences';
+import { flag, REMOVE, type Subject } from './flag';
+import { mentions } from './mentions';
 
 const MAX_WORDS = 700;
 const MAX_SENTENCE_WORDS = 50;
 const PLACEHOLDER =
-  /\[[^[\]]{2,60}\]|\{\{?[^{}]{2,60}\}\}?|<[A-Za-z][A-Za-z _]{2,40}>|\b(?:TBD|TBC|TODO|X{2,}(?:[,.]X+)?)\b|\b[Ll]orem ipsum\b|_{3,}/g;
+  /\[(?!Your Name|sic)[^[\]]{2,60}\]|\{\{?[^{}]{2,60}\}\}?|<[A-Za-z][A-Za-z _]{2,40}>|\b(?:TBD|TBC|TODO|X{2,}(?:[,.]X+)?)\b|\b[Ll]orem ipsum\b|(?<!_)_{3,20}(?!_)/g;
 
 const wordCount = (text: string): number => text.match(/\S+/g)?.length ?? 0;
 

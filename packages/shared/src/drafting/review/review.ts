@@ -1,18 +1,29 @@
 import { readBlocks } from '../../rich-text';
 import type { Employer, JobFacts } from '../facts';
 import { languageOf } from '../phrases';
+import { checkEmployment, checkWorkplace } from './arrangement';
 import { checkBenefits } from './benefits';
 import { checkCompleteness } from './completeness';
+import { checkEducation } from './education';
 import { isAboutFacts, type Finding } from './finding';
+import { checkLocation } from './location';
 import { checkPay } from './pay';
-import { checkPlace } from './place';
-import { checkEducation, checkYears } from './requirements';
 import { sentencesOf } from './sentences';
 import { checkWording } from './wording';
+import { checkYears } from './years';
 
 export { WORDING_LANGUAGES } from './wording';
 
 const MAX_FINDINGS = 50;
+const FACT_CHECKS = [
+  checkPay,
+  checkYears,
+  checkEducation,
+  checkWorkplace,
+  checkLocation,
+  checkEmployment,
+  checkBenefits,
+];
 
 function overlap({ at: a }: Finding, { at: b }: Finding): boolean {
   return Boolean(a && b && a.block === b.block && a.start < b.end && b.start < a.end);
@@ -34,7 +45,7 @@ export function reviewDescription(html: string, facts: JobFacts, employer: Emplo
     .replace(/\s+/g, ' ');
   const aboutJob = { ...subject, sentences: sentences.filter(({ text }) => !ownWords.includes(text.trim())) };
   const findings = [
-    ...[checkPay, checkYears, checkEducation, checkPlace, checkBenefits].flatMap((check) => check(aboutJob)),
+    ...FACT_CHECKS.flatMap((check) => check(aboutJob)),
     ...checkWording(sentences),
     ...checkCompleteness(subject),
   ]

@@ -1,6 +1,4 @@
 import { textOf, type Block } from '../../rich-text';
-import type { Employer, JobFacts, Language } from '../facts';
-import type { Finding } from './finding';
 
 export interface Sentence {
   text: string;
@@ -9,106 +7,42 @@ export interface Sentence {
   offset: number;
   /** The heading that it stands under. */
   heading: string;
+  /** What it is the value of: "Salary" in "Salary: …", or a heading right above it. */
+  label: string;
   isItem: boolean;
 }
 
-/** What each check is given. */
-export interface Subject {
-  sentences: Sentence[];
-  facts: JobFacts;
-  employer: Employer;
-  language: Language;
-}
+const ABBREVIATION = String.raw`\b(?:e\.g|i\.e|Ph\.D|[BM]\.Sc|[BMJU]\.[ASD]|p\.a|[Ii]ncl|[Mm]in|[Aa]pprox|yrs|St|Ft)\.`;
+/** Pasted text often runs its bullets together on one line. */
+const SENTENCE_END = new RegExp(
+  String.raw`(?<=[.!?])(?<!${ABBREVIATION})\s+(?=[^\p{Ll}\s])|(?<=\p{L}{3}\.)(?=[\d*·-])|\n|\s(?=[•●§▪]\s)`,
+  'gu',
+);
+const SECTION_NAME =
+  /^(?:[\p{L}&/'’-]+\s){0,4}(?:requirements|qualifications?|responsibilities|duties|benefits|perks|offers?|experience|education|skills|preferred|haves?|bring|locations?|salary|compensation|range|overview|description|summary|type)$|^(?:about|what|who|why)(?:\s\S+){1,4}$/iu;
 
-export interface Mention {
-  sentence: Sentence;
-  index: number;
-  quote: string;
-}
-
-const SENTENCE_END =
-  /(?<=[.!?])(?<!\b(?:e\.g|i\.e|Ph\.D|[BM]\.Sc|p\.a|[Ii]ncl|[Mm]in|St)\.)\s+(?=[^\p{Ll}\s])|\n/gu;
-
-export function sentencesOf(blocks: Block[]): Sentence[] {
-  let heading = '';
-  return blocks.flatMap((source, block) => {
-    const whole = textOf(source);
-    // A short line that is all bold or ends in a colon is how pasted text marks a heading.
-    const actsAsHeading =
-      whole.length < 50 && (whole.endsWith(':') || source.spans.every(({ bold }) => bold));
-    if (source.kind === 'heading' || (source.kind === 'paragraph' && actsAsHeading)) heading = whole;
-    const starts = [0, ...[...whole.matchAll(SENTENCE_END)].map((gap) => gap.index + gap[0].length)];
-    return starts.map((offset, index) => {
-      const text = whole.slice(offset, starts[index + 1]);
-      return { text, block, offset, heading, isItem: source.kind === 'item' };
-    });
-  });
-}
-
-/** Matches whole words in any script, which `\b` does not. A space stands for a space or a hyphen. */
-export function words(source: string): RegExp {
-  const pattern = source.replaceAll(' ', '[\\s\\u2011-]').replaceAll("'", "['’]");
-  return new RegExp(`(?<![\\p{L}\\p{N}])(?:${pattern})(?![\\p{L}\\p{N}])`, 'giu');
-}
-
-export const has = (text: string | null | undefined, pattern: RegExp): boolean =>
-  (text ?? '').search(pattern) >= 0;
-
-export function mentions(
-  sentences: Sentence[],
-  pattern: RegExp,
-): (Mention & { groups: (string | undefined)[] })[] {
-  const found = [];
-  // `matchAll` would copy the pattern for every sentence, which costs more than the search.
-  for (const sentence of sentences) {
-    if (!has(sentence.text, pattern)) continue;
-    for (const match of sentence.text.matchAll(pattern))
-      found.push({ sentence, index: match.index, quote: match[0], groups: match.slice(1) });
-  }
-  return found;
-}
-
-const NEARBY_CHARS = 160;
-export const before = ({ sentence, index }: Mention): string =>
-  sentence.text.slice(Math.max(0, index - NEARBY_CHARS), index);
-export const after = ({ sentence, index, quote }: Mention): string =>
-  sentence.text.slice(index + quote.length, index + quote.length + NEARBY_CHARS);
-
-export function isDenied(mention: Mention): boolean {
+/** Pasted text marks a heading as a short line that is all bold, ends in a colon, or names a section. */
+function isHeading(block: Block): boolean {
+  if (block.kind !== 'paragraph') return block.kind === 'heading';
+  const text = textOf(block);
   return (
-    /(?:\b(?:no|not|never|without|cannot|unable to|rather than)|n['’]t)(?:\s+[\w'’-]+){0,3}\s+$/i.test(
-      before(mention),
-    ) ||
-    /^(?:\s+\w+){0,3}\s+(?:not|isn['’]t|aren['’]t)\s+(?:\w+\s)?(?:required|needed|necessary|possible|available|offered|essential|option)/i.test(
-      after(mention),
-    )
+    text.length < 50 &&
+    (text.endsWith(':') || block.spans.every(({ bold }) => bold) || SECTION_NAME.test(text))
   );
 }
 
-export const REMOVE = Symbol('remove the sentence');
-
-/** A finding on a mention. Its fix swaps the words, or with `REMOVE` takes out the sentence. */
-export function flag(
-  kind: Finding['kind'],
-  mention: Mention,
-  message: string,
-  fix?: string | typeof REMOVE,
-): Finding {
-  const { sentence, index, quote } = mention;
-  const { block, offset } = sentence;
-  const at = { block, start: offset + index, end: offset + index + quote.length };
-  const finding = { kind, message, quote, at };
-  if (fix === undefined) return finding;
-  if (fix !== REMOVE) return { ...finding, fix: { label: `Use “${fix}”`, range: at, text: fix } };
-  const range = { block, start: offset, end: offset + sentence.text.length };
-  return {
-    ...finding,
-    fix: { label: sentence.isItem && !offset ? 'Remove line' : 'Remove sentence', range, text: '' },
-  };
-}
-
-/** A replacement that starts with a capital only where the words that it replaces do. */
-export function casedLike(quote: string, text: string): string {
-  const first = text.charAt(0);
-  return (/^\p{Lu}/u.test(quote) ? first.toUpperCase() : first.toLowerCase()) + text.slice(1);
+export function sentencesOf(blocks: Block[]): Sentence[] {
+  let heading = '';
+  let headingAt = -Infinity;
+  return blocks.flatMap((source, block) => {
+    const whole = textOf(source);
+    const above = headingAt === block - 1 ? heading : '';
+    if (isHeading(source)) [heading, headingAt] = [whole, block];
+    const starts = [0, ...[...whole.matchAll(SENTENCE_END)].map((gap) => gap.index + gap[0].length)];
+    return starts.map((offset, index) => {
+      const text = whole.slice(offset, starts[index + 1]);
+      const label = /^[^:\d]{1,40}(?=:|\s[–—-]\s)/.exec(text)?.[0] ?? (offset ? '' : above);
+      return { text, block, offset, heading, label, isItem: source.kind === 'item' };
+    });
+  });
 }

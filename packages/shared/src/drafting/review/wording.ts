@@ -1,5 +1,7 @@
 import type { Finding } from './finding';
-import { before, casedLike, flag, isDenied, mentions, REMOVE, words, type Sentence } from './sentences';
+import { casedLike, flag, REMOVE } from './flag';
+import { before, isDenied, mentions, words } from './mentions';
+import type { Sentence } from './sentences';
 
 export const WORDING_LANGUAGES = 'Wording is checked in English only.';
 
@@ -12,7 +14,7 @@ const EXCLUDES = 'shuts out people who could do the job';
 const TERMS: [source: string, reason: string, instead?: string | typeof REMOVE][] = [
   ['(?:rock(?: )?star|ninja|superstar)(?= (?!who|to|with|and|in|for|on|at|that)\\p{L})', HYPE, 'skilled'],
   ['rock(?: )?star|ninja|guru|superstar|wizard', HYPE, 'specialist'],
-  ['aggressive', HYPE, 'ambitious'],
+  ['aggressive(?! behavio)', HYPE, 'ambitious'],
   ['work hard,? play hard|killer instinct|alpha male', HYPE, REMOVE],
   ['sales(?:man|woman)', GENDERED, 'salesperson'],
   ['salesmen', GENDERED, 'salespeople'],
@@ -32,7 +34,7 @@ const TERMS: [source: string, reason: string, instead?: string | typeof REMOVE][
   ['(?<!(?:/|or\\s))(?:he(?= (?:is|has))|his(?! or|/))', GENDERED],
   ['(?:fe)?male (?:candidates?|applicants?) only|(?:wo)?men only', GENDERED, REMOVE],
   [
-    'young(?:,| and) (?:dynamic|energetic)|young(?! (?:people|children|adults|learners|patients|company))|youthful',
+    'young(?:,| and) (?:dynamic|energetic)|young(?!,? (?:[\\p{L}-]+ )?(?:people|child\\p{L}*|adults?|learners|patients|students|families|company|startup))|youthful(?! look| appearance)',
     AGE,
     'motivated',
   ],
