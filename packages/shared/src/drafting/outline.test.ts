@@ -20,6 +20,10 @@ test.each([
   ['Product Designer', 'design things'],
   ['IT Support Specialist', 'devices'],
   ['Sales Assistant', 'come back'],
+  ['Chemical Engineer', 'safe, working results'],
+  ['Support Worker', 'independently'],
+  ['Medical Receptionist', 'visitors'],
+  ['Accounts Payable Clerk', 'finances'],
   ['Zookeeper', 'your own area'],
 ])('%s gets the starters of its own kind of job', (title, purpose) => {
   expect(jobFamilyOf({ title }).purpose).toContain(purpose);
@@ -42,9 +46,25 @@ test('notes are sorted into context, duties and qualities, and stay text', () =>
   const notes = '- own <b>monthly</b> reporting; must know dbt\r\nReports to the CFO.';
   const text = plainText(outlinePosting({ title: 'Analyst', department: 'Finance', notes }, EMPLOYER));
   expect(text).toMatch(
-    /in the Finance team\..* Reports to the CFO\.\nWhat you’ll do\nOwn <b>monthly<\/b> reporting\n/,
+    /in the Finance team\..*\nReports to the CFO\.\nWhat you’ll do\nOwn <b>monthly<\/b> reporting\n/,
   );
   expect(text).toContain('What you’ll bring\nMust know dbt\n');
+});
+
+test('terms in the notes are not listed as duties, and who is being replaced is left out', () => {
+  const notes = 'night shifts only\nNMC registration required\nReplacing Maria\nmentoring students';
+  const text = plainText(outlinePosting({ title: 'Nurse', notes }, EMPLOYER));
+  expect(text).toContain('Night shifts only.\nWhat you’ll do\nMentoring students\n');
+  expect(text).toContain('What you’ll bring\nNMC registration required\n');
+  expect(text).not.toContain('Maria');
+});
+
+test('the head of an area leads its work, and is not asked to do it', () => {
+  const text = plainText(
+    outlinePosting({ title: 'Head of Engineering', department: 'Engineering' }, EMPLOYER),
+  );
+  expect(text).toContain('Head of Engineering. You will lead our work');
+  expect(text).not.toContain('Write tests');
 });
 
 test('only criteria that the request lacks are offered, and wishes are not', () => {

@@ -38,7 +38,7 @@ export const BUSINESS_AND_SERVICE_JOBS: JobFamily[] = [
     qualities: ['Curiosity and attention to detail', 'The ability to explain numbers simply'],
   },
   {
-    titles: /\b(?:warehouse|logistics|supply chain|driver|forklift|shipping|procurement|buyer|inventory)\b/,
+    titles: /\b(?:warehouse|logistics|supply chain|forklift|shipping|inventory)\b/,
     purpose: 'get the right goods to the right place on time',
     duties: [
       'Receive, check and dispatch goods',
@@ -51,7 +51,7 @@ export const BUSINESS_AND_SERVICE_JOBS: JobFamily[] = [
   },
   {
     titles:
-      /\b(?:nurse|nursing|carer|caregiver|care (?:assistant|worker)|clinical|therapist|physician|medical|healthcare)\b/,
+      /\b(?:nurse|nursing|carer|caregiver|care (?:assistant|worker)|clinical|therapist|physiotherapist|physician|doctor|dentist|dental|pharmac\w+|midwife|paramedic|pathologist|rn|lpn|medical|healthcare)\b/,
     purpose: 'give safe, respectful care to the people who depend on us',
     duties: [
       'Assess needs and follow care plans',
@@ -75,7 +75,8 @@ export const BUSINESS_AND_SERVICE_JOBS: JobFamily[] = [
     qualities: ['Patience and enthusiasm for the subject', 'Clear explanation'],
   },
   {
-    titles: /\b(?:chef|cook|barista|waiter|waitress|bartender|kitchen|restaurant|hotel|hospitality)\b/,
+    titles:
+      /\b(?:chef|cook|barista|waiter|waitress|bartender|server|crew member|kitchen|restaurant|hotel|hospitality)\b/,
     purpose: 'make sure that guests leave glad they came',
     duties: [
       'Prepare for each service',
@@ -87,7 +88,7 @@ export const BUSINESS_AND_SERVICE_JOBS: JobFamily[] = [
     qualities: ['Composure during a busy service', 'Teamwork'],
   },
   {
-    titles: /\b(?:office|admin\w*|assistant|receptionist|secretary)\b/,
+    titles: /\b(?:office|admin\w*|assistant|secretary)\b/,
     purpose: 'keep the working day running smoothly for everyone',
     duties: [
       'Manage calendars, meetings and travel',
@@ -99,7 +100,7 @@ export const BUSINESS_AND_SERVICE_JOBS: JobFamily[] = [
     qualities: ['Excellent organisation', 'Discretion'],
   },
   {
-    titles: /\b(?:operations|ops|coo)\b/,
+    titles: /\b(?:operations|operating|ops|coo)\b/,
     purpose: 'make our everyday processes dependable and efficient',
     duties: [
       'Run daily operations and resolve what blocks them',

@@ -1,6 +1,8 @@
 import { BUSINESS_AND_SERVICE_JOBS } from './business-and-service';
+import { FRONT_LINE_JOBS } from './front-line';
 import type { JobFamily } from './job-family';
 import { PRODUCT_AND_SALES_JOBS } from './product-and-sales';
+import { PROFESSIONAL_JOBS } from './professional';
 import { SPECIALIST_JOBS } from './specialist';
 
 export type { JobFamily };
@@ -18,6 +20,8 @@ export const ANY_JOB: JobFamily = {
 };
 
 export const JOB_FAMILIES: JobFamily[] = [
+  ...FRONT_LINE_JOBS,
+  ...PROFESSIONAL_JOBS,
   ...SPECIALIST_JOBS,
   ...PRODUCT_AND_SALES_JOBS,
   ...BUSINESS_AND_SERVICE_JOBS,

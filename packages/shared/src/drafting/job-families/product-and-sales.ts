@@ -2,7 +2,8 @@ import type { JobFamily } from './job-family';
 
 export const PRODUCT_AND_SALES_JOBS: JobFamily[] = [
   {
-    titles: /\b(?:customer success|account manager|client (?:partner|services?))\b/,
+    titles:
+      /\b(?:customer success|account (?:manager|coordinator)|client (?:partner|services?|relationships?))\b/,
     purpose: 'help customers get lasting value from what we provide',
     duties: [
       'Guide new customers through their first months',
@@ -38,7 +39,7 @@ export const PRODUCT_AND_SALES_JOBS: JobFamily[] = [
     qualities: ['A welcoming manner', 'Reliability at busy times'],
   },
   {
-    titles: /\b(?:sales|account executive|business develop\w+|sdr|bdr|partnerships?)\b/,
+    titles: /\b(?:sales\w*|lead generation|account executive|business develop\w+|sdr|bdr|partnerships?)\b/,
     purpose: 'win new customers by understanding what they need',
     duties: [
       'Find and qualify new opportunities',
@@ -62,7 +63,7 @@ export const PRODUCT_AND_SALES_JOBS: JobFamily[] = [
     qualities: ['Clear, exact writing', 'Openness to editing'],
   },
   {
-    titles: /\b(?:marketing|marketer|growth|seo|brand|social media)\b/,
+    titles: /\b(?:marketing|marketer|growth|seo|search engine|campaigns?|brand|social media)\b/,
     purpose: 'help the right people discover us and choose us',
     duties: [
       'Plan and run campaigns across channels',
@@ -74,7 +75,8 @@ export const PRODUCT_AND_SALES_JOBS: JobFamily[] = [
     qualities: ['Creativity backed by evidence', 'Persuasive writing'],
   },
   {
-    titles: /\b(?:design\w*|ux|ui|user research\w*|illustrator)\b(?! (?:developer|engineer))/,
+    titles:
+      /\b(?:design\w*|ux|ui|user research\w*|illustrator|animator|(?:art|creative) director)\b(?! (?:developer|engineer))/,
     purpose: 'design things that people find clear and pleasant to use',
     duties: [
       'Learn what people need through research',
@@ -111,7 +113,8 @@ export const PRODUCT_AND_SALES_JOBS: JobFamily[] = [
     qualities: ['Strong organisation', 'Skill in settling competing priorities'],
   },
   {
-    titles: /\b(?:software|developer|programmer|engineer\w*|front.?end|back.?end|full.?stack|cto)\b/,
+    titles:
+      /\b(?:software|developer|programmer|engineer\w*|front.?end|back.?end|full.?stack|tech lead|(?:solutions?|enterprise) architect|cto)\b/,
     purpose: 'build and look after software that people rely on',
     duties: [
       'Design, build and release features',

@@ -26,7 +26,7 @@ export const SPECIALIST_JOBS: JobFamily[] = [
     qualities: ['Discretion with sensitive information', 'A working knowledge of employment practice'],
   },
   {
-    titles: /\b(?:machine learning|ml|ai|data scien\w+|research scientist)\b/,
+    titles: /\b(?:machine learning|ml|ai|data scien\w+)\b/,
     purpose: 'build models that answer real questions and hold up in use',
     duties: [
       'Frame business problems as questions that data can answer',
@@ -50,7 +50,8 @@ export const SPECIALIST_JOBS: JobFamily[] = [
     qualities: ['Care for correctness', 'An interest in how the data is used'],
   },
   {
-    titles: /\b(?:cyber\w*|infosec|information security|security (?:engineer|analyst|architect))\b/,
+    titles:
+      /\b(?:cyber\w*|infosec|information security|security (?:engineer|analyst|architect|specialist))\b/,
     purpose: 'protect our systems and the data that people trust us with',
     duties: [
       'Assess risks and agree how to reduce them',
@@ -99,7 +100,7 @@ export const SPECIALIST_JOBS: JobFamily[] = [
   },
   {
     titles:
-      /\b(?:(?:mechanical|electrical|civil|manufacturing|process|hardware|structural) (?:design )?engineer)/,
+      /\b(?:(?:mechanical|electrical|civil|manufacturing|process|hardware|structural|chemical|quality|industrial|aerospace|environmental|controls|field|project|design) (?:design )?engineer)/,
     purpose: 'take designs from first requirements to safe, working results',
     duties: [
       'Turn requirements into designs and specifications',
@@ -111,7 +112,7 @@ export const SPECIALIST_JOBS: JobFamily[] = [
     qualities: ['Rigour about safety', 'Practical problem solving'],
   },
   {
-    titles: /\b(?:technician|mechanic|electrician|maintenance|operator|machinist|welder|production)\b/,
+    titles: /\b(?:technician|mechanic|maintenance|operator|machinist|welder|production)\b/,
     purpose: 'keep equipment and production running safely',
     duties: [
       'Set up, operate and inspect equipment',

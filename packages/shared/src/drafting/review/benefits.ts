@@ -12,7 +12,7 @@ const DAYS_OFF = words(
 const BENEFITS = [
   '(?<!(?:diversity,|private|racial|health|pay|internal|brand) )equity(?!,? (?:and|&) inclusion|,? inclusion| research)|(?:stock|share) options|rsus?|employee shares',
   '(?:sign(?:ing| on)|joining|welcome) bonus',
-  '(?<!(?:is|be|are) a )bonus(?:es)?(?! points| if| skills|:)|profit shar(?:e|ing)',
+  '(?<!(?:is|be|are) a )bonus(?:es)?(?! points| if| skills| qualifications|:)|profit shar(?:e|ing)',
   'commission|ote',
   '(?:health|medical)(?: )?(?:care)?(?: )?(?:insurance|cover(?:age)?|plan|benefits)|private (?:health(?:care)?|medical)',
   'dental(?= (?:insurance|cover|plans?|benefits|care plan|and (?:vision|life|medical|health))|,|/|$)|(?<=(?:medical|health|vision)(?:,|, and| and|/)\\s?)dental',
@@ -22,7 +22,7 @@ const BENEFITS = [
   '(?:parental|maternity|paternity|family) leave',
   'sabbaticals?',
   '(?:four|4) day (?:work(?:ing)?(?: )?)?week',
-  'flexible (?:working )?(?:hours|schedule)|flexi?time',
+  '(?<!to work (?:a )?)flexible (?:working )?(?:hours|schedule)|flexi?time',
   'company (?:car|vehicle)|car allowance',
   '(?<!(?:to|before|after) )relocation(?! (?:is )?required)',
   'visa sponsorship|sponsor (?:your |work )?visas?',
@@ -30,13 +30,13 @@ const BENEFITS = [
   '(?:free|catered) (?:daily )?(?:lunch(?:es)?|meals?|food|breakfast)|meal (?:vouchers|allowance)',
   '(?:learning|training|development|education|conference) (?:budget|allowance|stipend)|tuition',
   '(?:home office|equipment) (?:budget|allowance|stipend)',
-  'child(?: )?care(?! cent| exper| setting| licen)',
+  'child(?: )?care(?=,|\\.|$| (?:and|support|assistance|vouchers|benefits?|services|subsid\\p{L}+|allowance|costs))',
   '(?:transport|transit|travel|commuter) (?:pass|ticket|card|allowance)|free parking',
   '(?:staff|employee) discounts?',
 ].map(words);
 
 const OFFERS = words(
-  "we(?:'ll| will| also)? (?:offer|provide|give|cover|pay|sponsor)|you(?:'ll| will| also)? (?:also )?(?:get|receive|enjoy|have|earn)|enjoy|receives?|gets|entitled|when you (?:start|join)|eligible|comes? with|includes?|included|plus|on top|as well as|(?<=, )with an?|salary|remuneration|perks?|benefits(?=:)|generous|available|provided|offered|package|free|unlimited",
+  "we(?:'ll| will| also)? (?:offer|provide|give|cover|pay|sponsor)|you(?:'ll| will| also)? (?:also )?(?:get|receive|enjoy|have|earn)|enjoy|receives?|gets|entitled|when you (?:start|join)|eligible|comes? with|includes?|included|plus|on top|as well as|(?<=, )with an?|salary|remuneration|perks?|benefits(?=:)|generous|available(?! to work)|provided|offered|package|free|unlimited",
 );
 const OFFER_HEADING = words(
   "offer|benefits|perks|pay|compensation|rewards?|in it for you|you(?:'ll)? get|why join|package",

@@ -108,6 +108,32 @@ test.each([
   expect(applyFix(html, marked(html)[0])).toBe(`<p>${mended}</p>`);
 });
 
+test.each([
+  'You need 4 years of experience; 8 years in banking would be a plus.',
+  'With over 30 years of experience, Example Works builds bridges.',
+  'A 4-year degree is a plus, and you can lift 50 pounds.',
+  'On-target earnings are €95,000, with life insurance up to €50,000 for clients.',
+  'You run a hybrid cloud and review each contract.',
+  'Our headquarters is in Austin, TX.',
+])('“%s” contradicts nothing', (text) => {
+  const facts = { ...FACTS, workplace: 'on_site', employmentType: 'full_time' };
+  expect(review(`<p>${text}</p>`, facts).filter(isAboutFacts)).toEqual([]);
+});
+
+test.each([
+  ['7+ years of experience, PMP preferred', 'years'],
+  ['Minimum seven (7) years of agency experience', 'years'],
+  ['Bachelor’s degree in finance; MBA preferred', 'education'],
+  ['Mechanical engineering degree required', 'education'],
+  ['Analyst | Hybrid | Finance', 'place'],
+  ['Work Location : Tacoma, WA', 'place'],
+  ['Job type: Contract to hire', 'employment'],
+  ['A gross monthly salary of €58,000', 'pay'],
+])('“%s” contradicts the request’s %s', (text, kind) => {
+  const facts = { ...FACTS, workplace: 'on_site', employmentType: 'full_time', educationLevel: 'master' };
+  expect(marked(`<p>${text}</p>`, facts).map((finding) => finding.kind)).toEqual([kind]);
+});
+
 test('a promise never to ask about past pay is not a question about it', () => {
   expect(marked('<p>We will never ask for your salary history.</p>')).toEqual([]);
 });
