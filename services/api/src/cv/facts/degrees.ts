@@ -39,7 +39,7 @@ const DEGREES: Degree[] = [
       bacharel(?:ado)? baccalaureat_(?:en|es_(?:arts|sciences)) titulo_(?:universitario|de_grado) grado_en graduad[oa]_e[nm] (?:ba|bs)_\\(?hons undergraduate_degree bac\\s?\\+\\s?[34] licence_(?:en|pro\\w*|[123]) hono(?:u)?rs_degree`),
     loose:
       anyOf(`licence (?:lic|ing)\\._en ingenier[oa]_(?:en|de) graduacao diplomatura diplomad[oa]_en tecnolog[oa] (?:ensino|curso)_superior ingenieria engenharia pregrado
-      bsn bsw bca basc bsba bs[ecm][es] b\\.?arch b\\.ed b\\.?des b\\.?bus bmus mbbs (?:university|first.class)_degree degree_in baccalaureate_(?:in|degree)
+      bsn bsw bca basc bsba bs[ecm][es] b\\.?arch b\\.ed b\\.?des b\\.?bus bmus mbbs (?:university|first.class)_degree degree_(?:in|with) baccalaureate_(?:in|degree)
       pgce pgdip postgraduate_(?:diploma|certificate) pos.?graduacao`),
     short: initials('B\\.? ?[SAE]|A\\.B|S\\.B|BEd|BSE|BUT|学士|本科'),
   },
@@ -51,7 +51,8 @@ const DEGREES: Degree[] = [
     loose:
       anyOf(`high_?school secondary ged diploma diplome hnd hnc btec nvq apprenticeship associate matura mittlere_reife
       (?:real|haupt)schul\\w+ gymnasium (?:berufs)?ausbildung_(?:zu[mr]|als) ihk bac bts dut cap bep lycee bachiller eso secundaria
-      preparatoria grado_(?:medio|superior) tecnic[oa] formacion_profesional hsc ssc 12th leaving_certificate highers`),
+      preparatoria grado_(?:medio|superior) tecnic[oa] formacion_profesional h\\.?s\\.?c s\\.?s\\.?l?\\.?c 1[02](?:th|_pass\\w*) 10\\s?\\+\\s?2 i\\.?t\\.?i matric\\w* intermediate
+      gce [ao].?.?levels? spm stpm hkcee hkale hkdse leaving_certificate highers`),
   },
 ];
 

@@ -12,6 +12,8 @@ const UNFINISHED = anyOf(`
 const EXPECTED = anyOf(
   'expected anticipated projected erwartet\\w* attendue? voraussichtlich\\w* vsl prevue? previst[oa] previsao esperad[oa]',
 );
+/** Being a candidate for one of these says nothing of the degree beside it. */
+const CHARTERS = anyOf('cfa acca cpa cima frm caia chartered');
 const ABOUT_A_DEGREE =
   /^[•*-]?\s*(?:\w+['’]?s? )?(?:thesis|dissertation|masterarbeit|bachelorarbeit|memoire|tesis|tese|advis[eo]r|supervisor|(?:relevant )?(?:coursework|modules))\b/;
 
@@ -56,7 +58,9 @@ function splitEntries(line: SectionLine): SectionLine[] {
 
 function levelsIn(section: SectionLine[], underHeading: boolean, now: number): EducationLevel[] {
   const lines = section.filter(({ isHeading }) => !isHeading).flatMap(splitEntries);
-  const texts = joinBrokenPeriods(lines.map(({ folded }) => folded));
+  const texts = joinBrokenPeriods(
+    lines.map((line) => (CHARTERS.test(line.folded) && !degreeIn(line, true) ? '' : line.folded)),
+  );
   const degrees = lines.map((line) =>
     ABOUT_A_DEGREE.test(line.folded)
       ? undefined
@@ -87,7 +91,9 @@ export function educationLevel(lines: SectionLine[], now: number): EducationLeve
   if (levels.length === 0) {
     const elsewhere = lines.filter(
       ({ section, folded }) =>
-        section !== 'references' && (section !== 'experience' || !/^[•*-]|students/.test(folded)),
+        section !== 'references' &&
+        (section !== 'experience' ||
+          !/^[•*-](?!\s*(?:bachelor|master)\S* (?:of|in|degree))|students/.test(folded)),
     );
     levels = levelsIn(elsewhere, false, now);
   }

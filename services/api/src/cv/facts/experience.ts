@@ -5,7 +5,10 @@ import type { SectionLine } from './sections';
 
 const NOT_WORK = anyOf(`
   career_(?:break|gap) sabbatical (?:parental|maternity|paternity)_leave gap_year unemployed elternzeit arbeits?suchend
-  arbeitslos conge_(?:parental|maternite|sabbatique) excedencia desemplead[oa] licenca.maternidade born geboren valid`);
+  arbeitslos conge_(?:parental|maternite|sabbatique) excedencia desemplead[oa] licenca.maternidade born geboren valid\\w* batch`);
+
+const FIRM = anyOf('ltd limited inc llc llp plc gmbh bhd');
+const SAYS_WORK = anyOf('work(?:ed|ing)_(?:as|at|in|with|for) employed tenure');
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const YEARS = either("years?['’]? yrs? jahren? ans annees anos");
@@ -64,15 +67,17 @@ function isStudy(lines: SectionLine[], at: number): boolean {
 
 /** The union of the jobs' periods, or else what the CV says of itself. */
 export function yearsOfExperience(lines: SectionLine[], now: number): number {
-  let periods = jobPeriods(
+  const isUnderHeading = (line: SectionLine): boolean =>
+    line.section === 'experience' && !(degreeIn(line, false) && !JOB_WORDS.test(line.folded));
+  const couldBeJob = ({ section, folded }: SectionLine, at: number): boolean =>
+    (['none', 'profile', 'skills'].includes(section) || SAYS_WORK.test(folded)) && !isStudy(lines, at);
+  const hasHeading = jobPeriods(lines, isUnderHeading).length > 0;
+  // Beside a section of jobs, a period elsewhere must name a job itself.
+  const namesJob = ({ folded }: SectionLine): boolean =>
+    (JOB_WORDS.test(folded) || FIRM.test(folded)) && !/member/.test(folded);
+  const periods = jobPeriods(
     lines,
-    (line) => line.section === 'experience' && !(degreeIn(line, false) && !JOB_WORDS.test(line.folded)),
+    (line, at) => isUnderHeading(line) || (couldBeJob(line, at) && (!hasHeading || namesJob(line))),
   );
-  if (periods.length === 0) {
-    periods = jobPeriods(
-      lines,
-      ({ section }, at) => ['none', 'profile', 'skills'].includes(section) && !isStudy(lines, at),
-    );
-  }
   return periods.length > 0 ? Math.round(monthsCovered(periods, now) / 1.2) / 10 : statedYears(lines);
 }

@@ -24,6 +24,10 @@ test.each([
   ['03 – 09/2020', 0.5],
   ['Spring 2020 – Fall 2021', 1.4],
   ['2018-2021', 3],
+  ['Jan’2020 to July” 2021', 1.5],
+  ['15-Jan-20 to 15-Jul-21', 1.5],
+  ['January 2024 to till now', 2],
+  ['January 2024 – Still working', 2],
   ['2009-12', 3],
   ['2020年1月 - 2021年7月', 1.5],
   ['depuis janvier 2024', 2],
@@ -152,4 +156,24 @@ test('the last word of a wrapped sentence is no heading', () => {
     read('Experience', 'Clerk, 2020 – 2022', 'Ran several', 'projects', 'Porter, 2019 – 2020')
       .yearsExperience,
   ).toBe(3);
+});
+
+test('a heading that each job repeats does not end the jobs', () => {
+  const job = (years) => [`Clerk\t${years}`, 'Key Achievements', 'Filed everything'];
+  expect(read('Experience', ...job('2020 – 2022'), ...job('2017 – 2020')).yearsExperience).toBe(5);
+});
+
+test.each(['B. WORKING EXPERIENCE', 'CAREER HIGHLIGHTS', 'DETAILS OF GULF EXPERIENCE:-'])(
+  'jobs are found under “%s”',
+  (heading) => {
+    expect(read('Education', 'BSc, 2012 – 2015', heading, 'Acme\t2020 – 2022').yearsExperience).toBe(2);
+  },
+);
+
+test('a form’s labels are not taken for the name', () => {
+  expect(read('CURRICULUM VITAE', 'Home Town\t: Ipoh', 'Name\t: Mei Tan').name).toBe('Mei Tan');
+});
+
+test('studying for a charter does not undo the degree above it', () => {
+  expect(read('Education', 'Bachelor of Commerce', 'CFA Level 1 candidate').educationLevel).toBe('bachelor');
 });

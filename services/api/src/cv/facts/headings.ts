@@ -7,12 +7,12 @@ export type SectionKind =
 // Headings are compared without their spaces, since designers space out the letters.
 const QUALIFIER = either(`
   my key core main top relevant related selected recent additional other further previous earlier early current past
-  professional work working technical personal industry practical academic educational career employment job
+  professional work working present vocational tertiary overseas international organi[sz]ational corporate detailsof technical personal industry practical academic educational career employment job
   clinical teaching research nursing sales management legal military business computer it soft hard digital notable
   software language contact higher formal areasof summaryof weitere personliche berufliche[rs]? fachliche
   schulische[r]? akademische[r]? praktische bisherige autres? otr[oa]s outr[oa]s mes mis? minhas? principa\\w{2,3}`);
 const TRAILER = either(`
-  history summary background details information overview profile highlights record set section continued
+  history histories summary background details information overview profile highlights record set section continued
   profession+el+e?s? profess?ional(?:es)? profissiona(?:l|is) laboral(?:es)? detrabajo detrabalho academi(?:[ck][oa]s?|ques?)
   techniques? tecnic[oa]s informatiques? informaticas? person+el+e?s? personales pessoais cles? clave relevantes?
   complementa\\w+ universita\\w+ scolaire escolar reglada initiale adicional(?:es)? linguistiques?`);
@@ -30,7 +30,7 @@ const NOUNS: [SectionKind, string][] = [
   ],
   [
     'experience',
-    `experiences? employment work(?=history|$) career(?=history|$) professional(?=background|history) positions(?:held)?
+    `experiences? employe?ment work(?=history|$) career(?=history|highlights|path|progression|$) employers? professional(?=background|history) positions(?:held)?
     appointments internships? workplacements? (?:berufs|arbeits|praxis)?erfahrung(?:en)? werdegang berufspraxis
     berufstatigkeit tatigkeiten laufbahn stationen praktika parcours(?=professionnel|$) emplois? stages carriere
     experiencias? trayectoria(?!academica) historial(?=laboral|profesional|detrabajo) historico(?=profissional|detrabalho)
@@ -58,7 +58,7 @@ const NOUNS: [SectionKind, string][] = [
   ['references', 'references? referees referenzen referencias'],
   [
     'profile',
-    `summary profile objectives? about(?:me)? statement contacts? details information (?:kurz)?profil ubermich
+    `summary profile objectives? aim about(?:me)? statement contacts? details information (?:kurz)?profil ubermich
     zusammenfassung kontakt(?:daten)? daten angaben apropos(?:demoi)? coordonnees objectif informations perfil resumen resumo
     sobre(?:mim?)? objetivos? contacto contato datos dados`,
   ],
@@ -74,21 +74,22 @@ const HEADINGS = NOUNS.map(
 const EXCEPTIONS: [SectionKind, RegExp][] = [
   [
     'education',
-    /^(?:(?:schulische|akademische)r?(?:werdegang|laufbahn)|academic(?:history|background|profile|details)|education(?:al)?experience|\w{4,16}&(?:education|formation|ausbildung)|aus&weiterbildung)$/,
+    /^(?:(?:schulische|akademische)r?(?:werdegang|laufbahn)|academic(?:history|background|profile|details)|(?:education(?:al)?|academic)experiences?|\w{4,16}&(?:education|formation|ausbildung)|aus&weiterbildung)$/,
   ],
   [
     'profile',
-    /^(?:career|professional|executive)(?:summary|profile|objective|overview)$|^summaryofqualifications$/,
+    /^(?:career|professional|executive)(?:summary|profile|objective|overview)$|^summaryofqualifications?$/,
   ],
   ['skills', /^(?:key|core)qualifications$/],
+  ['experience', /^(?:relevant|key)?(?:trainings?|internships?|skills)&(?:work)?experiences?$/],
 ];
 
 export function headingKind(text: string): SectionKind | undefined {
-  if (text.length > 70 || /[a-z]\.$|\d{4}/.test(text)) return undefined;
+  if (text.length > 70 || /[a-z][.;,]$|\d{4}/.test(text)) return undefined;
   const key = fold(text)
     // An icon font's glyph can come through as a letter.
     .replace(/^\S (?=\p{L}{6})/u, '')
-    .replace(/\(.*\)$|^[ivx]+\.\s/, '')
+    .replace(/\(.*\)$|^(?:[ivx]+|[a-h])[.)]\s/, '')
     .replace(/(?<=\w\w-?) (?:and|und|et|y|e) |[/,+]/g, '&')
     .replace(/[^\p{L}&]/gu, '')
     .replace(/&(.*)/, (_, rest: string) => `&${rest.replaceAll('&', '')}`);
@@ -102,7 +103,7 @@ const HINTS: [SectionKind, RegExp][] = [
       'volunt\\w+ involvement activities extra.?curricular awards? hono(?:u)?rs publications interests hobbies projects',
     ),
   ],
-  ['experience', anyOf('experiences? employment \\w*erfahrung\\w* experiencias?')],
+  ['experience', anyOf('experiences? employe?ment \\w*erfahrung\\w* experiencias?')],
   ['education', anyOf('education \\w*bildung formations? formacion formacao')],
   ['skills', anyOf('skills competenc\\w+ \\w*kenntnisse habilidades')],
   ['certificates', anyOf('certifications? certificates')],

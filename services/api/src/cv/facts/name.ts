@@ -5,21 +5,23 @@ import { anyOf, JOB_WORDS, SCHOOL_WORDS } from './patterns';
 import type { SectionLine } from './sections';
 
 const TITLE_WORDS =
-  '(?:curr[ií]cul(?:um|o)(?: vit(?:ae|æ))?|r[eé]sum[eé]|lebenslauf|hoja de vida|c\\.?v\\.?|europass)';
+  '(?:c[iu]rr?[ií]cul[ua]?[mo](?: vit(?:ae?|æ|e))?|bio-?\\s?data|r[eé]sum[eé]|lebenslauf|hoja de vida|c\\.?v\\.?|europass)';
 const DOCUMENT_TITLE = new RegExp(
   `^${TITLE_WORDS}(?:\\s*[:–—-]|\\s+(?:of|for|von|de)\\b|\\s|$)\\s*|(?:['’]s)?\\s+${TITLE_WORDS}$`,
   'iu',
 );
 const HONORIFIC = /^(?:(?:dr|dra|prof|mr|mrs|ms|miss|mx|herr|frau|mme|sr|sra|ing|dipl\.-\w+)\.? )+/i;
-const CREDENTIALS = /(?: (?:Ph\.?D\.?|MBA|CPA|PMP|RN|BSN|CFA|ACCA|[MB]\.?S[Cc]\.?))+$/;
+const CREDENTIALS = /(?: (?:Ph\.?D\.?|MBA|CPA|PMP|RN|BSN|CFA|ACCA|[MB]\.?S[Cc]\.?|M\.B\.A\.?))+$/;
+/** The same name again, in Chinese characters. */
+const IN_CHARACTERS = /(?<=[a-z]) ?\p{sc=Han}+$/iu;
 const PARTICLE =
   /^(?:de|del|della|der|den|di|da|das|do|dos|du|la|las|le|los|van|von|zu|ter|ten|bin|bint|al|el|y|e)$/i;
 const LABELLED =
-  /^(?:(?:full|candidate) name|name|nom(?: complet| et prenom)?|nombre(?: completo| y apellidos)?|nome(?: completo)?|vor- und nachname|姓名)\s*[:\t]/;
+  /^[•\s]*(?:name and surname |(?:(?:full|candidate|english) name|name|nom(?: complet| et prenom)?|nombre(?: completo| y apellidos)?|nome(?: completo)?|vor- und nachname|姓名)\s*[:\t])/;
 const GIVEN = /^(?:first name|given name|vorname|prenom)s?\s*[:\t]/;
 const FAMILY = /^(?:last name|surname|family name|nachname|name|nom|apellidos?|sobrenome)\s*[:\t]/;
 const NOT_A_NAME = anyOf(`
-  street road avenue strasse rue calle rua ltd inc llc gmbh email e-mail phone address linkedin github page confidential
+  street road avenue strasse rue calle rua ltd inc llc gmbh s\\.r\\.l pte pvt email e-mail phone mobile contact number name dear status passport nationality english hindi address linkedin github page confidential
   the and of for with at united_(?:states|kingdom) new_york san_francisco los_angeles`);
 
 interface Option {
@@ -40,17 +42,32 @@ function inNameCase(name: string): string {
   return recased.join(' ');
 }
 
+/** "Doe, Jane" is turned round, "TAM, Chun Wai" is kept in its order, and "Jane Doe, Analyst" loses its tail. */
+function withoutComma(text: string): string {
+  const [head = '', ...rest] = text.split(/ ?, ?/);
+  const given = rest
+    .filter((part) => /^\p{Lu}[\p{L} '’-]+$/u.test(part) && !CREDENTIALS.test(` ${part}`))
+    .join(' ');
+  if (head.includes(' ') || !given || JOB_WORDS.test(fold(given))) return head;
+  return given.includes(' ') ? `${head} ${given}` : `${given} ${head}`;
+}
+
 function asName(text: string): string | undefined {
   const [first = ''] = text
     .replace(DOCUMENT_TITLE, '')
+    .replace(/ @ .*/, '')
     .replace(/^(?:hello|hi),? i(?:['’]m| am) /i, '')
     .replace(/ ?[("“].*?[)"”]/g, '')
-    .split(/ [–—-] |: /);
-  const [head = '', tail] = first.split(/, ?/);
-  const turned = tail && !head.includes(' ') && /^\p{Lu}\p{Ll}+$/u.test(tail) ? `${tail} ${head}` : head;
-  const name = turned.replace(HONORIFIC, '').replace(CREDENTIALS, '').trim();
+    .split(/ [–—-] |(?: (?:date of birth\w*|mobile|e-?mail|phone|tel))?: /i);
+  const name = withoutComma(first.replace(HONORIFIC, '').replace(IN_CHARACTERS, ''))
+    .replace(CREDENTIALS, '')
+    .trim();
   const folded = fold(name);
-  if (!/^\p{L}[\p{L}\p{M}'’. -]{1,59}$/u.test(name) || name.split(' ').length > 6) return undefined;
+  if (
+    !/^\p{L}(?:[\p{L}\p{M}'’. -]|(?<= [ADS])\/(?=[LOP] )){1,59}$/iu.test(name) ||
+    name.split(' ').length > 6
+  )
+    return undefined;
   return headingKind(name) || NOT_A_NAME.test(folded) || SCHOOL_WORDS.test(folded) ? undefined : name;
 }
 
@@ -59,7 +76,10 @@ function labelledName(lines: SectionLine[]): string | undefined {
     const line = lines.find(
       ({ folded, section }) => ['none', 'profile'].includes(section) && label.test(folded),
     );
-    return line && asName(partsOf(line.text.replace(/^[^:\t]*[:\t]/, ''))[0] ?? '');
+    const value = line?.text.slice(label.exec(line.folded)?.[0].length).replace(/^[-:\s]+/, '') ?? '';
+    // A form may give each part of the name a cell of its own.
+    const [first = '', second = ''] = partsOf(value);
+    return (first.includes(' ') ? undefined : asName(`${first} ${second}`)) ?? asName(first);
   };
   const [given, family] = [valueOf(GIVEN), valueOf(FAMILY)];
   return given && family ? `${given} ${family}` : valueOf(LABELLED);
@@ -67,8 +87,9 @@ function labelledName(lines: SectionLine[]): string | undefined {
 
 function optionsIn(lines: SectionLine[]): Option[] {
   const options = lines.flatMap(({ text, size, sizes, section }, row) =>
-    text.split('\t').flatMap((cell, at) => {
-      const name = asName(partsOf(cell)[0] ?? '');
+    text.split('\t').flatMap((cell, at, cells) => {
+      const isLabel = cell.endsWith(':') || cells[at + 1]?.startsWith(':');
+      const name = isLabel ? undefined : asName(partsOf(cell)[0]?.replace(/ \S+@\S+$/, '') ?? '');
       return name ? { name, size: sizes?.[at] ?? size, row, section } : [];
     }),
   );
@@ -107,7 +128,8 @@ export function nameOf(lines: SectionLine[], email: string | null): string | nul
       Math.min(inMailbox, 2) * 2 +
       Math.max(0, 2 - row * 0.4) +
       (section === 'none' ? 1 : 0) -
-      (words.length === 1 && /^[\p{Script=Latin}.'-]+$/u.test(name) ? 3 : 0) -
+      (['experience', 'education', 'skills'].includes(section) && inMailbox === 0 ? 2 : 0) -
+      (words.length === 1 && /^[\p{Script=Latin}'-]+$/u.test(name) ? 3 : 0) -
       (hasSmallWords ? 2.5 : 0) -
       (JOB_WORDS.test(fold(name)) && inMailbox < 2 ? 6 : 0)
     );

@@ -11,7 +11,7 @@ export function anyOf(list: string): RegExp {
 export const JOB_WORDS = anyOf(`
   engineer developer programmer manager analyst designer consultant assistant specialist director officer
   coordinator administrator executive intern trainee teacher nurse accountant architect scientist technician
-  representative supervisor advis[eo]r associate researcher lecturer professor tutor instructor clerk driver
+  representative supervisor advis[eo]r associate(?!.?s?_degree) auditor researcher lecturer professor tutor instructor clerk driver
   operator receptionist founder president head lead senior junior recruiter editor writer animator chef cashier
   electrician pharmacist therapist lawyer paralegal marketing sales software fellow employee worker staff owner freelancer? postdoc\\w*
   \\w*(?:entwickler|ingenieur|leiter|berater|mitarbeiter|assistent|manager|techniker|lehrer|bearbeiter)(?:in)?

@@ -31,7 +31,9 @@ function headingOf({ text, size }: Line, open: Heading | undefined, usual: numbe
   const standsOut = inCapitals || size > usual * 1.15;
   const looksLikeOne =
     standsOut && !mark && open?.inCapitals === inCapitals && Math.abs(open.size - size) < 0.3;
-  const kind = headingKind(label) ?? (looksLikeOne ? hintedKind(label) : undefined);
+  // Missing the jobs costs the most, so their heading need not be set like the others.
+  const couldBeJobs = standsOut && !rest?.replace(/[-:\s]/g, '') && hintedKind(label) === 'experience';
+  const kind = headingKind(label) ?? (looksLikeOne || couldBeJobs ? hintedKind(label) : undefined);
   return (
     kind && {
       kind,
@@ -40,7 +42,7 @@ function headingOf({ text, size }: Line, open: Heading | undefined, usual: numbe
       inLowerCase: label === label.toLowerCase(),
       isBodySize,
       hasColon: mark === ':',
-      isInline: Boolean(rest?.trim()),
+      isInline: /[^-:\s]/.test(rest ?? ''),
     }
   );
 }
@@ -68,13 +70,19 @@ function isSubheading(heading: Heading, open: Heading | undefined): boolean {
   return heading.size < open.size - 0.5 || open.inCapitals || (heading.hasColon && !open.hasColon);
 }
 
+const PART_OF_A_JOB = /^(?:\w+ )?(?:achievements?|accomplishments)\b|^project\s*:/i;
+
 export function withSections(lines: Line[]): SectionLine[] {
   const usual = usualSize(lines);
   let open: Heading | undefined;
   return lines.map((line, at) => {
     if (line.opensColumn) open = undefined;
     const heading = headingOf(line, open, usual) ?? wrappedHeading(line, lines[at + 1], usual);
-    const opens = heading !== undefined && !isSubheading(heading, open);
+    // However it is set, a heading that comes again and again among the jobs belongs to each of them.
+    const recurs = (): boolean => lines.some((other) => other !== line && other.text === line.text);
+    const isJobPart =
+      open?.kind === 'experience' && heading?.kind === 'other' && (PART_OF_A_JOB.test(line.text) || recurs());
+    const opens = heading !== undefined && !isJobPart && !isSubheading(heading, open);
     const section = (opens ? heading : open)?.kind ?? 'none';
     // "Tools: …" among the details at the top labels only its own line.
     const isLabel = !open && heading?.hasColon && heading.isInline && !DATED.includes(heading.kind);
