@@ -18,6 +18,8 @@ export function sampleFacts(
     date: shiftDay(date, 225),
     yes_no: true,
   };
+  const sampleOf = ({ type, label }: TemplateField): FieldValue =>
+    type === 'number' && /^(?:months|weeks)\b/i.test(label) ? 3 : samples[type];
   const given = fields.filter(({ required }) => required || withOptional);
   return {
     candidateName: 'Alex Example',
@@ -36,6 +38,6 @@ export function sampleFacts(
     expiresAt: instantAt(shiftDay(date, 7), '17:00', timeZone).toISOString(),
     timeZone,
     date,
-    fieldValues: Object.fromEntries(given.map(({ key, type }) => [key, samples[type]])),
+    fieldValues: Object.fromEntries(given.map((field) => [field.key, sampleOf(field)])),
   };
 }

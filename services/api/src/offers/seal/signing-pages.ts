@@ -30,7 +30,11 @@ function drawStamp(sheet: Sheet, { box, signerName, drawing, certificate }: Seal
     const size = [18, 14, 11].find((each) => heightAt(each) < each * 2) ?? 8;
     sheet.write(signerName, { ...place, y: line - heightAt(size) - 3, size, italic: true, color: INK.title });
   }
-  const size = sheet.heightOf(signerName, { ...place, bold: true }) > 15 ? 5 : 10;
+  const room = box.height - line - 16;
+  const size =
+    [10, 8.5, 7.5, 6.5].find(
+      (each) => sheet.heightOf(signerName, { ...place, size: each, bold: true }) <= room,
+    ) ?? 5;
   const below = sheet.write(signerName, { ...place, y: line + 4, size, bold: true, color: INK.title });
   sheet.write(`Signed ${certificate.signedAt}`, { ...place, y: below, size: 8, color: INK.quiet });
 }
