@@ -75,7 +75,7 @@ export function expand(html: string, { valueOf, holds }: Expansion): string[] {
 }
 
 /** What the text refers to, in all of its clauses. */
-export function usesOf(html: string): { keys: Set<string>; rules: Set<string>; parts: string[] } {
+function usesOf(html: string): { keys: Set<string>; rules: Set<string>; parts: string[] } {
   const [keys, rules] = [new Set<string>(), new Set<string>()];
   const parts = expand(html, {
     valueOf: (key) => (keys.add(key), '…'),

@@ -20,7 +20,7 @@ const named = (source: string, pick: (phrases: Phrases) => string): RegExp =>
   words(`${source}|(?<=:\\s)(?:${inAnyLanguage(pick)})`);
 
 const DAYS = '(?:one|two|three|four|[1-4])\\+?(?:x|\\s?days?)';
-const WEEKLY = '(?:\\s?(?:/|a |per |each |of the )\\s?week| weekly)';
+const WEEKLY = '(?:\\s?(?:/|a |per |each |of the )\\s?weeks?| weekly)';
 const OFFICE = '(?:(?:in|at|from|into) (?:the |our )?(?:\\p{L}+ ){0,2}office|on(?: )?site|in person)';
 const HOME = '(?:from home|at home|remote(?:ly)?|wfh)';
 const ALL_WEEK = `(?:(?:five|5)\\s?days${WEEKLY}?|every day|full time|daily)`;
@@ -32,13 +32,13 @@ const WORKPLACE_KINDS: Record<Workplace, Kind> = {
       ({ workplace }) => workplace.remote,
     ),
     phrases: words(
-      '(?:fully|100%|entirely|completely) remote(?:ly)?|remote first|(?<=(?:work\\p{L}*|done|based) (?:\\p{L}+ )?)from anywhere|wherever you (?:like|live|are|choose)|(?:work(?:ing)?|done|performed|conducted) (?:remotely|from home)',
+      '(?:fully|100%|entirely|completely) remote(?:ly)?|remote first|remote (?:nature|work environment)|(?<=(?:work\\p{L}*|done|based) (?:\\p{L}+ )?)from anywhere|wherever you (?:like|live|are|choose)|(?:work(?:ing)?|done|performed|conducted) (?:remotely|from home)',
     ),
   },
   hybrid: {
     names: named('hybrid(?: remote)?', ({ workplace }) => workplace.hybrid),
     phrases: words(
-      `hybrid(?= (?:work\\p{L}*|schedule|model|arrangement|setup|policy|way|office|basis))|${DAYS}${WEEKLY}? (?:work(?:ing)? )?(?:${OFFICE}|${HOME})|(?:${OFFICE}|${HOME}) (?:up to |at least )?${DAYS}|split your (?:time|week) between home`,
+      `hybrid(?= (?:work\\p{L}*|schedule|model|arrangement|setup|policy|way|office|basis))|${DAYS}${WEEKLY}? (?:of |work(?:ing)? )?(?:${OFFICE}|${HOME})|(?:${OFFICE}|${HOME}) (?:up to |at least )?${DAYS}|${OFFICE} [1-8]\\d%|[1-8]\\d% (?:of the time )?${OFFICE}|split your (?:time|week) between home`,
     ),
   },
   on_site: {
@@ -67,7 +67,7 @@ const EMPLOYMENT_KINDS: Record<EmploymentType, Kind> = {
       ({ employment }) => employment.contract,
     ),
     phrases: words(
-      '(?:fixed term|[\\p{L}\\d]+\\+? (?:month|week)s?\\+?) contract|contract to hire|independent contractor',
+      '(?:fixed term|[\\p{L}\\d]+\\+? (?:month|week)s?\\+?)(?: \\p{L}+)? contract|contract to hire|independent contractor',
     ),
   },
 };
@@ -75,7 +75,7 @@ const EMPLOYMENT_KINDS: Record<EmploymentType, Kind> = {
 const JOB = '(?:role|position|job|post|opportunity|internship|vacancy|engagement)';
 const JOB_FOLLOWS = new RegExp(`^(?:[,/]?\\s?[\\w-]+){0,2}?\\s(?:${JOB}|basis)\\b(?!s)`, 'i');
 const JOB_PRECEDES = new RegExp(
-  `\\b(?:(?:${JOB}|work|this)\\s(?:is|(?:will|would) be)|you(?:['’]ll| will| must| need to) be|we are)\\s(?:an?\\s)?(?:[\\w-]+(?:,\\s|\\sand\\s|/|\\s)){0,2}$`,
+  `\\b(?:(?:${JOB}|work|this)\\s(?:is|(?:will|would|can) be)|you(?:['’]ll| will| must| need to) be|we are)\\s(?:an?\\s)?(?:[\\w-]+(?:,\\s|\\sand\\s|/|\\s)){0,2}$`,
   'i',
 );
 const TAG_BEFORE = /(?:^\W*|[[(,·|/:;&–—]\s*|\s-\s?|-\s)$/;
@@ -89,8 +89,9 @@ function isTag(mention: Mention): boolean {
   const isTagLine = lowerCaseWords.length < 3 || has(label, ABOUT_TERMS);
   const [lead, rest] = [before(mention), after(mention)];
   return (
-    (isTagLine && TAG_BEFORE.test(lead) && TAG_AFTER.test(rest)) ||
-    (lead.endsWith('(') && rest.startsWith(')'))
+    ((isTagLine && TAG_BEFORE.test(lead) && TAG_AFTER.test(rest)) ||
+      (lead.endsWith('(') && rest.startsWith(')'))) &&
+    !/interview|meeting|training/i.test(lead)
   );
 }
 
@@ -99,8 +100,10 @@ const TURNS_INTO = /\b(?:(?:grow|lead|transition|convert|move|turn)\w* (?:in)?to
 const ABOUT_OTHERS = words(
   'colleagues|customers|clients|partners|suppliers|vendors|users|stakeholders|patients|students|teams|interviews?|(?:possibility|potential|option) (?:of|for|to)|(?:about|policy on|policies on|of)(?= $)',
 );
+/** One of several examples in brackets. */
+const IN_A_LIST = /\p{Ll}\s\([^()]*,\s$/u;
 const OTHERS_FOLLOW =
-  /^[\s,/]*(?:(?:and|or)\s)?(?:(?:full|part).time\s|regular\s)?(?:staff|equivalent|experience|employment history|team members|employee\b(?!\swill)|(?!hours|is\b)\w+s\b)/i;
+  /^[\s,/]*(?:(?:and|or)\s)?(?:(?:full|part).time\s|regular\s)?(?:staff|resident|student|equivalent|experience|employment history|team members|employee\b(?!\swill)|(?!hours|is\b)\w+s\b)/i;
 
 function statements<Name extends string>(
   sentences: Sentence[],
@@ -111,13 +114,21 @@ function statements<Name extends string>(
     (mention) => isTag(mention) || JOB_PRECEDES.test(before(mention)) || JOB_FOLLOWS.test(after(mention)),
   );
   const asPhrase = (phrases ? mentions(sentences, phrases) : []).filter(
-    (mention) => !OTHERS_FOLLOW.test(after(mention)) && !has(before(mention), ABOUT_OTHERS),
+    (mention) =>
+      !OTHERS_FOLLOW.test(after(mention)) &&
+      !has(before(mention), ABOUT_OTHERS) &&
+      !IN_A_LIST.test(before(mention)),
   );
   return [
     ...asName.map((mention) => ({ ...mention, kind, isName: true })),
     ...asPhrase.map((mention) => ({ ...mention, kind, isName: false })),
   ].filter((mention) => !isDenied(mention) && !TURNS_INTO.test(before(mention)));
 }
+
+/** "Hybrid: two days on site" names the other kinds only to explain itself. */
+const isExplained = (mention: Mention): boolean =>
+  /^hybrid$/i.test(mention.quote) &&
+  !/(?:\bor|[/,•])\W*hybrid|hybrid\s*(?:or\b|[/,•])|\b(?:fully|or) remote/i.test(mention.sentence.text);
 
 /** What the text states and the request does not. A sentence that offers the wanted kind too agrees. */
 function contradicted<Name extends string>(
@@ -135,7 +146,7 @@ function contradicted<Name extends string>(
   return names
     .filter((name) => (wanted ? name !== wanted : !occurs(facts.notes, name)))
     .flatMap((name) => statements(sentences, name, kinds[name]))
-    .filter((statement) => !wanted || !offersWanted(statement, wanted));
+    .filter((statement) => !wanted || isExplained(statement) || !offersWanted(statement, wanted));
 }
 
 /** Working away for part of the year or by arrangement is a perk, which any job may have. */

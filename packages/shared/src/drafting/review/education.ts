@@ -21,7 +21,7 @@ const DEGREES: [EducationLevel, RegExp][] = [
   [
     'master',
     words(
-      `master'?s'?(?: degree)?|master (?:degree|of (?:science|arts|business|engineering|social|public))|mba|msw|${initials('m')}|(?:(?:post(?: )?)?graduate|advanced) degree|master(?:abschluss|diploma)|diplôme de master|(?:título de )?máster|mestrado`,
+      `master'?s'?(?: degree)?|master (?:degree|of (?:science|arts|business|engineering|social|public))|mba|msw|${initials('m')}|(?:(?:post(?: )?)?graduate|advanced)(?: level)? degree|(?<!under)graduate level(?=[^.]{0,50}degree)|master(?:abschluss|diploma)|diplôme de master|(?:título de )?máster|mestrado`,
     ),
   ],
   [

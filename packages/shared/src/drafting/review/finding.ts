@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Kinds in which the text disagrees with the request, or promises what it does not say. */
-export const FACT_KINDS = ['pay', 'years', 'education', 'place', 'employment', 'benefits'] as const;
+const FACT_KINDS = ['pay', 'years', 'education', 'place', 'employment', 'benefits'] as const;
 const ADVICE_KINDS = [
   'pay_history',
   'wording',
@@ -13,7 +13,6 @@ const ADVICE_KINDS = [
 
 /** Characters of one block's text, as `readBlocks` counts them. */
 const rangeSchema = z.object({ block: z.int(), start: z.int(), end: z.int() });
-export type TextRange = z.output<typeof rangeSchema>;
 
 export const findingSchema = z.object({
   kind: z.enum([...FACT_KINDS, ...ADVICE_KINDS]),

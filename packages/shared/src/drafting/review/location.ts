@@ -12,19 +12,21 @@ const NAME = new RegExp(
 );
 const LABEL = `\\b(?:${inAnyLanguage(({ labels }) => labels.location)}|locations|work ?site)(?:\\(s\\))?\\s*`;
 /** Between a label and its place may stand a workplace, as in "Location: Hybrid – Leeds". */
-const LABEL_BEFORE = new RegExp(`${LABEL}[:–—-]\\s*(?:(?:hybrid|remote|on-?site)\\W+)?$`, 'i');
+const LABEL_BEFORE = new RegExp(`${LABEL}[:–—-]\\s*(?:(?:hybrid|remote|on-?site)[\\s,/–—-]+)?$`, 'i');
 const LABEL_ABOVE = new RegExp(`^(?:\\w+ )?${LABEL}:?$`, 'i');
 const SITE =
   'offices?|headquarters|HQ|location|studio|campus|warehouse|site|store|shop|clinic|branch|hub|plant|depot|factory|facility|lab|hospital|school|restaurant|hotel|cent(?:re|er)';
 const IN = String.raw`\s(?:in|out of)\s(?:the\s)?(?:(?:heart|cent(?:re|er)) of\s|central\s|downtown\s|beautiful\s|midtown\s|sunny\s|historic\s)?$`;
 const SITS_IN = new RegExp(
-  String.raw`\b(?:based|located|on-?site|in.person|hybrid|remote|live|reside|(?:join|with) us|role|position|job|post|opportunity|opening|${SITE})(?:\sis)?${IN}|\b(?:relocate|commute) to\s$|\bbased (?:at|from)\s$`,
+  String.raw`\b(?:based|located|on-?site|in.person|hybrid|remote|live|reside|(?:join|with) us|(?:full|part).time|(?<!(?:key|vital|critical|crucial|pivotal|important|integral)\s)role|position|job|post|opportunity|opening|${SITE})(?:\sis)?${IN}|\b(?:relocate|commute) to\s$|\bbased (?:at|from)\s$`,
   'iu',
 );
 const WORKS_IN = new RegExp(String.raw`\b(?:work|team)${IN}`, 'iu');
 const AT_OUR =
-  /\b(?:Our|(?:in|at|from|of|into|to)\s(?:our|their)|(?:in|at|from|out of)\sthe)\s(?:\p{Ll}+\s)?$/u;
-const SITE_FOLLOWS = new RegExp(`^(?:,\\s\\w+)?\\s(?:${SITE})\\b`);
+  /\b(?:Our|(?:in|at|from|of|into|to)\s(?:our|their)|(?:in|at|from|out of)\s(?:the|\S+['’]s))\s(?:\p{Ll}+\s)?$/u;
+const SITE_FOLLOWS = new RegExp(`^(?:(?:,\\s|/)\\w+)?\\s(?:${SITE})\\b`);
+/** As in "Leeds (hybrid)" and "the role is Leeds based". */
+const MARK_FOLLOWS = /^\s(?:\((?:hybrid|on-?site)\)|based\b(?! on| in| at))/i;
 /** "Austin, TX" and "Porto, Portugal" are places whatever stands around them. */
 const REGION_FOLLOWS = new RegExp(
   `^,\\s?(?:${STATE_CODES.replaceAll(' ', '|')}|(?:The )?(?:New York|Washington|${REGIONS.join('|')}))(?![\\p{L}\\d/])`,
@@ -54,12 +56,18 @@ function telling(place: string): string[] {
   );
 }
 
+const JOB_TITLE = /(?:er|or|ist|yst|ant|ive|ian|Lead)$/;
+const isAcronym = (name: string): boolean =>
+  /^\p{Lu}{2,5}$/u.test(name) && !/^(?:NYC|SF)$/.test(name) && !isRegion(name);
+
 function isPlace(mention: Mention): boolean {
   const [lead, rest] = [before(mention), after(mention)];
   if (has(mention.quote, NOT_A_PLACE) || /['’]s$/.test(mention.quote) || isDenied(mention)) return false;
   if (REGION_FOLLOWS.test(rest) && /\p{Ll}/u.test(mention.quote) && !isRegion(mention.quote)) return true;
   if (isLabelled(mention)) return true;
+  if (isAcronym(mention.quote)) return false;
   return (
+    (MARK_FOLLOWS.test(rest) && /(?:^|,\s|\bis\s)$/.test(lead) && !JOB_TITLE.test(mention.quote)) ||
     SITS_IN.test(lead) ||
     (WORKS_IN.test(lead) && /^[.,!]/.test(rest)) ||
     (AT_OUR.test(lead) && SITE_FOLLOWS.test(rest)) ||
@@ -86,13 +94,7 @@ export function checkLocation({ sentences, facts, employer }: Subject): Finding[
   const cities = (location ?? '').split(/[,;/()]| - | or /).filter((part) => !isRegion(part));
   const wanted = cities.flatMap(telling);
   const initials = cities
-    .map(
-      (city) =>
-        city
-          .match(/\p{Lu}/gu)
-          ?.slice(0, 2)
-          .join('') ?? '',
-    )
+    .map((city) => city.replace(/[^A-Z]/g, '').slice(0, 2))
     .filter((each) => each.length > 1);
   const namesWanted = (text: string): boolean =>
     telling(text).some((word) => wanted.includes(word)) ||

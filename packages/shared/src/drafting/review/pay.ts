@@ -59,7 +59,7 @@ function isPay(money: Money, { facts, language }: Subject): boolean {
       toPay < Math.min(30, toOther) &&
       !/^\s(?:employees|people|staff|customers|users)/.test(after(money))
     );
-  if (toPay !== toOther) return toPay < toOther;
+  if (Math.min(toPay, toOther) < Infinity) return toPay < toOther;
   // With no word either way, a figure deep in a sentence, or "proposals of" one, is about something else.
   if (/\bof\s$/.test(before(money))) return false;
   if (period === 'hour' || (isRange && (period || before(money).length <= 60))) return true;

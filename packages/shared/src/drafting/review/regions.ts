@@ -21,8 +21,9 @@ const FOLDED = new Set(
 );
 
 export const isRegion = (name: string): boolean =>
+  FOLDED.has(fold(name).trim()) ||
   FOLDED.has(
     fold(name)
       .trim()
-      .replace(/^(?:the|(?:north|south|east|west)ern|central) /, ''),
+      .replace(/^(?:the|(?:north|south|east|west){1,2}(?:ern)?|central) /, ''),
   );

@@ -3,7 +3,7 @@ import { after, before, has, words, type Mention } from './mentions';
 import type { Sentence } from './sentences';
 
 const WISH =
-  'a (?:\\p{L}+ )?(?:plus|bonus|advantage)|an? (?:advantage|asset)|bonus points|(?:nice|good) to haves?|prefer(?:red|able|ence)?|desir(?:able|ed)|advantageous|beneficial|helpful|welcome|optional';
+  'a (?:\\p{L}+ )?(?:plus|bonus|advantage)|an? (?:advantage|asset)|bonus points|(?:nice|good) to haves?|prefer(?:red|able|ence)?|desir(?:able|ed)|advantageous|beneficial|helpful|welcome|optional|encouraged';
 const WISHES = words(WISH);
 const DEMANDS = words('required|requirements?|must|essential|minimum|mandatory');
 const OPENS_WISH = words(`(?:ideally|preferably)(?=,?(?: \\S+){0,4} $)|(?:${WISH})(?=[^,;()]*$)`);
@@ -31,7 +31,10 @@ function wishFollows(mention: Mention): boolean {
 export function isWish(mention: Mention): boolean {
   const { heading, text } = mention.sentence;
   if (isWishList(heading) && !has(text, DEMANDS)) return true;
-  return has(before(mention), OPENS_WISH) || wishFollows(mention);
+  const lead = before(mention)
+    .split(/must have|required/i)
+    .at(-1);
+  return has(lead, OPENS_WISH) || wishFollows(mention);
 }
 
 const OWNER = '(?:we|our \\w+|whose \\w+|company|firm|team|founders?)';

@@ -48,9 +48,12 @@ function isExperience(mention: Mention, years: number): boolean {
   const { text, heading, label, isItem } = mention.sentence;
   const [lead, rest] = [before(mention), after(mention)];
   if (OTHER_SPAN_AFTER.test(rest) || OTHER_SPAN_BEFORE.test(lead) || isAboutEmployer(mention)) return false;
-  if (/-year$/i.test(mention.quote) && !/^\s(?:\w+\s)?experience/i.test(rest)) return false;
+  if ((years > 1 ? /year$/i : /-year$/i).test(mention.quote) && !/^\W*(?:\w+\s){0,4}exp/i.test(rest))
+    return false;
   const opensLine = !/\p{L}/u.test(lead);
-  const couldBeAge = BOAST.test(lead) || (years > LONGEST_USUAL && !isItem && !has(heading, ASKS));
+  const couldBeAge =
+    (BOAST.test(lead) && !/^\W*experience/i.test(lead)) ||
+    (years > LONGEST_USUAL && !isItem && !has(heading, ASKS));
   if (couldBeAge && !has(lead, TO_THE_APPLICANT) && !/\byou\b/i.test(rest)) return false;
   return (
     has(text, ABOUT_EXPERIENCE) ||

@@ -27,11 +27,11 @@ const NAME = `(?:${MONTHS.join('|')})(?![a-z])\\.?`;
 const YEAR = '(?:19[5-9]\\d|20\\d\\d)';
 const MM = '(?:1[0-2]|0?[1-9])';
 const DD = '(?:3[01]|[12]\\d|0?[1-9])';
-const NTH = `${DD}(?:st|nd|rd|th|er|\\.)?`;
+const NTH = `${DD}(?: ?(?:st|nd|rd|th)|er|\\.)?`;
 const DATE = `(?:year )?(?:${[
   `(?:${NTH}[ -](?:de |of )?)?${NAME}(?: ${NTH},?)?[ ,/'’‘”"–-]{0,3}(?:del? |of )?${YEAR}`,
   `(?:${NTH}[ -])?${NAME}[ /-]?['’‘]? ?\\d\\d`,
-  `${DD}[./-]${DD}[./-]${YEAR}`,
+  `${DD}(?: ?[./] ?|-)${DD}(?: ?[./] ?|-)${YEAR}`,
   `${MM}(?: ?[./] ?|-)${YEAR}`,
   `${YEAR} ?年(?: ?${MM} ?月)?`,
   `${YEAR}(?:[./-]| / )${MM}(?:[./-]${DD})?(?![\\d/]|\\.\\d)`,
@@ -40,18 +40,18 @@ const DATE = `(?:year )?(?:${[
   YEAR,
 ].join('|')})(?!\\d)`;
 const NOW = `${either(`
-  present(?:e|ly)? current(?:ly)? now today (?:to_|till?_|until_|up_to_)?(?:date|now|present|today) still(?:_working)? till(?!_\\w) ongoing continu(?:ing|e|ed) in_progress en_curso em_andamento heute jetzt aktuell dato laufend gegenwart derzeit
+  present(?:e|s|ly)? current(?:ly)? now today (?:to_|till?_|until_|up_to_)?(?:date|now|present|today) still(?:_working)? till(?!_\\w) ongoing continu(?:ing|e|ed) in_progress en_curso em_andamento heute jetzt aktuell dato laufend gegenwart derzeit
   aujourd.?hui ce_jour actuel(?:lement)? en_cours maintenant (?:la_)?actualidad actual(?:mente)? hoy la_fecha ahora
   atual(?:mente|idade)? (?:o_)?momento hoje (?:os_)?dias_atuais 至?今 现在`)}(?![a-z])`;
 const DASH = '[-‐‑‒–—―−~→>]{1,3}';
-const UNTIL = `\\s*(?:${DASH}\\s*(?:bis |to |a )?|/ (?=[a-z])|(?:to|till?|until|through|thru|bis(?: zum)?|au?|al|ao|jusqu.(?:a|en|au)|hasta(?: el)?|ate(?: o)?) |至)\\s*`;
+const UNTIL = `(?:,(?= to ))?\\s*(?:to(?=\\d)|${DASH}\\s*(?:bis |to |a )?|/ (?=[a-z])|(?:to|till?|until|through|thru|bis(?: zum)?|au?|al|ao|jusqu.(?:a|en|au)|hasta(?: el)?|ate(?: o)?) |至)\\s*`;
 const SINCE = either('since seit ab depuis(?:_le)? desde a_partir_de');
 const START = '(?<![a-z\\d]|\\d[./])';
 
 // Some fonts lose the dash between two dates, so a space will do.
 const PERIOD = new RegExp(
   START +
-    `(?:(?:${SINCE} )?(?<from>${DATE})(?:${UNTIL}(?:(?<to>${DATE})|${NOW}|(?<short>\\d\\d)(?![\\d./%a-z]))|[ \\t](?:(?<next>${DATE})(?!${UNTIL}${DATE})|${NOW})| ?${DASH} ?(?=$|\\t|\\))| onwards?)` +
+    `(?:(?:${SINCE} )?(?<from>${DATE})(?:${UNTIL}(?:(?<to>${DATE})|${NOW}|(?<short>\\d\\d)(?![\\d./%a-z]))|[ \\t](?:(?<next>${DATE})(?!${UNTIL}${DATE})|${NOW})| ?${DASH} ?(?=$|\\t|\\))| onwards?| to$)` +
     `|(?<month>${NAME}|${MM})${UNTIL}(?<end>(?:${NAME} ?(?:de )?|${MM}[./])${YEAR})` +
     `|${SINCE} (?<since>${DATE}))`,
   'g',
@@ -69,7 +69,10 @@ const BREAKS = [
   [`${DATE}(?=$|\\t)`, `(?:${DASH}|to|bis) ?(?:${DATE}|${NOW})`],
 ].map(
   ([start, end]) =>
-    [new RegExp(`${START}${start}`), new RegExp(`(?<=^|\\t)${end}(?!${UNTIL}${DATE})`)] as const,
+    [
+      new RegExp(`${START}${start}`),
+      new RegExp(`(?<=^|\\t)${end}(?!${UNTIL}${DATE}| ?${DASH} ?(?:$|\\t))`),
+    ] as const,
 );
 
 export const monthOf = (date: Date): number => date.getUTCFullYear() * 12 + date.getUTCMonth();

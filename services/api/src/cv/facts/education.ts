@@ -80,14 +80,8 @@ export function educationLevel(lines: SectionLine[], now: number): EducationLeve
   const section = lines.filter((line) => line.section === 'education');
   let levels = levelsIn(section, true, now);
   // A subheading such as "Courses" can stand between two degrees.
-  if (levels.length > 0)
-    levels.push(
-      ...levelsIn(
-        lines.filter((line) => line.section === 'certificates'),
-        false,
-        now,
-      ),
-    );
+  const beside = lines.filter((line) => line.section === 'certificates');
+  if (levels.length > 0) levels.push(...levelsIn(beside, false, now));
   if (levels.length === 0) {
     const elsewhere = lines.filter(
       ({ section, folded }) =>

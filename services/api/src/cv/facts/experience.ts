@@ -8,7 +8,7 @@ const NOT_WORK = anyOf(`
   arbeitslos conge_(?:parental|maternite|sabbatique) excedencia desemplead[oa] licenca.maternidade born geboren valid\\w* batch`);
 
 const FIRM = anyOf('ltd limited inc llc llp plc gmbh bhd');
-const SAYS_WORK = anyOf('work(?:ed|ing)_(?:as|at|in|with|for) employed tenure');
+const SAYS_WORK = anyOf('work(?:ed|ing)_(?:as|at|in|with|for) employed employer tenure job_title');
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const YEARS = either("years?['’]? yrs? jahren? ans annees anos");
@@ -70,11 +70,14 @@ export function yearsOfExperience(lines: SectionLine[], now: number): number {
   const isUnderHeading = (line: SectionLine): boolean =>
     line.section === 'experience' && !(degreeIn(line, false) && !JOB_WORDS.test(line.folded));
   const couldBeJob = ({ section, folded }: SectionLine, at: number): boolean =>
-    (['none', 'profile', 'skills'].includes(section) || SAYS_WORK.test(folded)) && !isStudy(lines, at);
+    (['none', 'profile', 'skills'].includes(section) ||
+      SAYS_WORK.test(folded) ||
+      (section === 'other' && FIRM.test(folded))) &&
+    !isStudy(lines, at);
   const hasHeading = jobPeriods(lines, isUnderHeading).length > 0;
   // Beside a section of jobs, a period elsewhere must name a job itself.
   const namesJob = ({ folded }: SectionLine): boolean =>
-    (JOB_WORDS.test(folded) || FIRM.test(folded)) && !/member/.test(folded);
+    (JOB_WORDS.test(folded) || FIRM.test(folded) || SAYS_WORK.test(folded)) && !/member|volunt/.test(folded);
   const periods = jobPeriods(
     lines,
     (line, at) => isUnderHeading(line) || (couldBeJob(line, at) && (!hasHeading || namesJob(line))),

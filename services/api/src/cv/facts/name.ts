@@ -11,7 +11,8 @@ const DOCUMENT_TITLE = new RegExp(
   'iu',
 );
 const HONORIFIC = /^(?:(?:dr|dra|prof|mr|mrs|ms|miss|mx|herr|frau|mme|sr|sra|ing|dipl\.-\w+)\.? )+/i;
-const CREDENTIALS = /(?: (?:Ph\.?D\.?|MBA|CPA|PMP|RN|BSN|CFA|ACCA|[MB]\.?S[Cc]\.?|M\.B\.A\.?))+$/;
+const CREDENTIALS =
+  /(?: (?:Ph\.?D\.?|MBA|CPA|PMP|RN|BSN|CFA|F?ACCA|ACA|CIMA|FRM|[MB]\.?S[Cc]\.?|M\.B\.A\.?))+$/;
 /** The same name again, in Chinese characters. */
 const IN_CHARACTERS = /(?<=[a-z]) ?\p{sc=Han}+$/iu;
 const PARTICLE =
@@ -21,7 +22,7 @@ const LABELLED =
 const GIVEN = /^(?:first name|given name|vorname|prenom)s?\s*[:\t]/;
 const FAMILY = /^(?:last name|surname|family name|nachname|name|nom|apellidos?|sobrenome)\s*[:\t]/;
 const NOT_A_NAME = anyOf(`
-  street road avenue strasse rue calle rua ltd inc llc gmbh s\\.r\\.l pte pvt email e-mail phone mobile contact number name dear status passport nationality english hindi address linkedin github page confidential
+  street road avenue strasse rue calle rua ltd inc llc gmbh s\\.r\\.l pte pvt email e-mail phone mobile contact number name vitae dear status passport nationality english hindi address linkedin github page confidential
   the and of for with at united_(?:states|kingdom) new_york san_francisco los_angeles`);
 
 interface Option {

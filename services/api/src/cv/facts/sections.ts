@@ -70,11 +70,12 @@ function isSubheading(heading: Heading, open: Heading | undefined): boolean {
   return heading.size < open.size - 0.5 || open.inCapitals || (heading.hasColon && !open.hasColon);
 }
 
-const PART_OF_A_JOB = /^(?:\w+ )?(?:achievements?|accomplishments)\b|^project\s*:/i;
+const PART_OF_A_JOB = /^(?:\w+ )?(?:achievements?|accomplishments)\b(?!.*activit)|^projects?(?: \w+)?\s*:/i;
 
 export function withSections(lines: Line[]): SectionLine[] {
   const usual = usualSize(lines);
   let open: Heading | undefined;
+  let openedAt = -1;
   return lines.map((line, at) => {
     if (line.opensColumn) open = undefined;
     const heading = headingOf(line, open, usual) ?? wrappedHeading(line, lines[at + 1], usual);
@@ -82,11 +83,14 @@ export function withSections(lines: Line[]): SectionLine[] {
     const recurs = (): boolean => lines.some((other) => other !== line && other.text === line.text);
     const isJobPart =
       open?.kind === 'experience' && heading?.kind === 'other' && (PART_OF_A_JOB.test(line.text) || recurs());
-    const opens = heading !== undefined && !isJobPart && !isSubheading(heading, open);
+    // "Leadership" above "Experience" is one heading on two lines.
+    const isSecondLine =
+      open?.kind === 'other' && openedAt === at - 1 && /^experiences?(?:\t|$)/i.test(line.text);
+    const opens = heading !== undefined && !isJobPart && !isSecondLine && !isSubheading(heading, open);
     const section = (opens ? heading : open)?.kind ?? 'none';
     // "Tools: …" among the details at the top labels only its own line.
     const isLabel = !open && heading?.hasColon && heading.isInline && !DATED.includes(heading.kind);
-    if (opens && !isLabel) open = heading;
+    if (opens && !isLabel) [open, openedAt] = [heading, at];
     return {
       ...line,
       section,

@@ -9,7 +9,7 @@ import { linesOfPart, styleSizes } from './word-xml';
 const TEXT_PARTS = /^word\/(?:_rels\/)?(?:document|header|footer|styles)\d*\.xml(?:\.rels)?$/;
 
 /** Word wraps a file that has a password in its older container. */
-export function isLockedDocx(file: Buffer): boolean {
+function isLockedDocx(file: Buffer): boolean {
   return (
     file.subarray(0, 4).toString('hex') === 'd0cf11e0' && file.includes('EncryptedPackage', 0, 'utf16le')
   );
