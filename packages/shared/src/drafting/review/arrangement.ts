@@ -86,7 +86,8 @@ const ABOUT_TERMS = words(`${JOB}|location|workplace|work|type|setting|employmen
 function isTag(mention: Mention): boolean {
   const { text, label } = mention.sentence;
   const lowerCaseWords = text.replace(mention.quote, '').match(/(?<![\p{L}-])\p{Ll}{3,}/gu) ?? [];
-  const isTagLine = lowerCaseWords.length < 3 || has(label, ABOUT_TERMS);
+  const isTagLine =
+    lowerCaseWords.length < 3 || (has(label, ABOUT_TERMS) && mention.index < label.length + 60);
   const [lead, rest] = [before(mention), after(mention)];
   return (
     ((isTagLine && TAG_BEFORE.test(lead) && TAG_AFTER.test(rest)) ||
@@ -100,10 +101,17 @@ const TURNS_INTO = /\b(?:(?:grow|lead|transition|convert|move|turn)\w* (?:in)?to
 const ABOUT_OTHERS = words(
   'colleagues|customers|clients|partners|suppliers|vendors|users|stakeholders|patients|students|teams|interviews?|(?:possibility|potential|option) (?:of|for|to)|(?:about|policy on|policies on|of)(?= $)',
 );
+/** What is allowed or asked for now and then is not what the job is. */
+const HEDGED = words(
+  '(?:when|as|if|where) (?:necessary|needed|required)|flexibility to|authori[sz]ed|eligible to work|from time to time',
+);
 /** One of several examples in brackets. */
 const IN_A_LIST = /\p{Ll}\s\([^()]*,\s$/u;
 const OTHERS_FOLLOW =
   /^[\s,/]*(?:(?:and|or)\s)?(?:(?:full|part).time\s|regular\s)?(?:staff|resident|student|equivalent|experience|employment history|team members|employee\b(?!\swill)|(?!hours|is\b)\w+s\b)/i;
+
+const isHedged = (mention: Mention): boolean =>
+  has(before(mention), HEDGED) || after(mention).search(HEDGED) === 1;
 
 function statements<Name extends string>(
   sentences: Sentence[],
@@ -122,7 +130,7 @@ function statements<Name extends string>(
   return [
     ...asName.map((mention) => ({ ...mention, kind, isName: true })),
     ...asPhrase.map((mention) => ({ ...mention, kind, isName: false })),
-  ].filter((mention) => !isDenied(mention) && !TURNS_INTO.test(before(mention)));
+  ].filter((mention) => !isDenied(mention) && !TURNS_INTO.test(before(mention)) && !isHedged(mention));
 }
 
 /** "Hybrid: two days on site" names the other kinds only to explain itself. */

@@ -40,6 +40,7 @@ const DEGREES: [EducationLevel, RegExp][] = [
 const NOT_THE_APPLICANTS =
   /^\.?\s(?:\w+\s)?(?:students?|interns?|candidates?|programmes?|programs?|teachers?|pupils?|researchers|scientists|thes[ie]s|will|campus)\b/i;
 const STILL_STUDYING = /\b(?:pursuing|working towards?|enrolled|studying|tuition)\b[^.;]*$/i;
+const OR_CERTIFICATE = /(?:certifi|licen[cs]|experience)\w*,? or (?:an? )?$/i;
 const OR_EXPERIENCE =
   /\bor\s(?:\S+\s){0,6}?experience|\bor (?:the )?equivalent (?:comb|work|prac|prof)|\bin lieu\b/i;
 
@@ -76,7 +77,12 @@ export function checkEducation({ sentences, facts, language }: Subject): Finding
   if (wanted === 'none') {
     const noted = degreesAsked(asRequirements(facts.notes)).map(({ level }) => level);
     return asked
-      .filter((degree) => ![...noted, 'none'].includes(degree.level) && !OR_EXPERIENCE.test(after(degree)))
+      .filter(
+        (degree) =>
+          ![...noted, 'none'].includes(degree.level) &&
+          !OR_EXPERIENCE.test(after(degree)) &&
+          !OR_CERTIFICATE.test(before(degree)),
+      )
       .map((degree) => flag('education', degree, 'The request asks for no degree or diploma.', REMOVE));
   }
   const named = sentences.flatMap(degreesIn);

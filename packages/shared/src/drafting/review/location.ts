@@ -16,7 +16,7 @@ const LABEL_BEFORE = new RegExp(`${LABEL}[:–—-]\\s*(?:(?:hybrid|remote|on-?s
 const LABEL_ABOVE = new RegExp(`^(?:\\w+ )?${LABEL}:?$`, 'i');
 const SITE =
   'offices?|headquarters|HQ|location|studio|campus|warehouse|site|store|shop|clinic|branch|hub|plant|depot|factory|facility|lab|hospital|school|restaurant|hotel|cent(?:re|er)';
-const IN = String.raw`\s(?:in|out of)\s(?:the\s)?(?:(?:heart|cent(?:re|er)) of\s|central\s|downtown\s|beautiful\s|midtown\s|sunny\s|historic\s)?$`;
+const IN = String.raw`\s(?:in(?: or near)?|out of)\s(?:the\s)?(?:(?:heart|cent(?:re|er)) of\s|central\s|downtown\s|beautiful\s|midtown\s|sunny\s|historic\s)?$`;
 const SITS_IN = new RegExp(
   String.raw`\b(?:based|located|on-?site|in.person|hybrid|remote|live|reside|(?:join|with) us|(?:full|part).time|(?<!(?:key|vital|critical|crucial|pivotal|important|integral)\s)role|position|job|post|opportunity|opening|${SITE})(?:\sis)?${IN}|\b(?:relocate|commute) to\s$|\bbased (?:at|from)\s$`,
   'iu',
@@ -24,7 +24,7 @@ const SITS_IN = new RegExp(
 const WORKS_IN = new RegExp(String.raw`\b(?:work|team)${IN}`, 'iu');
 const AT_OUR =
   /\b(?:Our|(?:in|at|from|of|into|to)\s(?:our|their)|(?:in|at|from|out of)\s(?:the|\S+['’]s))\s(?:\p{Ll}+\s)?$/u;
-const SITE_FOLLOWS = new RegExp(`^(?:(?:,\\s|/)\\w+)?\\s(?:${SITE})\\b`);
+const SITE_FOLLOWS = new RegExp(`^(?:(?:,\\s|/|\\sof\\s)\\w+)?\\s(?:${SITE})\\b`);
 /** As in "Leeds (hybrid)" and "the role is Leeds based". */
 const MARK_FOLLOWS = /^\s(?:\((?:hybrid|on-?site)\)|based\b(?! on| in| at))/i;
 /** "Austin, TX" and "Porto, Portugal" are places whatever stands around them. */
@@ -71,7 +71,7 @@ function isPlace(mention: Mention): boolean {
     SITS_IN.test(lead) ||
     (WORKS_IN.test(lead) && /^[.,!]/.test(rest)) ||
     (AT_OUR.test(lead) && SITE_FOLLOWS.test(rest)) ||
-    /\boffice \($/.test(lead)
+    (/\boffice \($/.test(lead) && rest.startsWith(')'))
   );
 }
 

@@ -39,6 +39,12 @@ function isPay(money: Money, { facts, language }: Subject): boolean {
   const [amount = 0, high = 0] = amounts;
   if (/^\s?(?:m|mn|b|bn|million|billion|%)(?!\p{L})/iu.test(after(money)) || /^401\s?k/i.test(money.quote))
     return false;
+  // A request has no pay by the day or the week to hold these against.
+  if (
+    /^\s?(?:\/|a|per|each|every(?: single)?)\s?(?:day|week)\b/i.test(after(money)) &&
+    !has(before(money), PAY_WORDS)
+  )
+    return false;
   const isRange = high > amount && high < amount * 4;
   // A few hundred for the year is a perk: too much for an hour, and too little for a month.
   if (
@@ -96,12 +102,15 @@ function liesWithin({ amounts, period }: Money, { facts }: Subject): boolean {
 /** Beside the right range, or in a table of levels, figures need only lie within it. */
 function disagreeing(stated: Money[], subject: Subject): Money[] {
   const currency = subject.facts.currency ?? subject.employer.currency;
-  const isLoose =
-    stated.some((money) => agrees(money, subject)) ||
-    new Set(stated.map(({ amounts }) => `${amounts}`)).size > 1;
-  return stated.filter(
-    (money) =>
-      !couldBeIn(money, currency) || !(agrees(money, subject) || (isLoose && liesWithin(money, subject))),
+  const isRight = (money: Money): boolean => couldBeIn(money, currency) && agrees(money, subject);
+  const isLoose = stated.some(isRight) || new Set(stated.map(({ amounts }) => `${amounts}`)).size > 1;
+  // One line may give the range of each country, in its own currency.
+  const isAbroad = (money: Money): boolean =>
+    stated.some((other) => other.sentence === money.sentence && isRight(other));
+  return stated.filter((money) =>
+    couldBeIn(money, currency)
+      ? !isRight(money) && !(isLoose && liesWithin(money, subject))
+      : !isAbroad(money),
   );
 }
 

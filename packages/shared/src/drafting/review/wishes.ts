@@ -25,7 +25,9 @@ function wishFollows(mention: Mention): boolean {
   if (at < 0) return false;
   const parts = clause.slice(0, at).split(',');
   const last = parts.at(-1) ?? '';
-  return parts.length === 1 || /^\s*(?:strongly |highly )?$|\b(?:or|and|etc)\b/i.test(last);
+  return (
+    parts.length === 1 || /^\s*(?:is |are |would be )?(?:strongly |highly )?$|\b(?:or|and|etc)\b/i.test(last)
+  );
 }
 
 export function isWish(mention: Mention): boolean {

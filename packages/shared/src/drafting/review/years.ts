@@ -21,7 +21,7 @@ const ASKS = words(
   'bring|require\\p{L}*|qualifications?|about you|looking for|need|profile?|who you are|you have|experience|skills|must haves?',
 );
 const TO_THE_APPLICANT = words(
-  'you|your|candidates?|applicants?|seek\\p{L}*|looking for|requir\\p{L}+|must|minimum|at least',
+  'you|your|candidates?|applicants?|seek\\p{L}*|look(?:ing|s) for|requir\\p{L}+|must|minimum|at least',
 );
 const NO_EXPERIENCE = words('no (?:prior |previous )?experience (?:is )?(?:needed|required|necessary)');
 
@@ -29,13 +29,13 @@ const NO_EXPERIENCE = words('no (?:prior |previous )?experience (?:is )?(?:neede
 const OTHER_SPAN_AFTER =
   /^[\s-](?:(?:ago|old|of age|or older)\b|(?:of )?(?:service|employment|history|operation|in business|running)\b(?!(?: \w+)? experience|,? (?:intel|dev|ana|admin|a\b|\w+ \w+s\b))|in a row|contract|fixed|term|plan|roadmap|programme|program\b|vesting|(?:\w+ )?(?:degree|college|university|bachelor))|^[^.]{0,30}\bwe\b/i;
 const OTHER_SPAN_BEFORE =
-  /\b(?:after|every|within|next|past|last|first|aged?|in|up to|maximum(?: of)?|duration:?)\s(?:the\s)?$/i;
+  /\b(?:after|every|within|next|past|last|first|aged?|in|up to|maximum(?: of)?|duration:?)\s(?:the\s|~)?$/i;
 /** How a company tells its age. */
 const BOAST =
   /(?:^\W*with|\bfor|\bour)\s(?:(?:well )?over |more than |nearly |almost )?$|, with (?:over|more than) $/i;
 /** Years that stand in for a degree, or for other years. */
 const ALTERNATIVE =
-  /(?:degree|diploma|bachelor|years)\b.*\bor,?\s(?:(?:an?|at|least|minimum|of|equivalent)\s){0,4}$|\bin lieu\b|\bsubstitut|\bwithout a degree/i;
+  /(?:degree|diploma|bachelor|years)\b.*\bor,?\s(?:(?:an?|at|least|minimum|of|equivalent)\s){0,4}$|years\b.*\bor\b.*(?:degree|diploma|ged|master|ph\.?d)|\balternatively|\bin lieu\b|\bsubstitut|\bwithout a degree/i;
 const LONGEST_USUAL = 15;
 
 interface Years extends Mention {

@@ -75,7 +75,7 @@ export function degreeIn(
   const words = folded.replace(LOOKALIKES, ' ');
   // "Boston, MA" is a place, and "MS Office" a product.
   const cased = text.replace(
-    /(?<=\p{L}, ?)(?:M[AS]|B[AE])\b(?! (?:in|of|\(Hons|\p{Lu}\p{Ll}))|\bMS[ -](?:Office|Excel|Word|Project|Access|SQL)|(?<=[/–-] ?)(?:BA|MS|MA)(?=$|\t|,|\))/gu,
+    /(?<=\p{L}, ?)(?:M[AS]|B[AE])\b(?! (?:in|of|\(Hons|\p{Lu}\p{Ll}))|\bM\.?S\.?[ -]?(?:Office|OFFICE|Excel|EXCEL|Word|WORD|Project|Access|SQL|DOS|Dos|Windows|\.Net)|(?<=[/–-] ?)(?:BA|MS|MA)(?=$|\t|,|\))/gu,
     '',
   );
   const level = DEGREES.find(

@@ -51,7 +51,8 @@ function jobPeriods(lines: SectionLine[], isWork: (line: SectionLine, at: number
     const isProse =
       /^[•*-]/.test(text) &&
       /\b(?:from|between|since|in|for|the) (?:19|20)\d\d/.test(text) &&
-      text.length > 60;
+      text.length > 60 &&
+      !SAYS_WORK.test(text.slice(0, 30));
     return periods.length > 0 && !isProse && !isBreak && isWork(line, at) ? periods : [];
   });
 }

@@ -80,6 +80,7 @@ const EXCEPTIONS: [SectionKind, RegExp][] = [
     'profile',
     /^(?:career|professional|executive)(?:summary|profile|objective|overview)$|^summaryofqualifications?$/,
   ],
+  ['experience', /^(?!volunt|leader|communit|project|academic)\w{0,14}experiences?&projects$/],
   ['skills', /^(?:key|core)qualifications$/],
   ['experience', /^(?:relevant|key)?(?:trainings?|internships?|skills)&(?:work)?experiences?$/],
 ];

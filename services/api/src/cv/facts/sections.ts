@@ -11,6 +11,9 @@ export interface SectionLine extends Line {
 
 const DATED: SectionKind[] = ['experience', 'education'];
 
+const AFTER_JOBS =
+  /^(?:[A-Z][\w-]*[ /&]+){0,3}(?:Activities|ACTIVITIES)$|^(?:Education|EDUCATION)\w* [A-Z]\w+$/;
+
 interface Heading {
   kind: SectionKind;
   size: number;
@@ -33,7 +36,11 @@ function headingOf({ text, size }: Line, open: Heading | undefined, usual: numbe
     standsOut && !mark && open?.inCapitals === inCapitals && Math.abs(open.size - size) < 0.3;
   // Missing the jobs costs the most, so their heading need not be set like the others.
   const couldBeJobs = standsOut && !rest?.replace(/[-:\s]/g, '') && hintedKind(label) === 'experience';
-  const kind = headingKind(label) ?? (looksLikeOne || couldBeJobs ? hintedKind(label) : undefined);
+  // Nor need the heading that ends them, or school and clubs would count as work.
+  const endsJobs =
+    open?.kind === 'experience' && !rest && Math.abs(open.size - size) < 0.3 && AFTER_JOBS.test(label);
+  const kind =
+    headingKind(label) ?? (looksLikeOne || couldBeJobs || endsJobs ? hintedKind(label) : undefined);
   return (
     kind && {
       kind,
