@@ -13,6 +13,9 @@ test.each([
   [' € 66k ', 'en-GB', 66000],
   ['62.5K', 'en-GB', 62500],
   ['70000 EUR', 'fr-FR', 70000],
+  ['85.000,- €', 'de-DE', 85000],
+  ['85 000 kr', 'sv-SE', 85000],
+  ['Rs. 12,50,000', 'en-IN', 1250000],
   ['22,5', 'en-US', 22.5],
 ])('reads %s in %s as %d', (typed, locale, amount) => {
   expect(readAmount(typed, locale)).toEqual({ amount });

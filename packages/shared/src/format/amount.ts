@@ -12,7 +12,10 @@ export function readAmount(typed: string, locale: string): AmountReading {
   const bare = typed
     .normalize('NFKC')
     .trim()
-    .replace(/^(?:[a-z]{0,2}\p{Sc}|[a-z]{3})\s*|\s*(?:\p{Sc}|[a-z]{3})$/giu, '');
+    .replace(
+      /^(?:[a-z]{0,2}\p{Sc}|[a-z]{3}|(?:rs|kr)\.?)\s*|(?:[.,]-)?\s*(?:\p{Sc}|[a-z]{3}|kr\.?|zł|kč)?$/giu,
+      '',
+    );
   const parts = /^(\d+|[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d{1,2}))?\s*(k)?$/i.exec(bare);
   if (!parts) return NOT_AN_AMOUNT;
 
