@@ -95,7 +95,7 @@ export function checkEducation({ sentences, facts, language }: Subject): Finding
     return !(isSecondWay && agreeing.some((degree) => !degree.isWish));
   };
   // With nothing required, even the wish falls short.
-  const tooLow = named.filter(() => named.every(({ level }) => rank(level) < rank(wanted))).slice(0, 1);
+  const tooLow = named.every(({ level }) => rank(level) < rank(wanted)) ? named.slice(0, 1) : [];
   const name = PHRASES[language].education[wanted].replace(/^(?:A|Un|Een) /, '');
   const message = `The request asks for: ${EDUCATION_LABELS[wanted].toLowerCase()}.`;
   return (asked.length > 0 ? asked : tooLow)

@@ -15,6 +15,9 @@ export function words(source: string): RegExp {
 export const has = (text: string | null | undefined, pattern: RegExp): boolean =>
   (text ?? '').search(pattern) >= 0;
 
+/** Each mention is weighed against its whole sentence, so an endless one must not have endless mentions. */
+const MOST_IN_A_SENTENCE = 60;
+
 export function mentions(
   sentences: Sentence[],
   pattern: RegExp,
@@ -23,7 +26,7 @@ export function mentions(
   // `matchAll` would copy the pattern for every sentence, which costs more than the search.
   for (const sentence of sentences) {
     if (!has(sentence.text, pattern)) continue;
-    for (const match of sentence.text.matchAll(pattern))
+    for (const match of [...sentence.text.matchAll(pattern)].slice(0, MOST_IN_A_SENTENCE))
       found.push({ sentence, index: match.index, quote: match[0], groups: match.slice(1) });
   }
   return found;

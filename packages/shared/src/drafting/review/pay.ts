@@ -105,12 +105,11 @@ function disagreeing(stated: Money[], subject: Subject): Money[] {
   const isRight = (money: Money): boolean => couldBeIn(money, currency) && agrees(money, subject);
   const isLoose = stated.some(isRight) || new Set(stated.map(({ amounts }) => `${amounts}`)).size > 1;
   // One line may give the range of each country, in its own currency.
-  const isAbroad = (money: Money): boolean =>
-    stated.some((other) => other.sentence === money.sentence && isRight(other));
+  const withRightPay = new Set(stated.filter(isRight).map(({ sentence }) => sentence));
   return stated.filter((money) =>
     couldBeIn(money, currency)
       ? !isRight(money) && !(isLoose && liesWithin(money, subject))
-      : !isAbroad(money),
+      : !withRightPay.has(money.sentence),
   );
 }
 
