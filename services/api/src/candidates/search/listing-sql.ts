@@ -33,7 +33,12 @@ export const inScope = (alias: string, { requisitionIds }: Search): Sql => among
 
 /** For the list itself, which the planner may read by requisition. One id lets it read that index in order. */
 function scopeOfList({ requisitionIds: ids }: Search): Condition {
-  return ids && (ids.length === 1 ? sql`a."requisitionId" = ${ids[0]}::uuid` : sql`a."requisitionId" = ANY(${ids}::uuid[])`);
+  return (
+    ids &&
+    (ids.length === 1
+      ? sql`a."requisitionId" = ${ids[0]}::uuid`
+      : sql`a."requisitionId" = ANY(${ids}::uuid[])`)
+  );
 }
 
 export function inStage(alias: string, { stageId }: Search): Sql {
@@ -86,7 +91,8 @@ function byApplication(search: Search): Listing {
   const { sort, requisitionIds } = search;
   const onePerCandidate = requisitionIds?.length === 1;
   const keyOf = sort === 'score' ? scoreOf : appliedAt;
-  const counts = (alias: string): Sql => all([(sort === 'date' || onePerCandidate) && inStage(alias, search)]);
+  const counts = (alias: string): Sql =>
+    all([(sort === 'date' || onePerCandidate) && inStage(alias, search)]);
 
   const bestOwn = sql`(SELECT max(b.score) FROM "Application" b WHERE b."candidateId" = c.id AND ${inScope('b', search)})`;
   const score = !requisitionIds
@@ -95,7 +101,11 @@ function byApplication(search: Search): Listing {
       ? scoreOf('a')
       : bestOwn;
   return {
-    from: sql`"Application" a, LATERAL (SELECT * FROM "Candidate" WHERE id = a."candidateId" OFFSET 0) c`,
+    // Where few candidates pass a filter on their details, it is quicker to start from those.
+    from:
+      search.minYears || search.education || search.source
+        ? sql`"Application" a JOIN "Candidate" c ON c.id = a."candidateId"`
+        : sql`"Application" a, LATERAL (SELECT * FROM "Candidate" WHERE id = a."candidateId" OFFSET 0) c`,
     key: keyOf('a'),
     id: sql`a."candidateId"`,
     conditions: [
@@ -104,7 +114,7 @@ function byApplication(search: Search): Listing {
       scoreCondition(score, search),
       !onePerCandidate && sort === 'score' && hasApplicationInStage(search),
       !onePerCandidate &&
-        sql`NOT EXISTS (SELECT FROM "Application" o WHERE o."candidateId" = a."candidateId" 
+        sql`NOT EXISTS (SELECT FROM "Application" o WHERE o."candidateId" = c.id 
           AND ${inScope('o', search)} AND ${counts('o')}
           AND (${keyOf('o')}, o."requisitionId") > (${keyOf('a')}, a."requisitionId") OFFSET 0)`,
     ],

@@ -91,11 +91,11 @@ export class SearchService {
 
   /** The tally counts erased candidates too, for the analytics. They are taken off it here. */
   private async newApplicants(db: Db, caller: Caller): Promise<number> {
-    const isNew = Prisma.sql`a."stageId" = (SELECT id FROM first) ${
-      can(caller, 'recruit')
-        ? Prisma.empty
-        : Prisma.sql`AND a."requisitionId" IN (SELECT id FROM "Requisition" r WHERE ${ownRequisitionsSql(caller)})`
-    }`;
+    // IS TRUE keeps a manager's requisitions from becoming a join, so they are a hashed filter.
+    const isOwn = can(caller, 'recruit')
+      ? Prisma.empty
+      : Prisma.sql`AND (a."requisitionId" IN (SELECT id FROM "Requisition" r WHERE ${ownRequisitionsSql(caller)})) IS TRUE`;
+    const isNew = Prisma.sql`a."stageId" = (SELECT id FROM first) ${isOwn}`;
     const [row] = await db.prepared<{ count: number }>`
       WITH first AS (SELECT id FROM "Stage" WHERE "companyId" = ${COMPANY} ORDER BY "order" LIMIT 1)
       SELECT ((SELECT coalesce(sum(count), 0) FROM "StageTally" a WHERE ${isNew}) - (

@@ -122,7 +122,15 @@ test(
         { arbitrary: fc.constantFrom(...values), weight: 1 },
       );
     const searches = fc.record({
-      q: fc.constantFrom(undefined, COMMON_WORDS[15], wordAt(300), wordAt(700), wordAt(9000), 'kaka', 'veteran'),
+      q: fc.constantFrom(
+        undefined,
+        COMMON_WORDS[15],
+        wordAt(300),
+        wordAt(700),
+        wordAt(9000),
+        'kaka',
+        'veteran',
+      ),
       skills: maybe(...SKILLS.slice(0, 3)),
       minYears: maybe(3, 10),
       education: maybe(...EDUCATION_LEVELS),
