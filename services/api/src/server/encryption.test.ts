@@ -16,7 +16,7 @@ import { startProxy } from '../../testing/proxy.js';
 import { newDatabase, startServer, until } from '../../testing/server.js';
 import { imapOptions } from '../correspondence/mailbox.service';
 import { Outbox } from '../mail/outbox';
-import { smtpOptions } from '../mail/courier';
+import { smtpOptions } from '../mail/smtp';
 import { STAFF_APP_DIR } from '../paths';
 
 const folder = fs.mkdtempSync(path.join(inject('cluster').folder, 'tls-'));
