@@ -34,6 +34,9 @@ test('the demo opens with one tap, and axe finds nothing serious on its screens'
       JOIN "Application" a ON a.id = o."applicationId" JOIN "Company" c ON c.id = o."companyId" LIMIT 1`);
     const [asked] = await demo.sql(`SELECT c.email FROM "QuestionnaireSend" s
       JOIN "Candidate" c ON c.id = s."candidateId" WHERE s."answeredAt" IS NULL`);
+    const [offered] =
+      await demo.sql(`SELECT c.email FROM "Offer" o JOIN "Application" a ON a.id = o."applicationId"
+      JOIN "Candidate" c ON c.id = a."candidateId" WHERE o.status IN ('sent', 'viewed')`);
     const records = [
       '/requisitions/new',
       `/requisitions/${ids.requisitionId}`,
@@ -46,6 +49,7 @@ test('the demo opens with one tap, and axe finds nothing serious on its screens'
       `/careers/${ids.slug}`,
       `/careers/${ids.slug}/${ids.requisitionId}`,
       `/questionnaire/${(await demo.mailedLink(asked.email, 'questionnaire')).token}`,
+      `/sign/${(await demo.mailedLink(offered.email, 'sign')).token}`,
       `/privacy/${ids.slug}`,
     ];
     for (const [index, path] of pages.entries()) {
