@@ -15,7 +15,7 @@ export class InboxService {
     home: HomeService,
   ) {
     home.include(async (db, caller) => {
-      const [counts] = await db.prepared<{ unread: number }>`
+      const [counts] = await db.sql<{ unread: number }>`
         SELECT count(*)::int AS unread FROM (SELECT FROM "Notification"
           WHERE "companyId" = ${COMPANY} AND "memberId" = ${caller.id}::uuid AND "readAt" IS NULL LIMIT 100) n`;
       return { counts };
