@@ -1,4 +1,5 @@
 import { isRefusal } from '@hiring/shared/api';
+import type { StageKind } from '@hiring/shared/candidates';
 import { dayIn, formatIn, instantAt, listed, shiftDay } from '@hiring/shared/format';
 import {
   interviewApi,
@@ -37,7 +38,7 @@ function describe({ memberName, kind, start, end }: Conflict, zone: string): str
 }
 
 interface InterviewFormProps {
-  about: Pick<Interview, 'applicationId' | 'candidateName' | 'requisitionTitle'>;
+  about: Pick<Interview, 'applicationId' | 'candidateName' | 'requisitionTitle'> & { stageKind?: StageKind };
   /** The interview to change, if this is not a new one. */
   interview?: Interview;
 }
@@ -109,6 +110,12 @@ export function InterviewForm({ about, interview }: InterviewFormProps): ReactEl
       onSave={(terms) => save(terms)}
     >
       <Headline title={candidateName} detail={requisitionTitle} />
+      {about.stageKind === 'rejected' && (
+        <Notice
+          tone="waiting"
+          message="This application is rejected. You can record a past interview, or move it back to invite them."
+        />
+      )}
       <InstantField
         label="Date"
         hint={

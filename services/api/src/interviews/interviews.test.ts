@@ -186,3 +186,16 @@ test('a rejection cancels upcoming interviews, and tells the candidate only besi
   );
   expect(rejection.replyTo.text).toBe(recruiter.email);
 });
+
+test('a rejected applicant is not invited, but an interview that was held can be recorded', async () => {
+  const { recruiter, candidate, application, book, move } = await hiring();
+  await move({ application }, 'Rejected');
+  await expect(book()).rejects.toThrow(/application_rejected/);
+  const held = await book({ start: inDays(-1) });
+  const moved = await recruiter.try('PATCH', `/interviews/${held.id}`, { start: inDays(3) });
+  expect(moved.body.code).toBe('application_rejected');
+  expect((await recruiter.get(`/interviews?candidateId=${candidate.id}`)).items).toMatchObject([
+    { id: held.id, start: held.start },
+  ]);
+  expect(await invitations(candidate)).toEqual([]);
+});

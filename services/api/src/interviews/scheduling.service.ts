@@ -28,6 +28,12 @@ function requireScheduled({ status }: InterviewRow): void {
   if (status !== 'scheduled') throw conflict('not_scheduled', `This interview is already ${status}.`);
 }
 
+function refuseRejected({ stage, candidate }: FullApplication): void {
+  if (stage.kind !== 'rejected') return;
+  const message = `${candidate.name} was rejected for this job. Move them back into the pipeline before inviting them.`;
+  throw conflict('application_rejected', message);
+}
+
 /** An interview that is entered after the event invites nobody. */
 const isAhead = (interview: InterviewRow): boolean => endOf(interview) > new Date();
 
@@ -65,6 +71,7 @@ export class SchedulingService {
 
       const occasion = { caller, application, interview: await visibleInterview(db, caller, id) };
       if (isAhead(occasion.interview)) {
+        refuseRejected(application);
         await this.invitations.tellCandidate(db, occasion, 'new');
         await this.invitations.tellInterviewers(db, occasion, 'new', terms.interviewerIds);
       }
@@ -90,6 +97,7 @@ export class SchedulingService {
       await db.interview.update({ where: { id }, data: { ...change, sequence: { increment: 1 } } });
 
       const occasion = { caller, application, interview: await visibleInterview(db, caller, id) };
+      if (isAhead(occasion.interview)) refuseRejected(application);
       if (isAhead(before) || isAhead(occasion.interview)) {
         if (moved || terms.location !== before.location) {
           await this.invitations.tellCandidate(db, occasion, 'changed');
@@ -138,11 +146,11 @@ export class SchedulingService {
   private async lock(db: Db, caller: Caller, applicationId: string): Promise<FullApplication> {
     // A company's bookings take turns, so two that race for one interviewer see each other.
     await db.sql`SELECT pg_advisory_xact_lock(hashtextextended('interviews ' || ${COMPANY}, 0))::text`;
-    const application = await visibleApplication(db, caller, applicationId);
-    const requisition = await this.seats.lock(db, application.requisitionId);
-    const candidate = await lockCandidate(db, application.candidateId);
-    refuseErased(candidate);
-    return { ...application, requisition, candidate };
+    const { requisitionId, candidateId } = await visibleApplication(db, caller, applicationId);
+    await this.seats.lock(db, requisitionId);
+    refuseErased(await lockCandidate(db, candidateId));
+    // Read again, since a stage move may have held the locks first.
+    return visibleApplication(db, caller, applicationId);
   }
 
   private async accepted(
