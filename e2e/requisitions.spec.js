@@ -201,7 +201,12 @@ test('a copy that backfills a hire takes over their seat in a full budget', asyn
   await expect(text(page, '1 of 1 if approved')).toBeVisible();
 });
 
-test('closing asks what becomes of open applications, and can be undone', async ({ page, company, open }) => {
+test('closing asks what becomes of open applications, and can be undone', async ({
+  page,
+  product,
+  company,
+  open,
+}) => {
   const job = await company.openRequisition();
   const person = await company.applicant(job);
   const { application } = person;
@@ -210,13 +215,34 @@ test('closing asks what becomes of open applications, and can be undone', async 
   await button(page, 'Close').click();
   await expect(dialog(page)).toContainText('1 unsigned offer will be withdrawn');
   await text(dialog(page), 'Reject them').click();
+  await dialog(page).getByRole('switch', { name: 'Send an email' }).click();
+  await field(page, 'Subject').fill('The job has closed');
   await field(page, 'Reason').fill('The project ended');
   await button(dialog(page), 'Close requisition').click();
   await expect(button(page, 'Reopen')).toBeVisible();
   expect((await company.admin.get(`/applications/${application.id}`)).stageId).toBe(
     await company.stageId('Rejected'),
   );
+  const subjects = async () => (await product.mailsTo(person.candidate.email)).map(({ subject }) => subject);
+  await expect.poll(subjects).toContain('The job has closed');
   await button(page, 'Reopen').click();
   await button(dialog(page), 'Reopen').click();
   await expect(button(page, 'Put on hold')).toBeVisible();
+});
+
+test('a filled requisition leads from Home to rejecting its other applicants', async ({
+  page,
+  company,
+  open,
+}) => {
+  const job = await company.openRequisition();
+  const { application } = await company.applicant(job);
+  await company.move(await company.applicant(job), 'Hired');
+  await open(company.recruiter);
+  await text(page, 'Reject or keep the other applicants').click();
+  await button(page, 'Reject them').click();
+  await expect(dialog(page)).toContainText('Reject 1 applicant?');
+  await button(dialog(page), 'Reject').click();
+  await expect(button(page, 'Reject them')).toBeHidden();
+  expect((await company.admin.get(`/applications/${application.id}`)).stageKind).toBe('rejected');
 });

@@ -1,19 +1,14 @@
-import {
-  applicationApi,
-  moveSchema,
-  REJECTION_MARKS,
-  stageApi,
-  STANDARD_REJECTION,
-} from '@hiring/shared/candidates';
+import { applicationApi, moveSchema, stageApi } from '@hiring/shared/candidates';
 import type { Move, Stage } from '@hiring/shared/candidates';
 import { counted } from '@hiring/shared/format';
 import { interviewApi } from '@hiring/shared/interviews';
 import { useState, type ReactElement } from 'react';
-import { ChipField, FormSheet, Loaded, Notice, Sheet, TextField, Toggle } from '@/components/ui';
+import { ChipField, FormSheet, Loaded, Notice, Sheet, TextField } from '@/components/ui';
 import { consequencesOf, nextStage, type Moving } from '@/lib/candidates/moves';
 import { useSchemaForm } from '@/lib/form';
 import { useAction, useAll } from '@/lib/queries';
 import { showDone } from '@/lib/toast';
+import { RejectionEmailFields } from './rejection-email-fields';
 
 interface MoveSheetProps {
   applications: Moving[];
@@ -94,23 +89,7 @@ function MoveForm({
             style={{ minHeight: 64 }}
             {...form.bind('reason')}
           />
-          <Toggle
-            label="Send an email"
-            hint={form.values.email ? undefined : 'Otherwise they hear nothing.'}
-            value={Boolean(form.values.email)}
-            onChange={(on) => form.setValue('email', on ? { ...STANDARD_REJECTION } : undefined)}
-          />
-        </>
-      )}
-      {rejects && form.values.email && (
-        <>
-          <TextField label="Subject" {...form.bind('email.subject')} />
-          <TextField
-            label="Message"
-            hint={`${REJECTION_MARKS.name} and ${REJECTION_MARKS.job} are filled in for each person.`}
-            multiline
-            {...form.bind('email.body')}
-          />
+          <RejectionEmailFields form={form} />
         </>
       )}
     </FormSheet>

@@ -1,11 +1,5 @@
 import { counted } from '@hiring/shared/format';
-import {
-  gaps,
-  requisitionApi,
-  type OpenApplications,
-  type Requisition,
-  type RequisitionAction,
-} from '@hiring/shared/requisitions';
+import { gaps, requisitionApi, type Requisition, type RequisitionAction } from '@hiring/shared/requisitions';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { DecisionBar } from '@/components/approvals/decision-bar';
@@ -14,9 +8,8 @@ import { confirm } from '@/lib/confirm';
 import { useAction } from '@/lib/queries';
 import { useOverBudget } from '@/lib/requisitions/use-over-budget';
 import { useWithdraw } from '@/lib/requisitions/use-withdraw';
-import { openApplicationsOf, REJECTION_EFFECTS } from '@/lib/requisitions/wording';
 import { showFailure } from '@/lib/toast';
-import { CloseSheet } from './close-sheet';
+import { CloseSheet, RejectOthersSheet } from './close-sheet';
 import { NoteSheet } from './note-sheet';
 import { OverBudgetSheet } from './over-budget-sheet';
 
@@ -40,7 +33,7 @@ export function hasMoves({ actions }: Requisition): boolean {
 export function MoveBar({ job }: { job: Requisition }): ReactElement {
   const { id, version, actions, approval } = job;
   const params = { id };
-  const [sheet, setSheet] = useState<'hold' | 'close'>();
+  const [sheet, setSheet] = useState<'hold' | 'close' | 'reject'>();
   const closeSheet = (): void => setSheet(undefined);
   const { blocked, attempt } = useOverBudget();
   const submit = useAction(requisitionApi.submit, { done: 'Submitted for approval' });
@@ -51,7 +44,7 @@ export function MoveBar({ job }: { job: Requisition }): ReactElement {
   const open = useAction(requisitionApi.open, { done: 'It is open for applications' });
   const hold = useAction(requisitionApi.hold, { done: 'It is on hold' });
   const reopen = useAction(requisitionApi.reopen, { done: 'It is open again' });
-  const settle = useAction(requisitionApi.settle, { done: 'Done' });
+  const settle = useAction(requisitionApi.settle, { done: 'They are kept' });
 
   const edit = (): void => router.push(`/requisitions/${id}/edit`);
   async function submitDraft(): Promise<void> {
@@ -69,16 +62,6 @@ export function MoveBar({ job }: { job: Requisition }): ReactElement {
     if (await confirm({ title: `Reopen ${job.title}?`, message, yes: 'Reopen' }))
       await attempt((body) => reopen.run({ params, body })).catch(showFailure);
   }
-  async function settleAs(openApplications: OpenApplications): Promise<void> {
-    const question = {
-      title: `Reject ${counted(openApplicationsOf(job), 'applicant')}?`,
-      message: REJECTION_EFFECTS,
-      yes: 'Reject',
-      danger: true,
-    };
-    if (openApplications === 'keep' || (await confirm(question)))
-      await settle.press({ params, body: { openApplications } });
-  }
 
   const buttons: Record<(typeof IN_BAR)[number], ButtonProps[]> = {
     submit: [
@@ -95,8 +78,13 @@ export function MoveBar({ job }: { job: Requisition }): ReactElement {
     resume: [{ label: 'Resume', busy: open.busy, onPress: () => open.press({ params }) }],
     reopen: [{ label: 'Reopen', busy: reopen.busy, onPress: askToReopen }],
     settle: [
-      { label: 'Keep them', look: 'plain', disabled: settle.busy, onPress: () => settleAs('keep') },
-      { label: 'Reject them', look: 'danger', disabled: settle.busy, onPress: () => settleAs('reject') },
+      {
+        label: 'Keep them',
+        look: 'plain',
+        busy: settle.busy,
+        onPress: () => settle.press({ params, body: { openApplications: 'keep' } }),
+      },
+      { label: 'Reject them', look: 'danger', disabled: settle.busy, onPress: () => setSheet('reject') },
     ],
   };
 
@@ -119,6 +107,7 @@ export function MoveBar({ job }: { job: Requisition }): ReactElement {
       )}
       {blocked && <OverBudgetSheet id={id} blocked={blocked} />}
       {sheet === 'close' && <CloseSheet job={job} onClose={closeSheet} />}
+      {sheet === 'reject' && <RejectOthersSheet job={job} onClose={closeSheet} />}
       {sheet === 'hold' && (
         <NoteSheet
           title={`Put ${job.title} on hold?`}

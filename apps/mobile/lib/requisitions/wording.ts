@@ -2,9 +2,6 @@ import { counted, dotted, formatAge, formatDay, formatMoneyRange } from '@hiring
 import { wasApproved, type Requisition, type RequisitionSummary } from '@hiring/shared/requisitions';
 import { PAY_PERIOD_LABELS, WORKPLACE_LABELS } from '@hiring/shared/terms';
 
-export const REJECTION_EFFECTS =
-  'They move to Rejected, and their upcoming interviews are cancelled. They are not emailed.';
-
 export function payRange(
   { salaryMin, salaryMax, currency }: RequisitionSummary,
   locale: string,

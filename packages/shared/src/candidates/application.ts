@@ -70,6 +70,7 @@ export const rejectionEmailSchema = z.object({
   subject: rejectionText(field.text(200)),
   body: rejectionText(field.prose(LIMITS.noteChars).min(1, 'This is required.')),
 });
+export type RejectionEmail = z.output<typeof rejectionEmailSchema>;
 
 export const moveSchema = z.object({
   stageId: field.id,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, field, out, pageOf, pageQuery } from '../api';
 import { MAX_STEPS } from '../approvals';
+import { rejectionEmailSchema } from '../candidates/application';
 import { historyEntrySchema } from './history';
 import { REQUISITION_STATUSES } from './moves';
 import { requisitionSchema, requisitionSummarySchema } from './requisition';
@@ -19,8 +20,12 @@ const decision = { version, step: field.whole(0, MAX_STEPS).optional() };
 const overriding = z.object({ overrideNote: remark, shortfall: shortfall.optional() });
 export type Overriding = z.output<typeof overriding>;
 
-const openApplications = z.enum(['keep', 'reject']);
-export type OpenApplications = z.output<typeof openApplications>;
+/** `email` goes to each applicant who is rejected. */
+export const settlingSchema = z.object({
+  openApplications: z.enum(['keep', 'reject'], 'Choose one.'),
+  email: rejectionEmailSchema.optional(),
+});
+export type Settling = z.output<typeof settlingSchema>;
 
 const filters = z.object({
   q: field.prose(200).optional(),
@@ -125,12 +130,12 @@ export const requisitionApi = {
   }),
   close: endpoint('POST', '/requisitions/:id/close', {
     summary: 'Close a requisition, or cancel an approved one. Say what becomes of open applications',
-    body: z.object({ reason: remark, openApplications: openApplications.optional() }),
+    body: settlingSchema.partial().extend({ reason: remark }),
     reply,
   }),
   settle: endpoint('POST', '/requisitions/:id/settle', {
     summary: 'Reject or keep the other applications of a requisition that closed itself',
-    body: z.object({ openApplications }),
+    body: settlingSchema,
     reply,
   }),
   reopen: endpoint('POST', '/requisitions/:id/reopen', {

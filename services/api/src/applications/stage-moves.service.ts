@@ -1,30 +1,27 @@
 import { found, invalid, notFound } from '@hiring/shared/api';
-import { fillRejection, type Move } from '@hiring/shared/candidates';
+import type { Move } from '@hiring/shared/candidates';
 import { Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
 import { refuseErased } from '../candidates/access';
-import { Config } from '../config/config';
-import { replyAddress } from '../correspondence/reply-address';
 import { anyOf, COMPANY, type Db } from '../database/scope';
+import type { DomainEvents } from '../events/domain-events';
 import { Events } from '../events/events';
 import type { Stage } from '../generated/client';
-import { Mail } from '../mail/mail';
+import { ACCEPTED } from '../offers/live';
 import { SeatsService } from '../requisitions/seats.service';
 import { allStages, firstStage } from '../stages/pipeline';
-import { addToTimeline } from '../timeline/add-to-timeline';
+import { RejectionEmailsService, type Applicant } from './rejection-emails.service';
 
-interface Standing {
-  id: string;
-  candidateId: string;
+interface Standing extends Applicant {
   requisitionId: string;
   stageId: string;
-  name: string;
-  email: string;
-  deletedAt: Date | null;
-  job: string;
 }
 
 type Moving = Standing & { from: Stage };
+
+function refuseEmail(email: Move['email']): void {
+  if (email) throw invalid({ email: 'Only a rejection sends an email.' });
+}
 
 /** Locks requisitions, then candidates, then applications, as every other change does. */
 async function lockApplications(db: Db, ids: string[]): Promise<Standing[]> {
@@ -76,14 +73,11 @@ async function saveMoves(
 @Injectable()
 export class StageMovesService {
   constructor(
-    private readonly config: Config,
     private readonly seats: SeatsService,
     private readonly events: Events,
-    private readonly mail: Mail,
+    private readonly rejectionEmails: RejectionEmailsService,
   ) {
-    events.on('requisitionClosed', async (db, { requisitionId, openApplications, actorId }) => {
-      if (openApplications === 'reject') await this.rejectOpen(db, actorId, requisitionId);
-    });
+    events.on('requisitionClosed', (db, closing) => this.settle(db, closing));
   }
 
   move(db: Db, actorId: string, applicationId: string, move: Move): Promise<number> {
@@ -98,9 +92,14 @@ export class StageMovesService {
     return this.apply(db, actorId, applications, move);
   }
 
-  private async rejectOpen(db: Db, actorId: string, requisitionId: string): Promise<void> {
+  private async settle(
+    db: Db,
+    { requisitionId, openApplications, email, actorId }: DomainEvents['requisitionClosed'],
+  ): Promise<void> {
+    if (openApplications === 'keep') return refuseEmail(email);
     const open = await db.application.findMany({
-      where: { requisitionId, stage: { kind: 'active' } },
+      // Someone who has signed is as good as hired, and is never turned down along with the rest.
+      where: { requisitionId, stage: { kind: 'active' }, offers: { none: ACCEPTED } },
       select: { id: true },
     });
     const applications = await lockApplications(
@@ -108,7 +107,7 @@ export class StageMovesService {
       open.map(({ id }) => id),
     );
     const { id: stageId } = await firstStage(db, 'rejected');
-    await this.apply(db, actorId, applications, { stageId, reason: 'The requisition was closed.' });
+    await this.apply(db, actorId, applications, { stageId, email, reason: 'The requisition was closed.' });
   }
 
   private async apply(db: Db, actorId: string, applications: Standing[], move: Move): Promise<number> {
@@ -119,7 +118,7 @@ export class StageMovesService {
         'stage',
       );
     const to = stageOf(move.stageId);
-    if (move.email && to.kind !== 'rejected') throw invalid({ email: 'Only a rejection sends an email.' });
+    if (to.kind !== 'rejected') refuseEmail(move.email);
     const moving = applications
       .filter(({ stageId }) => stageId !== to.id)
       .map((application) => ({ ...application, from: stageOf(application.stageId) }));
@@ -134,7 +133,7 @@ export class StageMovesService {
       }
       await saveMoves(db, actorId, group, to, move.reason);
     }
-    if (move.email) await this.sendRejections(db, actorId, moving, move.email);
+    if (move.email) await this.rejectionEmails.send(db, actorId, moving, move.email);
     const crossing = moving.filter(changesKind);
     if (to.kind === 'rejected' && crossing.length > 0) {
       await this.events.emit(db, 'applicationsRejected', {
@@ -144,38 +143,5 @@ export class StageMovesService {
       });
     }
     return moving.length;
-  }
-
-  private async sendRejections(
-    db: Db,
-    actorId: string,
-    rejected: Standing[],
-    template: NonNullable<Move['email']>,
-  ): Promise<void> {
-    const { company, ...actor } = await db.member.findUniqueOrThrow({
-      where: { id: actorId },
-      include: { company: true },
-    });
-    for (const { id: applicationId, candidateId, name, email, job } of rejected) {
-      const subject = fillRejection(template.subject, { name, job });
-      const body = fillRejection(template.body, { name, job });
-      const { id: emailId } = await this.mail.queue(db, {
-        to: { name, email },
-        from: company.name,
-        replyTo: replyAddress(this.config, actor),
-        subject,
-        paragraphs: body.split(/\n\s*\n/),
-        candidateId,
-      });
-      await addToTimeline(db, {
-        candidateId,
-        applicationId,
-        type: 'email_out',
-        subject,
-        body,
-        emailId,
-        authorId: actorId,
-      });
-    }
   }
 }

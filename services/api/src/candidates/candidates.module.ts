@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ApplicationsController } from '../applications/applications.controller';
 import { IntakeService } from '../applications/intake.service';
+import { RejectionEmailsService } from '../applications/rejection-emails.service';
 import { StageMovesService } from '../applications/stage-moves.service';
 import { SeatsModule } from '../requisitions/seats.module';
 import { StagesController } from '../stages/stages.controller';
@@ -23,6 +24,7 @@ import { SearchService } from './search/search.service';
     MergeService,
     SearchService,
     IntakeService,
+    RejectionEmailsService,
     StageMovesService,
     TimelineService,
   ],

@@ -1,3 +1,5 @@
+import type { Settling } from '@hiring/shared/requisitions';
+
 /** `actorId` is the member who acted, or null for an applicant or a timer. */
 export interface DomainEvents {
   companyCreated: { adminId: string };
@@ -8,7 +10,7 @@ export interface DomainEvents {
   /** Required skills, years or education changed, so scores are stale. */
   requirementsChanged: { requisitionId: string };
   /** Closed by a person, or a person settled the applications of one that had closed itself. */
-  requisitionClosed: { requisitionId: string; openApplications: 'keep' | 'reject'; actorId: string };
+  requisitionClosed: Settling & { requisitionId: string; actorId: string };
 
   /** `emailed` says whether the candidates were sent a rejection. */
   applicationsRejected: { applicationIds: string[]; actorId: string | null; emailed: boolean };

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { until } from '../../testing/product.js';
 import { startServer } from '../../testing/server.js';
 
 let server, company, admin, recruiter, manager;
@@ -46,6 +47,29 @@ test('a requisition that closes itself keeps its applicants, and asks on Home wh
   await recruiter.post(at(job, 'settle'), { openApplications: 'reject' });
   expect(await byStage(job)).toEqual({ Rejected: 1, Hired: 1 });
   expect(await prompts()).toEqual([]);
+});
+
+test('closing can email those it rejects, and spares whoever has signed or been erased', async () => {
+  const job = await company.openRequisition({ headcount: 2, title: 'Welder' });
+  const [waiting, signed, erased] = [
+    await company.applicant(job, { name: 'Ada Obi' }),
+    await company.applicant(job),
+    await company.applicant(job),
+  ];
+  await company.signedOffer(signed);
+  const request = await admin.post('/deletion-requests', { candidateId: erased.candidate.id });
+  await admin.post(`/deletion-requests/${request.id}/complete`, {});
+  const email = { subject: 'About {job}', body: 'Dear {name}, the job has gone.' };
+  const keeping = await recruiter.try('POST', at(job, 'close'), { openApplications: 'keep', email });
+  expect(keeping.body.fields).toEqual({ email: 'Only a rejection sends an email.' });
+
+  await recruiter.post(at(job, 'close'), { openApplications: 'reject', email });
+  expect(await byStage(job)).toEqual({ Applied: 1, Rejected: 2 });
+  const mail = await until('the email', async () => (await server.mailsTo(waiting.candidate.email))[0]);
+  expect(mail).toMatchObject({ subject: 'About Welder', text: expect.stringContaining('Dear Ada Obi,') });
+  expect(
+    await server.sql(`SELECT "candidateId" FROM "TimelineEntry" WHERE subject = 'About Welder'`),
+  ).toEqual([{ candidateId: waiting.candidate.id }]);
 });
 
 test('closing asks about open applications, and rejects them in one step without touching the hire', async () => {

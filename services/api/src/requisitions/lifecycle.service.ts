@@ -1,6 +1,6 @@
 import { conflict } from '@hiring/shared/api';
 import { counted } from '@hiring/shared/format';
-import type { OpenApplications, Overriding } from '@hiring/shared/requisitions';
+import type { Overriding, Settling } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
 import { Events } from '../events/events';
 import type { Caller } from '../http/caller';
@@ -13,10 +13,7 @@ import { NOT_CLOSED, record, recordMove } from './record';
 import { termsOf } from './rows';
 import { WorkbenchService } from './workbench.service';
 
-interface Closing {
-  reason?: string;
-  openApplications?: OpenApplications;
-}
+type Closing = Partial<Settling> & { reason?: string };
 
 /** A recruiter's moves, from approval to close. */
 @Injectable()
@@ -54,7 +51,7 @@ export class LifecycleService {
     });
   }
 
-  close(caller: Caller, id: string, { reason, openApplications }: Closing): Promise<Detail> {
+  close(caller: Caller, id: string, { reason, openApplications, email }: Closing): Promise<Detail> {
     return this.workbench.act(caller, { id }, async (db, before) => {
       const kind = before.status === 'approved' ? 'cancel' : 'close';
       requireAction(caller, before, kind);
@@ -69,8 +66,12 @@ export class LifecycleService {
         { kind, actorId: caller.id, note: reason },
         { closedAt: new Date(), closeReason: reason || null, overrideAskedAt: null },
       );
-      const event = { requisitionId: id, openApplications: openApplications ?? 'keep', actorId: caller.id };
-      await this.events.emit(db, 'requisitionClosed', event);
+      await this.events.emit(db, 'requisitionClosed', {
+        requisitionId: id,
+        openApplications: openApplications ?? 'keep',
+        email,
+        actorId: caller.id,
+      });
       await this.notices.tell(db, row, caller.id, {
         title: `${row.title} was ${kind === 'close' ? 'closed' : 'cancelled'}`,
         body: `${caller.name} returned ${counted(row.headcount - row.filled, 'unfilled seat')} to the budget.`,
@@ -80,15 +81,11 @@ export class LifecycleService {
     });
   }
 
-  settle(caller: Caller, id: string, openApplications: OpenApplications): Promise<Detail> {
+  settle(caller: Caller, id: string, settling: Settling): Promise<Detail> {
     return this.workbench.act(caller, { id }, async (db, row) => {
       requireAction(caller, row, 'settle');
-      await this.events.emit(db, 'requisitionClosed', {
-        requisitionId: id,
-        openApplications,
-        actorId: caller.id,
-      });
-      const note = openApplications === 'keep' ? 'Kept' : 'Rejected';
+      await this.events.emit(db, 'requisitionClosed', { ...settling, requisitionId: id, actorId: caller.id });
+      const note = settling.openApplications === 'keep' ? 'Kept' : 'Rejected';
       return record(db, row, { kind: 'settle', actorId: caller.id, note }, { unsettled: false });
     });
   }

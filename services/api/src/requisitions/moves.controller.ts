@@ -67,7 +67,7 @@ export class MovesController {
 
   @Route(api.settle)
   settle({ caller, params, body }: Call<typeof api.settle>): Reply<typeof api.settle> {
-    return this.lifecycle.settle(caller, params.id, body.openApplications);
+    return this.lifecycle.settle(caller, params.id, body);
   }
 
   @Route(api.reopen)
