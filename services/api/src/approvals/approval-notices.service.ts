@@ -23,6 +23,10 @@ export class ApprovalNoticesService {
     });
   }
 
+  noLongerAsk(db: Db, { path }: Approval, to: string[]): Promise<void> {
+    return this.notifier.retire(db, { topics: ['approval_asked', 'approval_reminder'], to, path });
+  }
+
   decided(
     db: Db,
     row: Approval,

@@ -137,6 +137,8 @@ export class ApprovalsService {
     });
 
     const newlyAsked = askedIds.filter((id) => !before.askedIds.includes(id));
+    const released = before.askedIds.filter((id) => !askedIds.includes(id));
+    await this.notices.noLongerAsk(db, row, released);
     await this.notices.ask(db, row, newlyAsked, roster);
     await this.notices.decided(db, row, decision, roster);
     if (status === 'pending' && askedIds.length === 0) await this.notices.stranded(db, row, roster);
@@ -149,6 +151,7 @@ export class ApprovalsService {
     const row = await lockPendingOf(db, subject);
     if (!row) return;
     await db.approval.updateMany({ where: { id: row.id }, data: { status: 'cancelled', askedIds: [] } });
+    await this.notices.noLongerAsk(db, row, row.askedIds);
     await this.notices.withdrawn(db, row, actorId);
   }
 

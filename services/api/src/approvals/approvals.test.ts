@@ -72,6 +72,19 @@ test('steps are fixed at submission, and asked in turn', async () => {
   expect((await approve(finance, halfway)).body.status).toBe('approved');
 });
 
+test('a decision or a withdrawal marks the notices that asked for it as read', async () => {
+  const { recruiter, manager } = company;
+  const unread = async () =>
+    (await manager.get('/notifications')).items
+      .filter((n) => n.topic === 'approval_asked' && !n.readAt)
+      .map((n) => n.title);
+  const [first, second] = [await submitted({ title: 'First' }), await submitted({ title: 'Second' })];
+  await approve(manager, first);
+  expect(await unread()).toEqual(['Approval needed: Second']);
+  await recruiter.post(`/requisitions/${second.id}/withdraw`, {});
+  expect(await unread()).toEqual(['Withdrawn: Second']);
+});
+
 test("an admin's double tap settles one step, and is recorded as stepping in", async () => {
   const departmentId = await departmentWith(step('Head', [company.manager]), step('Finance', [finance]));
   const request = await submitted({ departmentId });

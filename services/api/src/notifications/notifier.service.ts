@@ -36,6 +36,14 @@ export class NotifierService {
     events.on('memberErased', (db, { memberId }) => db.notification.deleteMany({ where: { memberId } }));
   }
 
+  /** Marks notices as read once what they ask for is no longer needed. */
+  async retire(db: Db, { topics, to, path }: { topics: Topic[]; to: string[]; path: string }): Promise<void> {
+    await db.prepared`
+      UPDATE "Notification" SET "readAt" = now()
+      WHERE "companyId" = ${COMPANY} AND "memberId" = ${anyOf(to)} AND "readAt" IS NULL
+        AND path = ${path} AND topic = ANY (${topics}::text[])`;
+  }
+
   async notify(
     db: Db,
     { topic, to, except, title, body, path, quote, facts, candidateId }: Notice,
