@@ -5,11 +5,31 @@ import { button, expect, test } from './support/test.js';
 
 const AXE = fs.readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
-/** Every screen of the staff app whose address needs no id, from its files. */
+/** Every screen of the signed-in app, from its files. */
 const SCREENS = fs
   .readdirSync(new URL('../apps/mobile/app', import.meta.url), { recursive: true })
-  .filter((file) => file.endsWith('.tsx') && !/[[_+]|\/new\.tsx$/.test(file))
+  .filter((file) => file.endsWith('.tsx') && !/[_+]|\[token]/.test(file))
   .map((file) => `/${file.replace(/\(\w+\)\/|\/?(index)?\.tsx$/g, '')}`);
+
+/** The table whose ids fill the `[id]` under each folder. */
+const TABLES = {
+  requisitions: 'Requisition',
+  candidates: 'Candidate',
+  documents: 'Document',
+  headcount: 'Department',
+  interviews: 'Interview',
+  offers: 'Offer',
+  questionnaires: 'Questionnaire',
+  templates: 'OfferTemplate',
+  approvals: 'ApprovalPolicy',
+};
+
+async function withRecord(demo, screen) {
+  const folder = /(\w+)\/\[id]/.exec(screen)?.[1];
+  if (!folder) return screen;
+  const [row] = await demo.sql(`SELECT id FROM "${TABLES[folder]}" ORDER BY id DESC LIMIT 1`);
+  return screen.replace('[id]', row?.id ?? 'new');
+}
 
 async function seriousFaults(page) {
   await expect(page.getByRole('main').first()).toBeVisible();
@@ -30,22 +50,17 @@ test('the demo opens with one tap, and axe finds nothing serious on its screens'
     await button(page, 'Admin').click();
     await expect(button(page, /My approvals/)).toBeVisible();
 
-    const [ids] = await demo.sql(`SELECT a."candidateId", a."requisitionId", o.id, c.slug FROM "Offer" o
+    const [ids] = await demo.sql(`SELECT a."candidateId", a."requisitionId", a.id, c.slug FROM "Offer" o
       JOIN "Application" a ON a.id = o."applicationId" JOIN "Company" c ON c.id = o."companyId" LIMIT 1`);
     const [asked] = await demo.sql(`SELECT c.email FROM "QuestionnaireSend" s
       JOIN "Candidate" c ON c.id = s."candidateId" WHERE s."answeredAt" IS NULL`);
     const [offered] =
       await demo.sql(`SELECT c.email FROM "Offer" o JOIN "Application" a ON a.id = o."applicationId"
       JOIN "Candidate" c ON c.id = a."candidateId" WHERE o.status IN ('sent', 'viewed')`);
-    const records = [
-      '/requisitions/new',
-      `/requisitions/${ids.requisitionId}`,
-      '/candidates/new',
-      `/candidates/${ids.candidateId}`,
-      `/offers/${ids.id}`,
-    ];
+    const screens = await Promise.all(SCREENS.map((screen) => withRecord(demo, screen)));
+    const about = `?candidateId=${ids.candidateId}&applicationId=${ids.id}`;
     const pages = [
-      ...[...SCREENS, ...records].map((screen) => `/app${screen}`),
+      ...screens.map((screen) => `/app${screen}${screen.endsWith('/new') ? about : ''}`),
       `/careers/${ids.slug}`,
       `/careers/${ids.slug}/${ids.requisitionId}`,
       `/questionnaire/${(await demo.mailedLink(asked.email, 'questionnaire')).token}`,

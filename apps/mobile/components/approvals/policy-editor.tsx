@@ -68,13 +68,15 @@ export function PolicyEditor({ policy, policies }: { policy?: Policy; policies: 
       saveLabel="Save policy"
       onSave={(body) => save.run({ body }).then(goBack)}
     >
-      <ChoiceField
-        label="Applies to"
-        hint="A department's own policy replaces the company's."
-        disabled={Boolean(policy)}
-        options={scopes.filter(({ value }) => isFree(value) || value === form.values.departmentId)}
-        {...form.bind('departmentId')}
-      />
+      <Card>
+        <ChoiceField
+          label="Applies to"
+          hint="A department's own policy replaces the company's."
+          disabled={Boolean(policy)}
+          options={scopes.filter(({ value }) => isFree(value) || value === form.values.departmentId)}
+          {...form.bind('departmentId')}
+        />
+      </Card>
       {steps.fields.map(({ id }, index) => (
         <Card
           key={id}

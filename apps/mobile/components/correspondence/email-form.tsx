@@ -2,7 +2,7 @@ import { emailApi, emailSchema } from '@hiring/shared/correspondence';
 import { DELIVERY_LABELS } from '@hiring/shared/mail';
 import type { ReactElement } from 'react';
 import type { z } from 'zod';
-import { FormPage, Headline, TextField } from '@/components/ui';
+import { Card, FormPage, Headline, TextField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { goBack } from '@/lib/navigation';
 import { useAction } from '@/lib/queries';
@@ -29,18 +29,20 @@ export function EmailForm({ candidate, applicationId }: EmailFormProps): ReactEl
   return (
     <FormPage needs="recruit" title="New email" form={form} saveLabel="Send email" onSave={send}>
       <Headline title={candidate.name} detail={candidate.email} />
-      <TextField label="Subject" {...form.bind('subject')} />
-      <TextField
-        label="Message"
-        multiline
-        style={{ minHeight: 220 }}
-        hint={
-          applicationId
-            ? 'It joins the timeline, where the hiring team can read it.'
-            : 'It joins the timeline.'
-        }
-        {...form.bind('body')}
-      />
+      <Card>
+        <TextField label="Subject" {...form.bind('subject')} />
+        <TextField
+          label="Message"
+          multiline
+          style={{ minHeight: 220 }}
+          hint={
+            applicationId
+              ? 'It joins the timeline, where the hiring team can read it.'
+              : 'It joins the timeline.'
+          }
+          {...form.bind('body')}
+        />
+      </Card>
     </FormPage>
   );
 }

@@ -30,6 +30,7 @@ export function DepartmentForm({ department }: { department?: Department }): Rea
   const update = useAction(departmentApi.update, { done: 'Saved' });
   return (
     <FormPage
+      needs="administer"
       title={department ? 'Edit department' : 'New department'}
       actions={department && <RemoveMenu department={department} />}
       form={form}

@@ -1,6 +1,6 @@
 import { feedbackSchema, interviewApi, type Interview } from '@hiring/shared/interviews';
 import type { ReactElement } from 'react';
-import { FormPage, Headline, TextField } from '@/components/ui';
+import { Card, FormPage, Headline, TextField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
 import { goBack } from '@/lib/navigation';
@@ -21,12 +21,14 @@ export function FeedbackForm({ interview }: { interview: Interview }): ReactElem
     >
       <Headline title={interview.candidateName} detail={interview.requisitionTitle} />
       <RatingField label="Would you hire them?" {...form.bind('rating')} />
-      <TextField
-        label="What stood out?"
-        hint="Recruiters and the hiring team can read this."
-        multiline
-        {...form.bind('text')}
-      />
+      <Card>
+        <TextField
+          label="What stood out?"
+          hint="Recruiters and the hiring team can read this."
+          multiline
+          {...form.bind('text')}
+        />
+      </Card>
     </FormPage>
   );
 }

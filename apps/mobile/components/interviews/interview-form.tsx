@@ -116,41 +116,43 @@ export function InterviewForm({ about, interview }: InterviewFormProps): ReactEl
           message="This application is rejected. You can record a past interview, or move it back to invite them."
         />
       )}
-      <InstantField
-        label="Date"
-        hint={
-          isPast
-            ? 'This time has passed. An interview that is over is recorded without invitations.'
-            : undefined
-        }
-        {...form.bind('start')}
-      />
-      <ChoiceField label="Duration" options={durations} {...form.bind('durationMin')} />
-      <MembersField label="Interviewers" {...form.bind('interviewerIds')} />
-      {conflicts.length > 0 && (
-        <Notice tone="waiting" message="Conflict at this time">
-          {conflicts.map((conflict, index) => (
-            <Txt key={index}>{describe(conflict, timeZone)}</Txt>
-          ))}
-        </Notice>
-      )}
-      {outsiders.length > 0 && (
-        <Card>
-          <Toggle
-            label={`Add ${outsiderNames} to the hiring team`}
-            value={addToTeam}
-            onChange={setAddToTeam}
-          />
-          <Txt kind="quiet">
-            {`They will then see ${requisitionTitle} with its pay, and all its candidates with their notes, documents and answers. Otherwise they are told only the time and place, and cannot give feedback.`}
-          </Txt>
-        </Card>
-      )}
-      <TextField
-        label="Location or video link"
-        hint={`${candidateName} and the interviewers get a calendar invitation by email.`}
-        {...form.bind('location')}
-      />
+      <Card>
+        <InstantField
+          label="Date"
+          hint={
+            isPast
+              ? 'This time has passed. An interview that is over is recorded without invitations.'
+              : undefined
+          }
+          {...form.bind('start')}
+        />
+        <ChoiceField label="Duration" options={durations} {...form.bind('durationMin')} />
+        <MembersField label="Interviewers" {...form.bind('interviewerIds')} />
+        {conflicts.length > 0 && (
+          <Notice tone="waiting" message="Conflict at this time">
+            {conflicts.map((conflict, index) => (
+              <Txt key={index}>{describe(conflict, timeZone)}</Txt>
+            ))}
+          </Notice>
+        )}
+        {outsiders.length > 0 && (
+          <>
+            <Toggle
+              label={`Add ${outsiderNames} to the hiring team`}
+              value={addToTeam}
+              onChange={setAddToTeam}
+            />
+            <Txt kind="quiet">
+              {`They will then see ${requisitionTitle} with its pay, and all its candidates with their notes, documents and answers. Otherwise they are told only the time and place, and cannot give feedback.`}
+            </Txt>
+          </>
+        )}
+        <TextField
+          label="Location or video link"
+          hint={`${candidateName} and the interviewers get a calendar invitation by email.`}
+          {...form.bind('location')}
+        />
+      </Card>
     </FormPage>
   );
 }

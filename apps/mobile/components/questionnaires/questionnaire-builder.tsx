@@ -70,11 +70,13 @@ export function QuestionnaireBuilder({ saved }: { saved?: Questionnaire }): Reac
         )
       }
     >
-      <TextField
-        label="Title"
-        hint={saved ? 'Changes do not affect those already sent.' : 'The candidate sees it too.'}
-        {...form.bind('title')}
-      />
+      <Card>
+        <TextField
+          label="Title"
+          hint={saved ? 'Changes do not affect those already sent.' : 'The candidate sees it too.'}
+          {...form.bind('title')}
+        />
+      </Card>
       {questions.map(({ id, type }, index) => {
         const options = form.bind(`questions.${index}.options`);
         const name = `question ${index + 1}`;

@@ -1,5 +1,6 @@
 import { DELIVERY_LABELS, type Delivery } from '@hiring/shared/mail';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { radius, space, tint, useColors, type Tone } from '@/lib/theme';
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
@@ -25,17 +26,23 @@ export function Notice({
   tone?: Tone;
   children?: ReactNode;
 }): ReactElement {
-  const backgroundColor = tint(useColors()[tone]);
+  const colors = useColors();
   return (
-    <Column gap="sm" style={{ backgroundColor, borderRadius: radius.field, padding: space.gap }}>
-      <Row top role={tone === 'bad' ? 'alert' : undefined}>
-        <Icon name={TONE_ICONS[tone]} color={tone} size={18} />
-        <Txt kind="label" color={tone} grow>
-          {message}
-        </Txt>
-      </Row>
-      {children}
-    </Column>
+    // The tint lies on a card's colour, since the page's blue would turn it grey.
+    <View style={{ backgroundColor: colors.card, borderRadius: radius.field }}>
+      <Column
+        gap="sm"
+        style={{ backgroundColor: tint(colors[tone]), borderRadius: radius.field, padding: space.gap }}
+      >
+        <Row top role={tone === 'bad' ? 'alert' : undefined}>
+          <Icon name={TONE_ICONS[tone]} color={tone} size={18} />
+          <Txt kind="label" color={tone} grow>
+            {message}
+          </Txt>
+        </Row>
+        {children}
+      </Column>
+    </View>
   );
 }
 

@@ -4,6 +4,7 @@ export function letterCss({ card, field, outline, title, quiet, action, bad }: E
   const strong = 'font-family: JakartaBold, system-ui, sans-serif';
   return `
 .letter-chip { padding: 1px 8px; border-radius: 10px; background: ${action}1f; color: ${action}; font-size: 14px; white-space: nowrap; }
+.writing section .letter-chip { background: ${card}; }
 .writing .tiptap section { margin: 0 0 8px; padding: 8px 12px 1px; border-left: 3px solid ${action}; border-radius: 4px 10px 10px 4px; background: ${field}; }
 .letter-rule { color: ${quiet}; font-size: 12px; ${strong}; user-select: none; }
 .letter-terms { margin: 0 0 12px; padding: 16px; border: 1px dashed ${quiet}; border-radius: 10px; color: ${quiet}; font-size: 14px; text-align: center; }
