@@ -1,7 +1,7 @@
 import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { Appearance, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { create } from 'zustand';
 
@@ -90,6 +90,28 @@ export function useIsWide(): boolean {
 
 export function useColors(): Colors {
   return useIsDark() ? dark : light;
+}
+
+/**
+ * A hook for styles that depend on the scheme. For parts that a screen repeats: in a browser
+ * these become shared classes, whereas an inline style is converted and set for each element.
+ */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = { light: StyleSheet.create(make(light)), dark: StyleSheet.create(make(dark)) };
+  return function useStyles() {
+    return sheets[useIsDark() ? 'dark' : 'light'];
+  };
+}
+
+/** One style for each entry of a table such as `space`. */
+export function styleEach<Name extends string, Value, Style>(
+  table: Record<Name, Value>,
+  style: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(table).map(([name, value]) => [name, style(value)]);
+  return Object.fromEntries(entries) as Record<Name, Style>;
 }
 
 function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {

@@ -24,6 +24,7 @@ export function ScoreRing({ score, size = 46 }: { score: number | null; size?: n
   const middle = size / 2;
   const ring = { cx: middle, cy: middle, r: middle - STROKE / 2, fill: 'none', strokeWidth: STROKE };
   const length = 2 * Math.PI * ring.r;
+  const filled = (length * (score ?? 0)) / 100;
   return (
     <View
       accessible
@@ -31,13 +32,15 @@ export function ScoreRing({ score, size = 46 }: { score: number | null; size?: n
       aria-label={score === null ? 'No score' : `Score ${score} of 100`}
       style={[styles.centre, { width: size, height: size }]}
     >
-      <View style={styles.fromTop}>
+      <View style={styles.behind}>
         <Svg width={size} height={size}>
           <Circle {...ring} stroke={colors.line} />
           <Circle
             {...ring}
             stroke={colors.accent}
-            strokeDasharray={[(length * (score ?? 0)) / 100, length]}
+            strokeDasharray={[filled, length - filled]}
+            // A circle's line starts at its right, and this turns it to the top.
+            strokeDashoffset={length / 4}
           />
         </Svg>
       </View>
@@ -54,5 +57,5 @@ export function ScoreRing({ score, size = 46 }: { score: number | null; size?: n
 
 const styles = StyleSheet.create({
   centre: { alignItems: 'center', justifyContent: 'center' },
-  fromTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  behind: { position: 'absolute' },
 });

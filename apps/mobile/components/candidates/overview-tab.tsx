@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { OnboardingCard } from '@/components/onboarding/onboarding-card';
-import { Badge, Button, Card, Column, Facts, ListRow, Notice, Row, RowsCard } from '@/components/ui';
+import { Badge, Button, Card, Column, Facts, Later, ListRow, Notice, Row, RowsCard } from '@/components/ui';
 import { useDocuments } from '@/lib/documents/use-documents';
 import { useMe } from '@/lib/me';
 import { refreshAll } from '@/lib/queries';
@@ -94,24 +94,26 @@ export function OverviewTab({
               )}
             </ScoreCard>
           )}
-          <Card title="Background">
-            <Facts
-              facts={[
-                ['Experience', yearsExperience === null ? 'Not known' : counted(yearsExperience, 'year')],
-                ['Education', educationLevel ? EDUCATION_LABELS[educationLevel] : 'Not known'],
-                ['Source', SOURCE_LABELS[application?.source ?? candidate.source]],
-                ['Added', formatIn(candidate.createdAt, timeZone, 'd MMM yyyy')],
-              ]}
-            />
-            {skills.length > 0 && (
-              <Row wrap>
-                {skills.map((skill) => (
-                  <Badge key={skill} label={skill} />
-                ))}
-              </Row>
-            )}
-          </Card>
-          {application?.stageKind === 'hired' && <OnboardingCard applicationId={application.id} />}
+          <Later>
+            <Card title="Background">
+              <Facts
+                facts={[
+                  ['Experience', yearsExperience === null ? 'Not known' : counted(yearsExperience, 'year')],
+                  ['Education', educationLevel ? EDUCATION_LABELS[educationLevel] : 'Not known'],
+                  ['Source', SOURCE_LABELS[application?.source ?? candidate.source]],
+                  ['Added', formatIn(candidate.createdAt, timeZone, 'd MMM yyyy')],
+                ]}
+              />
+              {skills.length > 0 && (
+                <Row wrap>
+                  {skills.map((skill) => (
+                    <Badge key={skill} label={skill} />
+                  ))}
+                </Row>
+              )}
+            </Card>
+            {application?.stageKind === 'hired' && <OnboardingCard applicationId={application.id} />}
+          </Later>
         </>
       )}
     </Column>

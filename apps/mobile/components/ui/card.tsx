@@ -1,11 +1,23 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { radius, space, useColors } from '@/lib/theme';
+import { radius, space, themedStyles } from '@/lib/theme';
 import { Column, Row, Tap } from './layout';
 import { Txt } from './txt';
 
 export { Divider };
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    backgroundColor: colors.card,
+    borderColor: colors.line,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    padding: space.md,
+    gap: space.gap,
+  },
+  accent: { borderTopColor: colors.accent, borderTopWidth: 3 },
+}));
 
 interface CardProps {
   title?: string;
@@ -19,24 +31,10 @@ interface CardProps {
 }
 
 export function Card({ title, aside, accent, onPress, style, children }: CardProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
   const Frame = onPress ? Tap : View;
   return (
-    <Frame
-      onPress={onPress}
-      style={[
-        {
-          backgroundColor: colors.card,
-          borderColor: colors.line,
-          borderWidth: 1,
-          borderRadius: radius.card,
-          padding: space.md,
-          gap: space.gap,
-        },
-        accent && { borderTopColor: colors.accent, borderTopWidth: 3 },
-        style,
-      ]}
-    >
+    <Frame onPress={onPress} style={[styles.card, accent && styles.accent, style]}>
       {title !== undefined && (
         <Row>
           <Txt kind="heading" role={onPress ? undefined : 'heading'} grow>

@@ -8,6 +8,7 @@ export * from './field-scroller';
 export * from './form-page';
 export * from './form-sheet';
 export * from './icon';
+export * from './later';
 export * from './layout';
 export * from './list-row';
 export * from './loaded';

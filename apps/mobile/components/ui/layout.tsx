@@ -1,14 +1,24 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   Pressable,
+  StyleSheet,
   View,
   type PressableProps,
   type StyleProp,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { space } from '@/lib/theme';
+import { space, styleEach } from '@/lib/theme';
 import { Txt } from './txt';
+
+const GAPS = StyleSheet.create(styleEach(space, (gap) => ({ gap })));
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  top: { alignItems: 'flex-start' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});
 
 interface BoxProps extends ViewProps {
   gap?: keyof typeof space | 0;
@@ -18,7 +28,7 @@ interface BoxProps extends ViewProps {
 }
 
 export function Column({ gap = 'gap', grow, style, ...props }: BoxProps): ReactElement {
-  return <View {...props} style={[{ gap: gap && space[gap] }, grow && { flex: 1, minWidth: 0 }, style]} />;
+  return <View {...props} style={[gap !== 0 && GAPS[gap], grow && styles.grow, style]} />;
 }
 
 interface RowProps extends BoxProps {
@@ -29,12 +39,7 @@ interface RowProps extends BoxProps {
 }
 
 export function Row({ gap = 'sm', wrap, top, spread, style, ...props }: RowProps): ReactElement {
-  const row: ViewStyle = {
-    flexDirection: 'row',
-    alignItems: top ? 'flex-start' : 'center',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    justifyContent: spread ? 'space-between' : 'flex-start',
-  };
+  const row = [styles.row, top && styles.top, wrap && styles.wrap, spread && styles.spread];
   return <Column gap={gap} {...props} style={[row, style]} />;
 }
 
@@ -70,7 +75,7 @@ export function Tap({
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [style, { opacity: props.disabled ? 0.5 : pressed ? 0.65 : 1 }]}
+      style={({ pressed }) => [style, props.disabled ? { opacity: 0.5 } : pressed && { opacity: 0.65 }]}
     />
   );
 }

@@ -19,18 +19,20 @@ import type { ListViewProps } from './list-view';
 const FIRST_ROWS = 8;
 /** The browser watches each group on every frame, and lays out a whole group when it comes near. */
 const GROUP_ROWS = 4;
+/** Groups far out of sight are skipped by the block, which keeps a frame cheap in a long list. */
+const BLOCK_ROWS = 40;
+const ROW_HEIGHT = 120;
 
-// A skipped group clips its content, so it reaches past the rows to leave room for a focus ring.
-const group: CSSProperties = {
+// What can be skipped clips its content, so it reaches past the rows to leave room for a focus ring.
+const skippable = (rows: number): CSSProperties => ({
   display: 'flex',
   flexDirection: 'column',
-  gap: space.gap,
   margin: -space.xs,
   padding: space.xs,
-  paddingBottom: space.xs + space.gap,
   contentVisibility: 'auto',
-  containIntrinsicHeight: `auto ${GROUP_ROWS * 120}px`,
-};
+  containIntrinsicHeight: `auto ${rows * ROW_HEIGHT}px`,
+});
+const group = { ...skippable(GROUP_ROWS), gap: space.gap, paddingBottom: space.xs + space.gap };
 /** More rows load when this comes into view, early enough to be drawn before a fast scroll reaches them. */
 const nearEnd: CSSProperties = {
   position: 'absolute',
@@ -42,16 +44,30 @@ const nearEnd: CSSProperties = {
 
 type RowsProps<Item> = Pick<ListViewProps<Item>, 'rows' | 'renderRow'>;
 
+function inGroups<Item>(rows: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(rows.length / size) }, (_, at) =>
+    rows.slice(at * size, (at + 1) * size),
+  );
+}
+
 function Groups<Item extends { id: string }>({ rows, renderRow }: RowsProps<Item>): ReactNode {
-  return Array.from({ length: Math.ceil(rows.length / GROUP_ROWS) }, (_, index) => (
-    <div key={index} style={group}>
-      {rows.slice(index * GROUP_ROWS, (index + 1) * GROUP_ROWS).map((row) => (
+  return inGroups(rows, GROUP_ROWS).map((some, at) => (
+    <div key={at} style={group}>
+      {some.map((row) => (
         <Fragment key={row.id}>{renderRow(row)}</Fragment>
       ))}
     </div>
   ));
 }
-const LaterGroups = memo(Groups) as typeof Groups;
+
+function Blocks<Item extends { id: string }>({ rows, renderRow }: RowsProps<Item>): ReactNode {
+  return inGroups(rows, BLOCK_ROWS).map((some, at) => (
+    <div key={at} style={skippable(some.length)}>
+      <Groups rows={some} renderRow={renderRow} />
+    </div>
+  ));
+}
+const LaterBlocks = memo(Blocks) as typeof Blocks;
 
 export function ListView<Item extends { id: string }>({
   rows,
@@ -77,7 +93,7 @@ export function ListView<Item extends { id: string }>({
     <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.md, paddingBottom: 96 }}>
       {header}
       <Groups rows={rows.slice(0, FIRST_ROWS)} renderRow={renderRow} />
-      {rest.length > 0 && <LaterGroups rows={drawn} renderRow={renderLater} />}
+      {rest.length > 0 && <LaterBlocks rows={drawn} renderRow={renderLater} />}
       {footer}
       <div ref={end} style={nearEnd} />
     </ScrollView>

@@ -29,7 +29,14 @@ export function Notice({
   const colors = useColors();
   return (
     // The tint lies on a card's colour, since the page's blue would turn it grey.
-    <View style={{ backgroundColor: colors.card, borderRadius: radius.field }}>
+    <View
+      style={{
+        backgroundColor: colors.card,
+        borderRadius: radius.field,
+        borderWidth: 1,
+        borderColor: `${colors[tone]}33`,
+      }}
+    >
       <Column
         gap="sm"
         style={{ backgroundColor: tint(colors[tone]), borderRadius: radius.field, padding: space.gap }}

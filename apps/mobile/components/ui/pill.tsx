@@ -1,9 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { radius, space, TARGET, tint, useColors, type Tone } from '@/lib/theme';
+import { radius, space, styleEach, TARGET, themedStyles, tint, useColors, type Tone } from '@/lib/theme';
 import { Icon, type IconName } from './icon';
 import { Tap } from './layout';
 import { Txt } from './txt';
+
+const useTints = themedStyles(({ good, waiting, bad, action, quiet }) =>
+  styleEach({ good, waiting, bad, action, quiet }, (color) => ({
+    backgroundColor: tint(color),
+    borderColor: `${color}55`,
+  })),
+);
 
 /** A state, in a word or two. */
 export function Badge({
@@ -15,9 +22,8 @@ export function Badge({
   tone?: Tone;
   icon?: IconName;
 }): ReactElement {
-  const color = useColors()[tone];
   return (
-    <View style={[styles.pill, styles.badge, { backgroundColor: tint(color), borderColor: `${color}55` }]}>
+    <View style={[styles.pill, styles.badge, useTints()[tone]]}>
       {icon && <Icon name={icon} color={tone} size={13} />}
       <Txt kind="label" color={tone} style={styles.badgeText}>
         {label}

@@ -23,7 +23,8 @@ export function TabStrip<Key extends string>({ tabs, value, onChange }: TabStrip
   const [fullWidth, setFullWidth] = useState(0);
   const [offset, setOffset] = useState(0);
   const start = starts[value] ?? 0;
-  useEffect(() => void strip.current?.scrollTo({ x: Math.max(0, start - LEAD_IN) }), [start]);
+  // Not before it is measured: in a browser, scrolling lays out the whole screen at once.
+  useEffect(() => void (start && strip.current?.scrollTo({ x: Math.max(0, start - LEAD_IN) })), [start]);
   return (
     <View style={{ marginHorizontal: -space.md, borderBottomWidth: 1, borderColor: colors.line }}>
       <ScrollView

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { font, useColors, type ColorName } from '@/lib/theme';
+import { font, styleEach, themedStyles, type ColorName } from '@/lib/theme';
 
 const KINDS = StyleSheet.create({
   title: { fontFamily: font.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
@@ -27,7 +27,15 @@ const COLORS: Partial<Record<keyof typeof KINDS, ColorName>> = {
 
 /** A title of more characters than this, such as a long name, is set smaller. */
 const SHORT_TITLE = 30;
-const LONG_TITLE = { fontSize: 20, lineHeight: 26 };
+
+const styles = StyleSheet.create({
+  longTitle: { fontSize: 20, lineHeight: 26 },
+  // Also for a name in Arabic or Hebrew, which stays with its row's other lines.
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+});
+const useInks = themedStyles((colors) => styleEach(colors, (color) => ({ color })));
 
 export interface TxtProps extends TextProps {
   kind?: keyof typeof KINDS;
@@ -38,7 +46,7 @@ export interface TxtProps extends TextProps {
 }
 
 export function Txt({ kind = 'body', color, center, grow, style, ...props }: TxtProps): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <Text
       role={kind === 'title' ? 'heading' : undefined}
@@ -48,11 +56,10 @@ export function Txt({ kind = 'body', color, center, grow, style, ...props }: Txt
         kind === 'title' &&
           typeof props.children === 'string' &&
           props.children.length > SHORT_TITLE &&
-          LONG_TITLE,
-        { color: colors[color ?? COLORS[kind] ?? 'title'] },
-        // Left also for a name in Arabic or Hebrew, which stays with its row's other lines.
-        { textAlign: center ? 'center' : 'left' },
-        grow && { flex: 1 },
+          styles.longTitle,
+        inks[color ?? COLORS[kind] ?? 'title'],
+        center ? styles.center : styles.left,
+        grow && styles.grow,
         style,
       ]}
     />

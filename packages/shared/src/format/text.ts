@@ -21,8 +21,11 @@ export function fold(text: string): string {
     .normalize();
 }
 
+// Making a formatter costs far more than using one.
+const COUNTS = new Intl.NumberFormat('en');
+
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${COUNTS.format(count)} ${count === 1 ? one : many}`;
 }
 
 /** `A`, `A and B`, `A, B and C`. */

@@ -10,7 +10,7 @@ import { PipelineCard } from '@/components/requisitions/pipeline-card';
 import { RequisitionMenu } from '@/components/requisitions/requisition-menu';
 import { StandingNotices } from '@/components/requisitions/standing-notices';
 import { StatusMark } from '@/components/requisitions/status-mark';
-import { Loaded, Page } from '@/components/ui';
+import { Later, Loaded, Page } from '@/components/ui';
 import { RecordHeadline } from '@/components/ui/record-headline';
 import { useRead } from '@/lib/queries';
 
@@ -38,10 +38,13 @@ export default function RequisitionRoute(): ReactElement {
           <TermsCard job={job} />
           {job.openedAt && <PipelineCard job={job} />}
           {!wasApproved(job.status) && <DecisionCards job={job} />}
-          <DescriptionCard job={job} />
-          <TeamCard job={job} />
-          {wasApproved(job.status) && !job.change && <DecisionCards job={job} />}
-          <RecentHistory id={id} />
+          <Later>
+            {' '}
+            <DescriptionCard job={job} />
+            <TeamCard job={job} />
+            {wasApproved(job.status) && !job.change && <DecisionCards job={job} />}
+            <RecentHistory id={id} />
+          </Later>
         </Page>
       )}
     </Loaded>
