@@ -1,4 +1,5 @@
 // A process of its own, since a native abort in llama.cpp would end the server along with a thread.
+import os from 'node:os';
 import type { ModelFault } from '@hiring/shared/drafting';
 import {
   getLlama,
@@ -22,8 +23,8 @@ async function load(modelPath: string): Promise<LlamaContextSequence> {
     progressLogs: false,
     logLevel: LlamaLogLevel.disabled,
   });
-  // One core is left to the server and its database.
-  llama.maxThreads = Math.max(1, llama.cpuMathCores - 1);
+  // One core is left to the server and its database. The library also counts cores that this process may not use.
+  llama.maxThreads = Math.max(1, Math.min(llama.cpuMathCores, os.availableParallelism()) - 1);
   const model = await llama.loadModel({ modelPath, onLoadProgress: () => tell({ type: 'alive' }) });
   const context = await model.createContext({
     contextSize: Math.min(CONTEXT_TOKENS, model.trainContextSize),
