@@ -18,6 +18,8 @@ interface Timing {
   runAt?: Date;
   /** Replaces a waiting job of the same kind and key. */
   key?: string;
+  /** Goes before the jobs that already wait. */
+  urgent?: boolean;
 }
 
 /** Queues jobs in the caller's transaction: they run if and only if the change is saved. */
@@ -25,12 +27,13 @@ export async function enqueue<Payload extends object>(
   db: Db | UnscopedDb,
   job: Job<Payload>,
   payloads: Payload | Payload[],
-  { runAt, key }: Timing = {},
+  { runAt, key, urgent }: Timing = {},
 ): Promise<void> {
   await (db as UnscopedDb).$executeRaw`
     SELECT graphile_worker.add_job(
       ${job.name}::text, payload,
       run_at => ${runAt ?? null}::timestamptz,
+      priority => ${urgent ? -1 : 0}::int,
       max_attempts => ${job.maxAttempts}::int,
       job_key => ${key ? `${job.name}:${key}` : null}::text)
     FROM json_array_elements(${JSON.stringify([payloads].flat())}::json) payload`;

@@ -3,6 +3,7 @@ import { gateTo } from '../../testing/gate.js';
 import { startMailServer } from '../../testing/mail-server.js';
 import { PASSWORD, startServer, until } from '../../testing/server.js';
 import { CompaniesService } from '../companies/companies.service';
+import { Mail } from './mail';
 import { smtpOptions } from './smtp';
 
 let smtp, gate, server, admin;
@@ -66,6 +67,18 @@ test('an address that the mail server refuses for good is shown as not delivered
 test('an address that no mail server could take is shown as not delivered, and is not tried for days', async () => {
   const member = await invite('.@example.com');
   await expect.poll(() => deliveryOf(member), { timeout: 20_000 }).toBe('failed');
+});
+
+test('a sign-in code overtakes a large mailing', async () => {
+  smtp.refusal = undefined;
+  const before = smtp.received.length;
+  const letter = { to: { email: 'applicant@example.com' }, subject: 'News', paragraphs: [] };
+  await server.db.$transaction(async (db) => {
+    await server.app.get(Mail).queueAll(db, Array(40).fill(letter));
+    await server.app.get(Mail).queue(db, { ...letter, subject: 'Your code', code: '123456' });
+  });
+  await until('every email', () => smtp.received.length === before + 41);
+  expect(smtp.received.slice(before, before + 20).map(({ subject }) => subject)).toContain('Your code');
 });
 
 test('a mail server on another machine must offer TLS', () => {

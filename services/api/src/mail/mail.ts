@@ -64,6 +64,8 @@ export class Mail {
       db,
       sendEmail,
       data.map(({ id }) => ({ emailId: id })),
+      // A code lasts minutes, and must not wait behind a large mailing.
+      { urgent: messages.some(({ code }) => code) },
     );
     return data.map(({ id }) => ({ id, delivery }));
   }
