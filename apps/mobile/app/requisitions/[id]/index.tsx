@@ -39,7 +39,6 @@ export default function RequisitionRoute(): ReactElement {
           {job.openedAt && <PipelineCard job={job} />}
           {!wasApproved(job.status) && <DecisionCards job={job} />}
           <Later>
-            {' '}
             <DescriptionCard job={job} />
             <TeamCard job={job} />
             {wasApproved(job.status) && !job.change && <DecisionCards job={job} />}
