@@ -7,6 +7,7 @@ import globals from 'globals';
 import ts from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}'];
+const BARE_TEXT = 'JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/]';
 const API = './services/api/src';
 const PLUMBING = [
   'config',
@@ -87,6 +88,19 @@ export default defineConfig(
     files: ['apps/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['apps/mobile/**/*.tsx'],
+    ignores: ['**/*.web.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXElement:not([openingElement.name.name=/^(Txt|Text|[a-z].*)$/]) > :matches(${BARE_TEXT})`,
+          message: 'A browser shows text outside <Txt>, but a phone does not.',
+        },
+      ],
+    },
   },
   {
     files: ['apps/mobile/**/*.test.{ts,tsx}', 'apps/mobile/testing/**'],
