@@ -3,7 +3,7 @@ import { recordsOf } from './records.js';
 import { prepare, requestsFor } from './requests.js';
 import { CLOSED, endsSession, fieldsFor } from './targets.js';
 
-/** The first role that is let in gets every value. The others get each id and search, and one in so many of the rest. */
+/** A role that is let in gets every value. One that is turned away gets each id and search, and one in so many of the rest. */
 const SAMPLE = 11;
 /** A letter, the slowest thing that a call makes, is given 30 seconds. */
 const SLOW_MS = 35_000;
@@ -34,7 +34,7 @@ const inShort = (value) =>
     .slice(0, 260);
 
 /** Sends one role's requests. Gives how many it sent, and whether the handler ever ran to its end. */
-async function tryAs(role, route, { server, company, foreign, hidden, calendar }, step) {
+async function tryAs(role, route, { server, company, foreign, hidden, calendar }) {
   const sets = { foreign };
   let [requests, isUsed, sent, ran] = [[], false, 0, false];
 
@@ -68,7 +68,7 @@ async function tryAs(role, route, { server, company, foreign, hidden, calendar }
   }
 
   await renew();
-  const every = [401, 403].includes(await attempt(0)) ? SAMPLE : step;
+  const every = [401, 403].includes(await attempt(0)) ? SAMPLE : 1;
   for (let index = 1; index < requests.length; index++) {
     if (index % every === 0 || /foreign|hidden/i.test(JSON.stringify(requests[index]))) await attempt(index);
   }
@@ -79,7 +79,7 @@ async function tryAs(role, route, { server, company, foreign, hidden, calendar }
 export async function tryRoute(route, world) {
   let [total, hasRun] = [0, false];
   for (const role of ['nobody', 'manager', 'recruiter', 'admin']) {
-    const { sent, ran } = await tryAs(role, route, world, hasRun ? SAMPLE : 1);
+    const { sent, ran } = await tryAs(role, route, world);
     total += sent;
     hasRun ||= ran;
   }
