@@ -4,7 +4,7 @@ import { EMPLOYMENT_LABELS, PAY_PERIOD_LABELS, WORKPLACE_LABELS } from '../terms
 import { fieldLabels, type StandardKey } from './fields';
 import type { Letter, LetterFacts, TermRow } from './letter';
 import type { Letterhead } from './letterhead';
-import { expand } from './markup';
+import { expand, usesField } from './markup';
 import type { TemplateContent } from './template';
 import { letterDay, valueOf, wordValue } from './values';
 
@@ -79,8 +79,11 @@ export function fillLetter(
   const isSet = (key: string): boolean =>
     Boolean(own.find((field) => field.key === key)?.value ?? words.get(key));
 
-  const [opening = '', ...closing] = expand(facts.bodyHtml ?? template.bodyHtml, {
+  const html = facts.bodyHtml ?? template.bodyHtml;
+  const quoted = new Set<string>();
+  const [opening = '', ...closing] = expand(html, {
     valueOf(key) {
+      quoted.add(key);
       const text = words.get(key);
       if (text) return isolated(text);
       const label = labels.get(key) ?? 'A removed field';
@@ -106,6 +109,9 @@ export function fillLetter(
     terms: [...standardTerms(standard, facts), ...rowsOf(own.filter(({ inTerms }) => inTerms))],
     closing: readBlocks(closing.join('')),
     extras: rowsOf(own),
+    inText: rowsOf(
+      own.filter(({ key, type }) => (type === 'yes_no' ? usesField(html, key) : quoted.has(key))),
+    ),
     signatory: {
       name: signer,
       title: signer === letterhead.signatoryName ? letterhead.signatoryTitle : '',

@@ -41,6 +41,8 @@ export interface Letter {
   closing: Block[];
   /** All of the template's own fields that have a value, in the table or not. */
   extras: TermRow[];
+  /** Those of them that the text shows: by their value, or by a clause that a yes or no switches. */
+  inText: TermRow[];
   signatory: { name: string; title: string; signed: string | null };
   /** The labels of fields that need a value and have none. */
   missing: string[];

@@ -131,7 +131,7 @@ export class OfferLettersService {
       rules: { allowsEdits: template.allowsEdits, fields: template.fields },
       requiresCountersignature: template.requiresCountersignature,
       requiresCode: template.requiresCode,
-      terms: [...new Map([...letter.terms, ...letter.extras])],
+      terms: [...new Map([...letter.terms, ...letter.inText])],
       extras: letter.extras,
       wording: sha256(order.terms.bodyHtml ?? template.bodyHtml),
     };

@@ -153,11 +153,15 @@ describe('sending', () => {
     expect((await pdfOf(offer)).equals(before)).toBe(true);
   });
 
-  test('resending goes to the corrected address, and retires the old link', async () => {
+  test.each([
+    ['resending', (offer) => act(recruiter, offer, 'resend')],
+    ['extending', (offer) => act(recruiter, offer, 'extend', { expiresAt: inDays(9) })],
+    ['reminding', () => server.hurry('remind-of-offer')],
+  ])('%s goes to the corrected address, and retires the old link', async (way, write) => {
     const { person, offer, token } = await sent();
-    await recruiter.patch(`/candidates/${person.candidate.id}`, { email: 'corrected@example.com' });
-    await act(recruiter, offer, 'resend');
-    const next = await server.mailedLink('corrected@example.com', 'sign');
+    await recruiter.patch(`/candidates/${person.candidate.id}`, { email: `${way}@example.com` });
+    await write(offer);
+    const next = await server.mailedLink(`${way}@example.com`, 'sign');
     expect([await stateOf(token), await stateOf(next.token)]).toEqual(['resent', 'open']);
   });
 
@@ -191,6 +195,18 @@ describe('sending', () => {
     expect((await server.anyone.get(`/public/offers/${link.token}`)).letter.changes).toMatchObject([
       { from: '€66,000 a year', to: '€69,000 a year' },
     ]);
+  });
+
+  test('what changed leaves out the fields that the letter does not print', async () => {
+    const field = (key) => ({ key, label: key, type: 'text', inTerms: false });
+    const { id: templateId } = await newTemplate({
+      bodyHtml: '<p>You join <span data-field="team"></span>.</p>',
+      fields: [field('team'), field('grade')],
+    });
+    const fieldValues = { team: 'Billing', grade: 'L4' };
+    const { offer } = await company.sentOffer(await company.applicant(job), { templateId, fieldValues });
+    const { body } = await act(recruiter, offer, 'revise', { fieldValues: { team: 'Tax', grade: 'L5' } });
+    expect(body.changes).toEqual([{ label: 'team', from: 'Billing', to: 'Tax' }]);
   });
 
   test('a reminder adds a link, and the first still works', async () => {

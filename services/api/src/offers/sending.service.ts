@@ -1,5 +1,5 @@
 import { conflict, invalid } from '@hiring/shared/api';
-import { formatInstant } from '@hiring/shared/format';
+import { dotted, formatInstant } from '@hiring/shared/format';
 import { awaitsSignature, canExtend, reminderTime, statusAt } from '@hiring/shared/offers';
 import type { sendOfferSchema } from '@hiring/shared/offers';
 import { Injectable } from '@nestjs/common';
@@ -14,7 +14,8 @@ import { SeatsService } from '../requisitions/seats.service';
 import { ClosingService, expireOffer, type OfferJob } from './closing.service';
 import { DraftsService } from './drafts.service';
 import { liveOffers } from './live';
-import type { Origin } from './offer-log';
+import type { Invitation } from './offer-emails';
+import type { Happening, Origin } from './offer-log';
 import { OfferPostService } from './offer-post.service';
 import { refuseObstacle, requireDraft, requirePreviewed, requireStep, wrongStatus } from './readiness';
 import { lockOffer, readOffer, stateOf, visibleOffer, type OfferRow } from './rows';
@@ -73,18 +74,11 @@ export class SendingService {
     await this.database.transaction(caller, async (db) => {
       const sent = await lockOffer(db, await visibleOffer(db, caller, id));
       if (!awaitsSignature(statusAt(sent))) throw wrongStatus(sent, 'sent again');
-      await this.post.recall(db, sent);
-      await db.offerLink.updateMany({ where: { offerId: id }, data: { retired: true } });
-      const sentTo = sent.application.candidate.email;
-      const offer = await this.change(db, sent, {
-        sentTo,
-        message: (message ?? sent.message) || null,
-        codeHash: null,
-      });
+      const offer = await this.readdress(db, sent, { message: (message ?? sent.message) || null });
       await this.post.invite(db, offer, {
         kind: 'resent',
         actorId: caller.id,
-        note: `To ${sentTo}`,
+        note: `To ${offer.sentTo}`,
         ...origin,
       });
     });
@@ -109,13 +103,36 @@ export class SendingService {
         expiresAt: until,
       });
       const note = `Until ${formatInstant(until, timeZone)} time`;
-      await this.post.invite(db, offer, { kind: 'extended', actorId: caller.id, note, ...origin });
+      await this.followUp(db, offer, { kind: 'extended', actorId: caller.id, note, ...origin });
       await this.setTimers(db, offer);
     });
   }
 
   private async change(db: Db, offer: OfferRow, data: Prisma.OfferUncheckedUpdateInput): Promise<OfferRow> {
     return { ...(await db.offer.update({ where: { id: offer.id }, data })), application: offer.application };
+  }
+
+  /** Points the offer at the candidate's present address. Earlier links and codes stop working. */
+  private async readdress(
+    db: Db,
+    offer: OfferRow,
+    data?: Prisma.OfferUncheckedUpdateInput,
+  ): Promise<OfferRow> {
+    await this.post.recall(db, offer);
+    await db.offerLink.updateMany({ where: { offerId: offer.id }, data: { retired: true } });
+    return this.change(db, offer, { ...data, sentTo: offer.application.candidate.email, codeHash: null });
+  }
+
+  /** Emails one more link. An address that has since been corrected may be a stranger's. */
+  private async followUp(
+    db: Db,
+    offer: OfferRow,
+    happening: Happening & { kind: Invitation },
+  ): Promise<void> {
+    const { email } = offer.application.candidate;
+    if (offer.sentTo === email) return this.post.invite(db, offer, happening);
+    const note = dotted(happening.note, `To ${email}`);
+    await this.post.invite(db, await this.readdress(db, offer), { ...happening, note });
   }
 
   private async requireSeat(db: Db, { applicationId, application }: OfferRow): Promise<void> {
@@ -152,7 +169,7 @@ export class SendingService {
         where: { offerId: offer.id, kind: { in: ['sent', 'extended', 'reminded'] } },
         orderBy: { position: 'desc' },
       });
-      if (last?.kind !== 'reminded') await this.post.invite(db, offer, { kind: 'reminded' });
+      if (last?.kind !== 'reminded') await this.followUp(db, offer, { kind: 'reminded' });
     });
   }
 }

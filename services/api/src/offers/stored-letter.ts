@@ -15,6 +15,7 @@ export interface StoredLetter {
   requiresCode: boolean;
   /** Missing values and unprintable characters, each as a sentence. */
   problems: string[];
+  /** What the letter states, and so what the candidate may be told has changed. */
   terms: WordedTerms;
   extras: WordedTerms;
   /** A hash of the text before any values are filled in. */
