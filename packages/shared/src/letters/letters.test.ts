@@ -107,6 +107,9 @@ test.each([
   [{ bodyHtml: `A${TERMS_TABLE}${TERMS_TABLE}` }, /only once/],
   [{ bodyHtml: '<p>Dear {{ name }},</p>' }, /“\{\{ name \}\}” would be printed/],
   [{ bodyHtml: '<p>Dear [Candidate Name],</p>' }, /would be printed/],
+  [{ bodyHtml: '<p>You get [Bonus Amount].</p>' }, /would be printed/],
+  [{ bodyHtml: '<p>You get {bonus}.</p>' }, /would be printed/],
+  [{ title: 'Angebot für [Vorname]' }, /would be printed/],
   [{ fields: [own('a', 'text'), own('b', 'text', { label: 'a' })] }, /Two fields/],
 ])('a template is refused with the reason: %j', (more, reason) => {
   expect(problemOf(more)).toMatch(reason);

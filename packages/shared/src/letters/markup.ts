@@ -91,7 +91,12 @@ export function usesField(html: string, key: string): boolean {
 
 /** As other tools write a merge field, in text that was pasted from them. */
 const TYPED_PLACEHOLDER =
-  /\{\{[^{}]{0,60}\}\}|\{%[^%]{0,60}%\}|\$\{[^{}]{0,60}\}|\[\[[^[\]]{0,60}\]\]|<<[^<>]{0,60}>>|\[(?:insert|enter|candidate|employee|company|name|date|salary|start|job)\b[^[\]]{0,50}\]/i;
+  /\$?\{{1,2}[^{}]{0,60}\}{1,2}|\[\[[^[\]]{0,60}\]\]|<<[^<>]{0,60}>>|\[\p{L}[^[\]]{3,60}\]/u;
+
+export function placeholderProblem(text: string): string | undefined {
+  const typed = TYPED_PLACEHOLDER.exec(text)?.[0];
+  return typed && `“${typed}” would be printed as it stands. If you mean that, use round brackets.`;
+}
 
 /** Why this text cannot be a letter's, if it cannot. */
 export function markupProblem(html: string, fields: TemplateField[]): string | undefined {
@@ -99,12 +104,12 @@ export function markupProblem(html: string, fields: TemplateField[]): string | u
   const [labels, known] = [fieldLabels(fields), clauseRules(fields)];
   const words = plainText(parts.join(''));
   const stray = [...keys].find((key) => !labels.has(key));
-  const typed = TYPED_PLACEHOLDER.exec(words)?.[0];
+  const typed = placeholderProblem(words);
   if (!words) return 'Write the text of the letter.';
   if (stray !== undefined)
     return `The text uses “${stray.slice(0, 48)}”, which is not a field of this template.`;
   if ([...rules].some((rule) => !known.has(rule)))
     return 'A clause depends on a field that this template does not have.';
   if (parts.length > 2) return 'The table of terms can appear only once.';
-  return typed && `“${typed}” would be printed as it stands. Replace it with a field from the picker.`;
+  return typed && `${typed} For a value, insert a field from the picker.`;
 }

@@ -3,7 +3,7 @@ import { endpoint, field, out, pageOf } from '../api';
 import { fold } from '../format';
 import { EMPLOYMENT_TYPES } from '../terms';
 import { FIELD_TYPES, templateFieldSchema } from './fields';
-import { markupProblem } from './markup';
+import { markupProblem, placeholderProblem } from './markup';
 
 export const MAX_TEMPLATES = 100;
 export const MAX_TEMPLATE_FIELDS = 30;
@@ -27,18 +27,18 @@ const content = z.object({
 });
 export type TemplateContent = z.output<typeof content>;
 
-export const templateContentSchema = content.superRefine(({ bodyHtml, fields }, context) => {
+export const templateContentSchema = content.superRefine(({ title, bodyHtml, fields }, context) => {
   const repeated = fields.find((one, index) =>
     fields.slice(0, index).some((other) => other.key === one.key || fold(other.label) === fold(one.label)),
   );
-  if (repeated)
-    context.addIssue({
-      code: 'custom',
-      path: ['fields'],
-      message: `Two fields are called ${repeated.label}.`,
-    });
-  const message = markupProblem(bodyHtml, fields);
-  if (message) context.addIssue({ code: 'custom', path: ['bodyHtml'], message });
+  const problems = {
+    fields: repeated && `Two fields are called ${repeated.label}.`,
+    title: placeholderProblem(title),
+    bodyHtml: markupProblem(bodyHtml, fields),
+  };
+  for (const [name, message] of Object.entries(problems)) {
+    if (message) context.addIssue({ code: 'custom', path: [name], message });
+  }
 });
 
 export const TEMPLATE_ACTIONS = ['edit', 'duplicate', 'archive', 'restore'] as const;
