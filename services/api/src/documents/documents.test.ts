@@ -52,6 +52,14 @@ test('required skills C and R do not match "React, CSS, R&D"', async () => {
   expect((await recruiter.get(`/applications/${person.application.id}`)).matchedSkills).toEqual(['css']);
 });
 
+test("a file's name is the same from a phone, which encodes it, as from a browser", async () => {
+  const person = await company.applicant(job);
+  const name = 'Zoë 100%effort.pdf';
+  for (const sent of [name, encodeURIComponent(name)]) {
+    expect((await add(person, CV, sent)).body.fileName).toBe(name);
+  }
+});
+
 test('a file is typed by its content, and a refusal names the cause', async () => {
   const person = await company.applicant(job);
   expect((await add(person, await docxCv(cvLines()), 'cv.pdf')).body.fileName).toBe('cv.docx');

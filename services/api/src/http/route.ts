@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { field, invalid, LIMITS, notFound, validated } from '@hiring/shared/api';
 import type { Endpoint, ParsedInputOf } from '@hiring/shared/api';
 import {
@@ -61,7 +62,10 @@ function readBody({ body, headers }: Request): unknown {
 
 function readUpload({ file }: Request): Upload {
   if (!file) throw invalid({ file: 'Attach a file.' });
-  return { name: file.originalname, bytes: file.buffer };
+  // React Native percent-encodes a file's name, and browsers do not.
+  const decoded = unescape(file.originalname);
+  const name = encodeURIComponent(decoded) === file.originalname ? decoded : file.originalname;
+  return { name, bytes: file.buffer };
 }
 
 /** `?skills=&minYears=` means no filter. */
