@@ -36,6 +36,8 @@ const NEEDS_APPROVAL =
   'More seats, higher pay, or another title, department, location or kind of contract needs approval. Other edits apply when you save.';
 const CHANGE_WAITS =
   'A change is waiting for approval. Withdraw it before you ask for another. Edits that need no approval apply when you save.';
+const PUBLISHED_AT_ONCE =
+  'The description changes at once, so it should keep to the terms that are approved.';
 
 function freshStart(me: Me, job: Requisition | undefined): KeptDraft {
   const terms: Terms = {
@@ -64,9 +66,9 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
   const [isAsking, setIsAsking] = useState(false);
   const { blocked, attempt } = useOverBudget();
   const submit = useAction(requisitionApi.submit, { done: 'Submitted for approval', refresh: false });
-  const proposed = isDraft
-    ? []
-    : changedTerms(base.terms, { ...base.terms, ...splitEdit(base.terms, form.values).proposed });
+  // The description is published at once, so it is held to these terms and not to a change that must wait.
+  const inForce = isDraft ? form.values : { ...base.terms, ...splitEdit(base.terms, form.values).atOnce };
+  const proposed = changedTerms(inForce, form.values);
 
   /** Nobody submits terms that they have not seen. */
   function showNewer(error: unknown): never {
@@ -87,13 +89,15 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
       else showDone(proposed.length > 0 ? 'Sent for approval' : 'Saved');
       leave(id);
     });
-  const finish = form.submit(async (terms) => {
-    // A change is not in force yet, so the description rightly keeps the approved terms.
-    if (proposed.length > 0) return setIsAsking(true);
-    const message = misstatementIn(terms);
-    const yes = isDraft ? 'Submit anyway' : 'Save anyway';
-    if (!message || (await confirm({ title: 'Check the description', message, yes, no: 'Keep editing' })))
-      await send();
+  const finish = form.submit(async () => {
+    const misstatement = misstatementIn(inForce);
+    if (misstatement) {
+      const message = proposed.length > 0 ? `${misstatement} ${PUBLISHED_AT_ONCE}` : misstatement;
+      const yes = isDraft ? 'Submit anyway' : 'Save anyway';
+      if (!(await confirm({ title: 'Check the description', message, yes, no: 'Keep editing' }))) return;
+    }
+    if (proposed.length > 0) setIsAsking(true);
+    else await send();
   });
 
   const mainLabel = isDraft ? 'Submit' : proposed.length > 0 ? 'Request change' : 'Save';
@@ -132,7 +136,7 @@ function EditorForm({ job, start }: { job: Requisition | undefined; start: KeptD
       )}
       <RoleFields form={form} budget={outlook.budget} isDraft={isDraft} />
       <ContractFields form={form} />
-      <DescriptionFields form={form} department={outlook.budget?.name} />
+      <DescriptionFields form={form} facts={{ ...inForce, department: outlook.budget?.name }} />
       <TeamFields form={form} />
       <Section title="Approval">
         <Card>

@@ -1,16 +1,11 @@
+import type { JobFacts } from '@hiring/shared/drafting';
 import { EDUCATION_LABELS } from '@hiring/shared/terms';
 import type { ReactElement } from 'react';
 import { DescriptionField } from '@/components/drafting/description-field';
 import { Card, ChoiceField, NumberField, optionsOf, Section, SkillsField } from '@/components/ui';
 import type { TermsForm } from '@/lib/requisitions/use-draft';
 
-export function DescriptionFields({
-  form,
-  department,
-}: {
-  form: TermsForm;
-  department: string | undefined;
-}): ReactElement {
+export function DescriptionFields({ form, facts }: { form: TermsForm; facts: JobFacts }): ReactElement {
   return (
     <Section title="What it takes">
       <Card>
@@ -29,7 +24,7 @@ export function DescriptionFields({
       <Card>
         <DescriptionField
           {...form.bind('descriptionHtml')}
-          facts={{ ...form.values, department }}
+          facts={facts}
           onCriteria={({ requiredSkills, minYears, educationLevel }) => {
             form.bind('requiredSkills').onChange(requiredSkills);
             form.bind('minYears').onChange(minYears);
