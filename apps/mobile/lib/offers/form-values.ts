@@ -1,6 +1,6 @@
-import type { OfferTemplate } from '@hiring/shared/letters';
+import type { FieldValues, OfferTemplate } from '@hiring/shared/letters';
 import { suggestedExpiry, suggestedStart } from '@hiring/shared/offers';
-import type { FieldValues, Offer, OfferBasis, OfferTerms } from '@hiring/shared/offers';
+import type { Offer, OfferBasis, OfferTerms } from '@hiring/shared/offers';
 
 /** A new offer starts from its requisition; an edit or a revision from the offer before. */
 export function startingTerms(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, field, out, pageOf } from '../api';
-import { PAY_PERIODS, type PayPeriod } from '../terms';
+import { PAY_PERIODS, PERIODS_A_YEAR, type PayPeriod } from '../terms';
 
 export const STEP_MODES = ['any', 'all'] as const;
 export type StepMode = (typeof STEP_MODES)[number];
@@ -51,9 +51,6 @@ export const requestFactsSchema = z.object({
   override: z.boolean().default(false),
 });
 export type RequestFacts = z.output<typeof requestFactsSchema>;
-
-/** An hourly rate counts as 52 weeks of 40 hours. */
-const PERIODS_A_YEAR: Record<PayPeriod, number> = { year: 1, month: 12, hour: 2080 };
 
 export function yearlyPay(amount: number, period: PayPeriod): number {
   return (Math.round(amount * 100) * PERIODS_A_YEAR[period]) / 100;

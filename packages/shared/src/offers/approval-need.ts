@@ -1,4 +1,5 @@
 import { formatMoneyRange } from '../format';
+import type { FieldValues } from '../letters';
 import { PAY_PERIOD_LABELS, type PayPeriod } from '../terms';
 
 export interface Pay {
@@ -38,8 +39,6 @@ export function describePosition({ place }: RangePosition, range: PayRange, loca
     no_range: 'The requisition has no approved range',
   }[place];
 }
-
-export type FieldValues = Record<string, string | number | boolean | null>;
 
 /** What of a template bears on approval. */
 export interface TemplateRules {

@@ -1,4 +1,5 @@
 import { can, type Actor } from '../access';
+import { mayDecide } from '../approvals/routing';
 import { canMove, isInForce, type Move, type RequisitionStatus } from './moves';
 
 export const REQUISITION_ACTIONS = [
@@ -59,11 +60,6 @@ export function requestersOf({ requesterId, authorIds, change }: RequisitionStan
   return [...new Set([requesterId, ...(change ? [change.authorId] : authorIds)])];
 }
 
-function mayDecide(actor: Actor, requisition: RequisitionStanding): boolean {
-  const isAsked = can(actor, 'administer') || requisition.askedIds.includes(actor.id);
-  return isAsked && !requestersOf(requisition).includes(actor.id);
-}
-
 /** Whether the member is someone who may do it, whatever the status. */
 export function isPermitted(
   actor: Actor,
@@ -77,7 +73,7 @@ export function isPermitted(
       return isOwnRequisition(actor, requisition);
     case 'approve':
     case 'reject':
-      return mayDecide(actor, requisition);
+      return mayDecide(actor, { authorIds: requestersOf(requisition), askedIds: requisition.askedIds });
     case 'edit':
     case 'delete':
     case 'submit':

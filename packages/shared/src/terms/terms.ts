@@ -23,6 +23,8 @@ export const PAY_PERIOD_LABELS: Record<PayPeriod, string> = {
   month: 'a month',
   hour: 'an hour',
 };
+/** An hourly rate counts as 52 weeks of 40 hours. */
+export const PERIODS_A_YEAR: Record<PayPeriod, number> = { year: 1, month: 12, hour: 2080 };
 
 /** Lowest first. */
 export const EDUCATION_LEVELS = ['none', 'secondary', 'bachelor', 'master', 'doctorate'] as const;

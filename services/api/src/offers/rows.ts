@@ -1,6 +1,7 @@
 import { can, type Actor } from '@hiring/shared/access';
 import { found } from '@hiring/shared/api';
-import { statusAt, type FieldValues, type OfferState, type Pay, type PayRange } from '@hiring/shared/offers';
+import type { FieldValues } from '@hiring/shared/letters';
+import { statusAt, type OfferState, type Pay, type PayRange } from '@hiring/shared/offers';
 import { lockCandidates } from '../candidates/access';
 import type { Db } from '../database/scope';
 import type { Offer, Prisma, Requisition } from '../generated/client';

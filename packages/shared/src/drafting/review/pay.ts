@@ -1,4 +1,4 @@
-import type { PayPeriod } from '../../terms';
+import { PERIODS_A_YEAR, type PayPeriod } from '../../terms';
 import type { JobFacts } from '../facts';
 import { PHRASES } from '../phrases';
 import { payInWords } from '../posting';
@@ -19,7 +19,6 @@ const OTHER_MONEY = words(
 const TO_THE_READER = words(
   "offer\\p{L}*|you(?:'ll| will)? (?:get|make|receive|start)|(?:role|position|job) (?:is|comes)",
 );
-const PER_YEAR: Record<PayPeriod, number> = { year: 1, month: 12, hour: 2080 };
 
 /** How far the nearest of some words stands from a mention. */
 function distance(mention: Mention, pattern: RegExp): number {
@@ -95,7 +94,7 @@ function liesWithin({ amounts, period }: Money, { facts }: Subject): boolean {
   const [min, max] = rangeOf(facts);
   const slack = period && period !== own ? 0.1 : 0;
   return amounts
-    .map((amount) => (amount * PER_YEAR[period ?? own]) / PER_YEAR[own])
+    .map((amount) => (amount * PERIODS_A_YEAR[period ?? own]) / PERIODS_A_YEAR[own])
     .every((amount) => amount >= min * (1 - slack) && amount <= max * (1 + slack));
 }
 
