@@ -10,6 +10,8 @@ import { openApplicationsOf } from '@/lib/requisitions/wording';
 const CHOICES = { reject: 'Reject them', keep: 'Keep them' };
 const REJECTION_EFFECTS =
   'They move to Rejected, and their upcoming interviews are cancelled. Anyone who has signed an offer stays.';
+const HIRE_FIRST =
+  'If anyone has signed an offer, mark them as hired first: a closed requisition takes no hire.';
 
 interface SheetProps {
   job: Requisition;
@@ -32,7 +34,7 @@ export function CloseSheet({ job, onClose }: SheetProps): ReactElement {
   return (
     <FormSheet
       title={`${verb} ${job.title}?`}
-      lead={`The budget gets back ${counted(job.headcount - job.filled, 'unfilled seat')}.`}
+      lead={`The budget gets back ${counted(job.headcount - job.filled, 'unfilled seat')}.${open > 0 ? ` ${HIRE_FIRST}` : ''}`}
       action={{ label: `${verb} requisition`, onPress }}
       {...{ form, onClose }}
     >

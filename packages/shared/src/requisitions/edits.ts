@@ -13,6 +13,7 @@ const FIXED_BY_APPROVAL: Term[] = [
   'currency',
   'payPeriod',
   'employmentType',
+  'replacesApplicationId',
 ];
 const MAY_ONLY_FALL = ['headcount', 'salaryMin', 'salaryMax'] as const;
 

@@ -84,6 +84,7 @@ model Requisition {
   recruiterId           String?           @db.Uuid
   hiringManagerId       String?           @db.Uuid
   approverId            String?           @db.Uuid
+  pickedApproverId      String?           @db.Uuid
   teamIds               String[]          @default([]) @db.Uuid
   /// Whoever wrote or submitted the terms. None of them may approve.
   authorIds             String[]          @default([]) @db.Uuid

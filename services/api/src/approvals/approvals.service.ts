@@ -146,6 +146,14 @@ export class ApprovalsService {
     return { status, askedIds, stepName: name, steppedIn: decisions.at(-1)?.how === 'stepped_in' };
   }
 
+  /** Puts more steps at the end of a pending approval, if there is one. */
+  async append(db: Db, subject: Subject, more: Step[]): Promise<void> {
+    const row = await lockPendingOf(db, subject);
+    if (!row) return;
+    const steps = asJson([...requestOf(row).steps, ...more]);
+    await db.approval.updateMany({ where: { id: row.id }, data: { steps } });
+  }
+
   /** Ends a pending approval, if there is one. */
   async cancel(db: Db, subject: Subject, actorId: string | null = null): Promise<void> {
     const row = await lockPendingOf(db, subject);
@@ -169,13 +177,5 @@ export class ApprovalsService {
       select: { decidedById: true },
     });
     return row?.decidedById ?? null;
-  }
-
-  async askedOfferIds(db: Db, memberId: string): Promise<string[]> {
-    const rows = await db.approval.findMany({
-      where: { offerId: { not: null }, everAskedIds: { has: memberId } },
-      select: { offerId: true },
-    });
-    return rows.flatMap(({ offerId }) => offerId ?? []);
   }
 }

@@ -50,6 +50,8 @@ test("the department's policy outranks the company's, its approver and the reque
     steps: [step('Head', [], { departmentApprover: true })],
   });
   expect(await asked(3)).toEqual(['department_policy', 'Ada Admin']);
+  await admin.put('/approval-policies', { departmentId, steps: [step('Huge', [admin], { seatsAbove: 9 })] });
+  expect(await asked(3)).toEqual(['company_policy', 'Max Manager']);
   expect((await admin.try('PUT', '/approval-policies', { steps: [step('Theirs', [finance])] })).status).toBe(
     404,
   );
@@ -70,6 +72,37 @@ test('steps are fixed at submission, and asked in turn', async () => {
   });
   expect((await finance.get('/approvals')).items).toMatchObject([{ title: 'Controller', step: 1 }]);
   expect((await approve(finance, halfway)).body.status).toBe('approved');
+});
+
+test.each(['override', 'approve'])('an override given later, by "%s", adds its step once', async (action) => {
+  const { admin } = company;
+  const departmentId = await departmentWith(
+    step('Head', [admin]),
+    step('Finance', [finance], { onOverride: true }),
+  );
+  const request = await submitted({ departmentId, headcount: 2 });
+  for (const [budgetHeadcount, call] of [
+    [1, action],
+    [0, 'override'],
+  ]) {
+    await admin.patch(`/departments/${departmentId}`, { budgetHeadcount });
+    await admin.post(`/requisitions/${request.id}/${call}`, {
+      version: request.version,
+      overrideNote: 'Agreed',
+      shortfall: 2,
+    });
+  }
+  expect(await read(request)).toMatchObject({
+    status: 'pending_approval',
+    approval: { steps: [{ name: 'Head' }, { name: 'Finance' }] },
+  });
+});
+
+test("a revised request goes to the requester's pick, not to the admin who stepped in", async () => {
+  const { admin, recruiter, manager } = company;
+  const { id, version } = await submitted();
+  await admin.post(`/requisitions/${id}/reject`, { version, reason: 'Too vague' });
+  expect((await recruiter.post(`/requisitions/${id}/revise`, {})).approverId).toBe(manager.id);
 });
 
 test('a decision or a withdrawal marks the notices that asked for it as read', async () => {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { found } from '@hiring/shared/api';
 import {
   newStep,
@@ -20,7 +21,7 @@ export interface Asking {
   authorIds: string[];
 }
 
-/** The department's policy, else the company's; where no step of it applies, the one default approver. */
+/** The steps that apply of the department's policy, else of the company's; with none, the one default approver. */
 export async function planSteps(
   db: Db,
   { facts, approverId }: Asking,
@@ -32,11 +33,11 @@ export async function planSteps(
   const department = departmentId
     ? found(await db.department.findUnique({ where: { id: departmentId } }), 'department')
     : undefined;
-  const policy = await db.approvalPolicy.findFirst({
+  const policies = await db.approvalPolicy.findMany({
     where: { OR: [{ departmentId }, { departmentId: null }] },
     orderBy: { departmentId: { sort: 'asc', nulls: 'last' } },
   });
-  if (policy) {
+  for (const policy of policies) {
     const { currency } = await db.company.findFirstOrThrow({ select: { currency: true } });
     const steps = (policy.steps as PolicyStep[])
       .filter((step) => stepApplies(step, facts, currency))
@@ -49,6 +50,14 @@ export async function planSteps(
   return department?.approverId
     ? { setBy: 'department', steps: [newStep('Department approver', 'any', [department.approverId])] }
     : picked;
+}
+
+/** The steps that a request gains by an override of the budget. */
+export async function overrideSteps(db: Db, facts: Omit<RequestFacts, 'override'>): Promise<Step[]> {
+  const plan = async (override: boolean): Promise<Step[]> =>
+    (await planSteps(db, { facts: { ...facts, override }, authorIds: [] })).steps;
+  const usual = await plan(false);
+  return (await plan(true)).filter((step) => !usual.some((other) => isDeepStrictEqual(step, other)));
 }
 
 /** Why a request could never be approved, if a step has nobody to ask. */

@@ -47,6 +47,13 @@ export class BudgetService {
     return { ...plan, requested, shortfall: requested > 0 ? shortfall(plan, requested) : 0 };
   }
 
+  async countedHires(db: Db, { company }: Caller, requisitionId: string): Promise<number> {
+    const [seats] = await db.sql<{ filled: number }>`
+      SELECT ${SEAT_SUMS} FROM (${seatRows(planYearAt(new Date(), company))}) s
+      WHERE "requisitionId" = ${requisitionId}::uuid`;
+    return seats?.filled ?? 0;
+  }
+
   table(db: Db, year: PlanYear): Promise<HeadcountRow[]> {
     return db.sql<HeadcountRow>`
       SELECT d.id AS "departmentId", d.name, d."budgetHeadcount" AS budgeted, ${SEAT_SUMS}

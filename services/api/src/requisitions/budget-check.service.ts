@@ -1,7 +1,7 @@
 import { can } from '@hiring/shared/access';
 import { conflict, forbidden } from '@hiring/shared/api';
 import { counted } from '@hiring/shared/format';
-import { planYearAt, type BudgetEffect } from '@hiring/shared/headcount';
+import type { BudgetEffect } from '@hiring/shared/headcount';
 import { seatsWanted, type Override, type Overriding, type Terms } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
 import type { Db } from '../database/scope';
@@ -11,7 +11,7 @@ import type { Caller } from '../http/caller';
 import { addHistory } from './record';
 import type { Standing } from './rows';
 
-interface Cleared {
+export interface Cleared {
   seats: number;
   /** What lets the request exceed the budget, if it does. */
   override: Override | null;
@@ -23,9 +23,8 @@ export function overrideOf(row: Standing): Override | null {
   return (row.change ?? row).override as Override | null;
 }
 
-export async function keepOverride(db: Db, { id, change }: Standing, override: Override): Promise<void> {
-  if (change) await db.requisitionChange.update({ where: { id: change.id }, data: { override } });
-  else await db.requisition.update({ where: { id }, data: { override } });
+export function isUndecided({ change, status }: Standing): boolean {
+  return change !== null || status === 'draft' || status === 'pending_approval';
 }
 
 @Injectable()
@@ -37,7 +36,9 @@ export class BudgetCheckService {
     const { departmentId, replacesApplicationId } = terms;
     if (!departmentId) return null;
     const hires =
-      departmentId !== row.departmentId && row.filled > 0 ? await this.hiresThisYear(db, caller, row) : 0;
+      departmentId !== row.departmentId && row.filled > 0
+        ? await this.budget.countedHires(db, caller, row.id)
+        : 0;
     const requested = seatsWanted(row, terms, hires);
     return this.budget.effect(db, caller, { departmentId, requested, replacesApplicationId });
   }
@@ -51,8 +52,7 @@ export class BudgetCheckService {
 
     const { shortfall, requested: seats } = effect;
     // An override is spent once its request is approved: a later change or reopening needs its own.
-    const isUndecided = row.change !== null || row.status === 'draft' || row.status === 'pending_approval';
-    const standing = isUndecided ? overrideOf(row) : null;
+    const standing = isUndecided(row) ? overrideOf(row) : null;
     if (standing && shortfall <= standing.shortfall) return { seats, override: standing, isNew: false };
     if (!asked.overrideNote || shortfall > (asked.shortfall ?? shortfall))
       throw await this.refusal(db, caller, effect);
@@ -60,11 +60,6 @@ export class BudgetCheckService {
     const note = `${counted(shortfall, 'seat')} beyond the ${effect.name} budget: ${asked.overrideNote}`;
     await addHistory(db, row, { kind: 'override', actorId: caller.id, note });
     return { seats, override: { note: asked.overrideNote, shortfall, adminId: caller.id }, isNew: true };
-  }
-
-  private hiresThisYear(db: Db, caller: Caller, { id }: Requisition): Promise<number> {
-    const { from, to } = planYearAt(new Date(), caller.company);
-    return db.application.count({ where: { requisitionId: id, hiredAt: { gte: from, lt: to } } });
   }
 
   private async refusal(db: Db, caller: Caller, budget: BudgetEffect): Promise<Error> {

@@ -125,6 +125,41 @@ test("a backfill takes over its hire's seat, once", async () => {
   expect(await replaceable()).toEqual([]);
 });
 
+async function backfilled(headcount) {
+  const { id: departmentId } = await company.department(headcount);
+  const job = await company.openRequisition({ departmentId, headcount });
+  const person = await hire(job);
+  const terms = { departmentId, reason: 'backfill', replacesApplicationId: person.application.id };
+  return { job, person, backfill: await company.approvedRequisition(terms) };
+}
+
+test.each([
+  [1, 'closed'],
+  [2, 'open'],
+])('undoing a hire leaves its seat, one of %i, with the backfill', async (headcount, status) => {
+  const { job, person } = await backfilled(headcount);
+  await company.move(person, 'Rejected');
+  expect(await admin.get(at(job))).toMatchObject({ status, headcount: 1, filled: 0 });
+  expect((await submit({ departmentId: job.departmentId })).body.shortfall).toBe(1);
+});
+
+test('a job that moves to another department leaves a backfilled seat behind', async () => {
+  const { job } = await backfilled(2);
+  const move = { version: job.version, departmentId: (await company.department(1)).id };
+  expect((await recruiter.patch(at(job), move)).budget).toMatchObject({ requested: 1, shortfall: 0 });
+});
+
+test('a backfill that moves to another department replaces nobody there', async () => {
+  const { backfill } = await backfilled(1);
+  const { id: departmentId } = await company.department(1);
+  const waiting = await recruiter.patch(at(backfill), { version: backfill.version, departmentId });
+  expect(waiting.replacesName).toBe('Mei Tan');
+  expect(await manager.post(at(backfill, 'approve'), { version: waiting.version })).toMatchObject({
+    departmentId,
+    replacesName: null,
+  });
+});
+
 test('seats cannot be cut below the hires, and cutting to them closes it', async () => {
   const job = await company.openRequisition({ headcount: 3 });
   await hire(job);

@@ -1,17 +1,17 @@
 import type { ParsedInputOf } from '@hiring/shared/api';
-import { requestersOf, type Overriding, type requisitionApi } from '@hiring/shared/requisitions';
+import { requestersOf, type requisitionApi } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
 import type { Db } from '../database/scope';
 import type { Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
-import { BudgetCheckService, keepOverride } from './budget-check.service';
 import { ChangesService } from './changes.service';
 import type { Detail } from './detail.service';
 import { requireAction, requireVersion } from './guards';
 import { NoticesService, peopleOf } from './notices.service';
+import { OverridesService } from './overrides.service';
 import { record, recordMove } from './record';
 import { asking, NOBODY_ASKED, RoutingService } from './routing.service';
-import { termsAfter, type Standing } from './rows';
+import type { Standing } from './rows';
 import { noteSighting } from './sightings';
 import { WorkbenchService } from './workbench.service';
 
@@ -22,7 +22,7 @@ export class DecisionsService {
   constructor(
     private readonly workbench: WorkbenchService,
     private readonly routing: RoutingService,
-    private readonly budget: BudgetCheckService,
+    private readonly overrides: OverridesService,
     private readonly changes: ChangesService,
     private readonly notices: NoticesService,
   ) {}
@@ -31,9 +31,15 @@ export class DecisionsService {
     return this.workbench.act(caller, { id }, async (db, row) => {
       requireAction(caller, row, 'approve');
       requireVersion(row, body.version);
+      // An override comes first, since it can add steps.
+      const cleared = body.overrideNote && (await this.overrides.clear(db, caller, row, body));
       const result = await this.routing.decide(db, caller, row, { verdict: 'approved', step: body.step });
       const note = result.steppedIn ? `Stepped in as an admin for ${result.stepName}` : null;
-      if (result.status === 'approved') return this.approveFinally(db, caller, row, body, note);
+      if (result.status === 'approved') {
+        // Other requests may have taken the seats since it was submitted.
+        if (!cleared) await this.overrides.clear(db, caller, row, {});
+        return this.approveFinally(db, caller, row, note);
+      }
       await noteSighting(db, caller, row);
       const entry = { kind: 'approve_step', actorId: caller.id, note: note ?? result.stepName } as const;
       return record(db, row, entry, asking(row, result.askedIds));
@@ -54,22 +60,12 @@ export class DecisionsService {
     });
   }
 
-  /** The budget is checked again here, under its lock: other requests may have taken the seats since. */
   private async approveFinally(
     db: Db,
     caller: Caller,
     row: Standing,
-    overriding: Overriding,
     note: string | null,
   ): Promise<Requisition> {
-    const { override, isNew } = await this.budget.require(
-      db,
-      caller,
-      row,
-      termsAfter(row, row.change),
-      overriding,
-    );
-    if (override && isNew) await keepOverride(db, row, override);
     const recruiters = row.change ? [] : await this.notices.recruitersOf(db, row);
     await this.tellOthers(db, caller, row, [...peopleOf(row), ...recruiters]);
     if (row.change) return this.changes.apply(db, caller, row, row.change, note);

@@ -26,7 +26,7 @@ const STAGES = Prisma.sql`
 const UNSIGNED_OFFERS = Prisma.sql`
   SELECT count(*)::int FROM "Offer" o
   WHERE o."companyId" = r."companyId" AND o.status IN ('sent', 'viewed') AND o."expiresAt" > now()
-    AND (SELECT "requisitionId" FROM "Application" WHERE id = o."applicationId") = r.id`;
+    AND (SELECT "requisitionId" FROM "Application" WHERE id = o."applicationId" AND "hiredAt" IS NULL) = r.id`;
 
 /** A requisition `r` that meets a condition, and what its detail shows from other tables, in one statement. */
 export async function readDetailRow(

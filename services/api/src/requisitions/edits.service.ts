@@ -32,6 +32,12 @@ const SCORED: Term[] = ['requiredSkills', 'minYears', 'educationLevel'];
 const STAFFING: Term[] = ['approverId', 'recruiterId', 'teamIds'];
 const BUDGETED: Term[] = ['departmentId', 'headcount', 'replacesApplicationId'];
 
+/** The approver is on record by then. A backfill that leaves its department no longer replaces anyone. */
+function onceApproved({ approverId, departmentId }: Terms, given: Partial<Terms>): Partial<Terms> {
+  const moves = given.departmentId && given.departmentId !== departmentId;
+  return { ...given, approverId, ...(moves && { replacesApplicationId: null }) };
+}
+
 @Injectable()
 export class EditsService {
   constructor(
@@ -48,7 +54,7 @@ export class EditsService {
       requireVersion(standing, version);
       const before = termsOf(standing);
       const isDraft = standing.status === 'draft';
-      const wanted = edited(before, isDraft ? given : { ...given, approverId: before.approverId });
+      const wanted = edited(before, isDraft ? given : onceApproved(before, given));
       await checkReferences(db, caller, wanted, changedTerms(before, wanted), before.teamIds);
       if (isDraft) return this.editDraft(db, caller, standing, wanted);
 
@@ -84,7 +90,10 @@ export class EditsService {
 
   private async checkApproved(db: Db, row: Requisition, wanted: Terms): Promise<void> {
     refuseProblems(gaps(wanted));
-    if (wanted.replacesApplicationId !== row.replacesApplicationId) {
+    if (
+      wanted.departmentId === row.departmentId &&
+      wanted.replacesApplicationId !== row.replacesApplicationId
+    ) {
       throw invalid({
         replacesApplicationId: 'The hire that a backfill replaces is fixed once it is approved.',
       });

@@ -1,14 +1,21 @@
 import { conflict, forbidden, type ParsedInputOf } from '@hiring/shared/api';
 import { counted } from '@hiring/shared/format';
-import { mayEditRequisition, requestersOf, type requisitionApi } from '@hiring/shared/requisitions';
+import {
+  mayEditRequisition,
+  requestersOf,
+  type Overriding,
+  type requisitionApi,
+} from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
+import type { Db } from '../database/scope';
 import type { Caller } from '../http/caller';
 import { adminIds } from '../members/directory';
-import { BudgetCheckService, keepOverride } from './budget-check.service';
+import { BudgetCheckService, isUndecided, overrideOf, type Cleared } from './budget-check.service';
 import type { Detail } from './detail.service';
 import { NoticesService } from './notices.service';
 import { record } from './record';
-import { termsAfter } from './rows';
+import { RoutingService } from './routing.service';
+import { termsAfter, type Standing } from './rows';
 import { WorkbenchService } from './workbench.service';
 
 type Body<Name extends 'askAdmin' | 'override'> = ParsedInputOf<(typeof requisitionApi)[Name]>['body'];
@@ -22,6 +29,7 @@ export class OverridesService {
   constructor(
     private readonly workbench: WorkbenchService,
     private readonly budget: BudgetCheckService,
+    private readonly routing: RoutingService,
     private readonly notices: NoticesService,
   ) {}
 
@@ -34,11 +42,15 @@ export class OverridesService {
         throw conflict('already_asked', 'The admins were asked within the last hour.');
       }
       const need = `${effect.name} is short by ${counted(effect.shortfall, 'seat')}`;
+      // A change or a reopening that the budget refused is not stored, so there is nothing yet to override.
+      const remedy = isUndecided(row)
+        ? 'Override the budget with a note, or raise it.'
+        : `Raise the budget so that ${caller.name} can go ahead, or add the ${counted(effect.requested, 'seat')} yourself with an override.`;
       await this.notices.tell(db, row, caller.id, {
         topic: 'approval_asked',
         to: await adminIds(db),
         title: `${caller.name} needs budget for ${row.title}`,
-        body: `${need}. Override the budget with a note, or raise it.`,
+        body: `${need}. ${remedy}`,
         quote: note,
       });
       const entry = {
@@ -53,17 +65,15 @@ export class OverridesService {
   /** Apart from submitting and approving, so that the admin who allows the seats can still be the approver. */
   override(caller: Caller, id: string, body: Body<'override'>): Promise<Detail> {
     return this.workbench.act(caller, { id }, async (db, row) => {
-      if (!row.change && row.status !== 'draft' && row.status !== 'pending_approval') {
+      if (!isUndecided(row)) {
         throw conflict(
           'wrong_status',
           'Only a draft or a request that waits for approval takes an override.',
         );
       }
-      const terms = termsAfter(row, row.change);
-      const { override, isNew } = await this.budget.require(db, caller, row, terms, body);
+      const { override, isNew } = await this.clear(db, caller, row, body);
       if (!override) throw withinBudget();
       if (!isNew) return row;
-      await keepOverride(db, row, override);
       await this.notices.tell(db, row, caller.id, {
         topic: 'approval_decided',
         to: [...requestersOf(row), ...row.askedIds],
@@ -73,5 +83,16 @@ export class OverridesService {
       });
       return db.requisition.update({ where: { id }, data: { overrideAskedAt: null } });
     });
+  }
+
+  /** Checks the budget for what is being decided, and keeps an override that is given for it now. */
+  async clear(db: Db, caller: Caller, row: Standing, asked: Overriding): Promise<Cleared> {
+    const cleared = await this.budget.require(db, caller, row, termsAfter(row, row.change), asked);
+    const { override, isNew } = cleared;
+    if (!override || !isNew) return cleared;
+    if (row.change) await db.requisitionChange.update({ where: { id: row.change.id }, data: { override } });
+    else await db.requisition.update({ where: { id: row.id }, data: { override } });
+    if (!overrideOf(row)) await this.routing.noteOverride(db, row);
+    return cleared;
   }
 }

@@ -3,6 +3,7 @@ import { counted, dotted } from '@hiring/shared/format';
 import { requestersOf } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
 import { ApprovalsService, type Choice, type Result } from '../approvals/approvals.service';
+import { overrideSteps } from '../approvals/plan-steps';
 import type { Db } from '../database/scope';
 import { Events } from '../events/events';
 import type { Requisition } from '../generated/client';
@@ -53,6 +54,12 @@ export class RoutingService {
       approverId,
     });
     return asking(row, askedIds);
+  }
+
+  /** An override that comes after submission must not pass by those whom a policy asks about overrides. */
+  async noteOverride(db: Db, row: Standing): Promise<void> {
+    const steps = await overrideSteps(db, termsAfter(row, row.change));
+    await this.approvals.append(db, subjectOf(row), steps);
   }
 
   decide(db: Db, caller: Caller, row: Standing, choice: Choice): Promise<Result> {

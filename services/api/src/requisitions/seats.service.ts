@@ -7,6 +7,7 @@ import type { Requisition } from '../generated/client';
 import { liveOffers } from '../offers/live';
 import { NoticesService, peopleOf } from './notices.service';
 import { NEXT_VERSION, NOT_CLOSED, record, recordMove } from './record';
+import { SEATED_BACKFILL } from './references';
 import { lockRequisition, termsOf } from './rows';
 
 interface Hire {
@@ -61,12 +62,17 @@ export class SeatsService {
     );
   }
 
-  async undoHire(db: Db, { requisitionId, actorId }: Hire): Promise<Requisition> {
+  async undoHire(db: Db, { requisitionId, applicationId, actorId }: Hire): Promise<Requisition> {
     const before = await this.lock(db, requisitionId);
+    // A seat that a backfill has taken over does not come back, or two people could be hired into it.
+    const isTakenOver =
+      (await db.requisition.count({ where: { replacesApplicationId: applicationId, ...SEATED_BACKFILL } })) >
+      0;
     const filled = before.filled - 1;
-    const note = `${filled} of ${before.headcount} filled`;
-    const row = await record(db, before, { kind: 'undo_hire', actorId, note }, { filled });
-    return this.reopenIfFreed(db, row);
+    const headcount = isTakenOver ? Math.max(1, before.headcount - 1) : before.headcount;
+    const note = `${filled} of ${headcount} filled${isTakenOver ? '. A backfill keeps the seat' : ''}`;
+    const row = await record(db, before, { kind: 'undo_hire', actorId, note }, { filled, headcount });
+    return isTakenOver ? row : this.reopenIfFreed(db, row);
   }
 
   async reopenIfFreed(db: Db, row: Requisition): Promise<Requisition> {
@@ -88,7 +94,7 @@ export class SeatsService {
       db,
       row,
       { kind: 'close', actorId: null, note: closeReason },
-      { closedAt: new Date(), closeReason, closedItself: true, unsettled: others > 0 },
+      { closedAt: new Date(), closeReason, closedItself: true, unsettled: others > 0, overrideAskedAt: null },
     );
     await this.notices.tell(db, row, null, {
       to: [...peopleOf(row), ...(await this.notices.recruitersOf(db, row))],

@@ -1,6 +1,6 @@
 import { gaps, type Overriding } from '@hiring/shared/requisitions';
 import { Injectable } from '@nestjs/common';
-import { Prisma } from '../generated/client';
+import { Prisma, type Requisition } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { requireActiveMembers } from '../members/directory';
 import { BudgetCheckService } from './budget-check.service';
@@ -12,8 +12,10 @@ import { NOBODY_ASKED, RoutingService } from './routing.service';
 import { termsOf } from './rows';
 import { WorkbenchService } from './workbench.service';
 
-/** An override belongs to one submission. */
-const BACK_TO_DRAFT = { ...NOBODY_ASKED, override: Prisma.DbNull, overrideAskedAt: null };
+/** An override belongs to one submission, and so does whoever stood in for the approver. */
+function backToDraft({ pickedApproverId: approverId }: Requisition): Prisma.RequisitionUncheckedUpdateInput {
+  return { ...NOBODY_ASKED, approverId, override: Prisma.DbNull, overrideAskedAt: null };
+}
 
 @Injectable()
 export class SubmissionsService {
@@ -41,6 +43,7 @@ export class SubmissionsService {
         {
           ...asked,
           authorIds,
+          pickedApproverId: row.approverId,
           override: override ?? Prisma.DbNull,
           overrideAskedAt: null,
           rejectReason: null,
@@ -54,7 +57,7 @@ export class SubmissionsService {
       requireAction(caller, row, row.change ? 'withdraw_change' : 'withdraw');
       if (row.change) return this.changes.withdraw(db, caller, row);
       await this.routing.cancel(db, caller, row);
-      return recordMove(db, row, { kind: 'withdraw', actorId: caller.id }, BACK_TO_DRAFT);
+      return recordMove(db, row, { kind: 'withdraw', actorId: caller.id }, backToDraft(row));
     });
   }
 
@@ -62,7 +65,7 @@ export class SubmissionsService {
   revise(caller: Caller, id: string): Promise<Detail> {
     return this.workbench.act(caller, { id }, (db, row) => {
       requireAction(caller, row, 'revise');
-      return recordMove(db, row, { kind: 'revise', actorId: caller.id }, BACK_TO_DRAFT);
+      return recordMove(db, row, { kind: 'revise', actorId: caller.id }, backToDraft(row));
     });
   }
 }

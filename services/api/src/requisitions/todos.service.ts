@@ -9,17 +9,18 @@ import type { Caller } from '../http/caller';
 import { readableRequisitionsSql } from './visibility';
 
 const MOST = 10;
-const REJECTION_SHOWN_DAYS = 14;
+/** For a rejection or a plea for budget, which nobody has to answer. */
+const SHOWN_DAYS = 14;
 
 type Row = Pick<Requisition, 'id' | 'title' | 'status' | 'headcount' | 'unsettled' | 'overrideAskedAt'>;
 
 function needing(caller: Caller): Prisma.Sql {
+  const since = subDays(new Date(), SHOWN_DAYS);
   const conditions = [
-    Prisma.sql`status = 'rejected' AND "requesterId" = ${caller.id}::uuid
-      AND "movedAt" > ${subDays(new Date(), REJECTION_SHOWN_DAYS)}`,
+    Prisma.sql`status = 'rejected' AND "requesterId" = ${caller.id}::uuid AND "movedAt" > ${since}`,
     can(caller, 'recruit') &&
       Prisma.sql`unsettled OR status = 'approved' AND coalesce("recruiterId" = ${caller.id}::uuid, TRUE)`,
-    can(caller, 'administer') && Prisma.sql`"overrideAskedAt" IS NOT NULL`,
+    can(caller, 'administer') && Prisma.sql`"overrideAskedAt" > ${since}`,
   ];
   return Prisma.join(conditions.filter(Boolean), ' OR ');
 }
