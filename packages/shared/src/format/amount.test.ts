@@ -29,9 +29,12 @@ test.each([
   expect(readAmount(typed, locale).problem).toMatch(/two ways/);
 });
 
-test.each(['', 'a lot', '-5', '1,2,3', '85,000,50', '50-60', '1.2345'])('refuses "%s"', (typed) => {
-  expect(readAmount(typed, 'en-US')).toHaveProperty('problem');
-});
+test.each(['', 'a lot', '-5', '1,2,3', '85,000,50', '50-60', '1.2345', '45 mil', '1,2 Mio'])(
+  'refuses "%s"',
+  (typed) => {
+    expect(readAmount(typed, 'en-US')).toHaveProperty('problem');
+  },
+);
 
 test('reads back whatever the locale itself writes', () => {
   const locales = fc.constantFrom(

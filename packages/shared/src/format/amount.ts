@@ -1,3 +1,5 @@
+import { isCurrency } from './money';
+
 export type AmountReading = { amount: number } | { problem: string };
 
 const NOT_AN_AMOUNT = { problem: 'Enter an amount in figures, such as 85000.' };
@@ -7,6 +9,12 @@ function groupMark(locale: string): string | undefined {
   return /[.,]/.exec((1_234_567).toLocaleString(locale))?.[0];
 }
 
+/** Three letters that are no currency's code: “45 mil” and “60 Tsd” are not 45 and 60. */
+function isOtherWord(mark: string): boolean {
+  const letters = /[a-z]{3}/i.exec(mark)?.[0];
+  return letters !== undefined && !isCurrency(letters.toUpperCase());
+}
+
 /** Reads an amount as people type it: `85,000`, `85 000`, `85.000,50`, `€85k`. It never guesses. */
 export function readAmount(typed: string, locale: string): AmountReading {
   const bare = typed
@@ -14,7 +22,7 @@ export function readAmount(typed: string, locale: string): AmountReading {
     .trim()
     .replace(
       /^(?:[a-z]{0,2}\p{Sc}|[a-z]{3}|(?:rs|kr)\.?)\s*|(?:[.,]-)?\s*(?:\p{Sc}|[a-z]{3}|kr\.?|zł|kč)?$/giu,
-      '',
+      (mark) => (isOtherWord(mark) ? mark : ''),
     );
   const parts = /^(\d+|[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d{1,2}))?\s*(k)?$/i.exec(bare);
   if (!parts) return NOT_AN_AMOUNT;
