@@ -23,3 +23,10 @@ test("a link is removed inside a scanner's link, and a bare token too, while oth
   expect(withoutTokens(text, origin)).not.toContain(token);
   expect(withoutTokens(text, origin)).toContain('https://example.org/in/mei-tan');
 });
+
+test('short lines after a whole link stay, and a quoted code goes', () => {
+  const own = '\n+447700900123\nThanks,\nMei';
+  expect(withoutTokens(`${link}${own}\n> Code: 123456`, origin)).toBe(
+    `[link removed]${own}\n> Code: [removed]`,
+  );
+});
