@@ -2,6 +2,7 @@ import { conflict } from '@hiring/shared/api';
 import type { ApplicationForm } from '@hiring/shared/careers';
 import { Injectable } from '@nestjs/common';
 import { holdJob, IntakeService } from '../applications/intake.service';
+import { stillRecruiting } from '../candidates/still-recruiting';
 import { Config } from '../config/config';
 import { Database } from '../database/database';
 import { DocumentsService } from '../documents/documents.service';
@@ -73,9 +74,10 @@ export class ApplyingService {
         body,
         emailId: email.id,
       });
+      const [inCharge = job.requesterId] = await stillRecruiting(db, job.recruiterId);
       await this.notifier.notify(db, {
         topic: 'applicant',
-        to: [job.recruiterId ?? job.requesterId, job.hiringManagerId],
+        to: [inCharge, job.hiringManagerId],
         title: `${candidate.name} applied${isRepeat ? ' again' : ''}`,
         body: `For ${job.title}, on the careers page.`,
         path: `/candidates/${candidate.id}?applicationId=${application.id}`,

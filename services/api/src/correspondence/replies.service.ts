@@ -3,8 +3,10 @@ import { listed } from '@hiring/shared/format';
 import { Injectable } from '@nestjs/common';
 import type { ParsedMail } from 'mailparser';
 import { lockCandidate } from '../candidates/access';
+import { stillRecruiting } from '../candidates/still-recruiting';
 import { Config } from '../config/config';
 import { Database } from '../database/database';
+import { COMPANY } from '../database/scope';
 import { DocumentsService, type StoredUpload } from '../documents/documents.service';
 import { UploadsService } from '../documents/uploads.service';
 import { log } from '../logging/log';
@@ -87,13 +89,9 @@ export class RepliesService {
       await addToTimeline(db, { candidateId, applicationId, type: 'email_in', subject, body, at });
       for (const file of kept)
         await this.documents.attach(db, { ...file, candidateId, applicationId, kind: 'other' });
-      // The writer may have lost sight of the candidate since, by a change of role.
-      const writers = await db.member.findMany({
-        where: { id: { in: thread.authorId ? [thread.authorId] : [] }, role: { not: 'hiring_manager' } },
-      });
       await this.notifier.notify(db, {
         topic: 'applicant',
-        to: writers.map(({ id }) => id),
+        to: await stillRecruiting(db, thread.authorId),
         title: `${candidate.name} replied`,
         body: subject ?? 'Their reply is on the timeline.',
         path: `/candidates/${candidateId}?tab=timeline`,
@@ -118,7 +116,13 @@ export class RepliesService {
     if (!emailId) return undefined;
     const { unscoped } = this.database;
     const entry = await unscoped.timelineEntry.findFirst({ where: { emailId } });
-    if (entry) return entry;
+    if (entry) {
+      // A reply to an offer can quote its pay, which the application's hiring team may not read.
+      const [answersOffer] = await this.database.of(entry).sql`
+        SELECT FROM "Offer" o JOIN "OfferEvent" e ON e."offerId" = o.id
+        WHERE o."companyId" = ${COMPANY} AND o."applicationId" = ${entry.applicationId}::uuid AND e."emailId" = ${emailId}::uuid`;
+      return answersOffer ? { ...entry, applicationId: null } : entry;
+    }
     const { to, candidateId } = (await unscoped.email.findUnique({ where: { id: emailId } })) ?? {};
     const candidate =
       candidateId && (await unscoped.candidate.findFirst({ where: { id: candidateId, email: to } }));

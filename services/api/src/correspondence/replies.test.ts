@@ -69,6 +69,16 @@ describe.skipIf(!DOVECOT)('replies, read from Dovecot', () => {
     expect(items.map(({ fileName }) => fileName)).toEqual(['reference.pdf']);
   });
 
+  test('a reply to an offer is kept from the hiring team', async () => {
+    const teammate = await company.invite('hiring_manager');
+    const person = await company.applicant(await company.openRequisition({ teamIds: [teammate.id] }));
+    const { mail } = await company.sentOffer(person);
+    await arrive({ from: person.candidate.email, inReplyTo: mail.messageId, text: 'Could you do 95,000?' });
+    expect(await repliesOf(person.candidate)).toMatchObject([{ body: 'Could you do 95,000?' }]);
+    const { text } = await teammate.try('GET', `/candidates/${person.candidate.id}/timeline`);
+    expect(text).not.toContain('95,000');
+  });
+
   test('a reply from another address is filed by its thread, marked, and without the token that it quotes', async () => {
     const { candidate } = await company.applicant(requisition);
     const { candidate: other } = await company.applicant(requisition);

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { stillRecruiting } from '../candidates/still-recruiting';
 import { Config } from '../config/config';
+import { replyAddress } from '../correspondence/reply-address';
 import type { Db } from '../database/scope';
 import { Mail } from '../mail/mail';
 import { NotifierService, type Notice } from '../notifications/notifier.service';
@@ -30,8 +32,7 @@ export class OfferPostService {
       ...wording(name),
       to: { name: candidate.name, email: offer.sentTo ?? candidate.email },
       from: name,
-      // Where the server reads a mailbox, replies go there and join the candidate's record.
-      replyTo: this.config.settings.IMAP_URL ? undefined : members[0]?.email,
+      replyTo: members[0] && replyAddress(this.config, members[0]),
       candidateId: candidate.id,
     });
     return id;
@@ -57,11 +58,18 @@ export class OfferPostService {
   }
 
   /** By default, to whoever sent it and to the requisition's recruiter and hiring manager. */
-  tell(db: Db, offer: OfferRow, notice: Pick<Notice, 'title' | 'body'> & Partial<Notice>): Promise<void> {
+  async tell(
+    db: Db,
+    offer: OfferRow,
+    notice: Pick<Notice, 'title' | 'body'> & Partial<Notice>,
+  ): Promise<void> {
     const { candidateId, requisition } = offer.application;
     return this.notifier.notify(db, {
       topic: 'offer',
-      to: [offer.senderId, requisition.recruiterId, requisition.hiringManagerId],
+      to: [
+        ...(await stillRecruiting(db, offer.senderId, requisition.recruiterId)),
+        requisition.hiringManagerId,
+      ],
       path: offerPath(offer),
       candidateId,
       ...notice,

@@ -6,6 +6,7 @@ import type { ChecklistItem, onboardingApi } from '@hiring/shared/onboarding';
 import { Injectable } from '@nestjs/common';
 import { v7 as uuid } from 'uuid';
 import { lockCandidate, refuseErased, visibleApplication, type FullApplication } from '../candidates/access';
+import { stillRecruiting } from '../candidates/still-recruiting';
 import { Database } from '../database/database';
 import type { Db } from '../database/scope';
 import { Prisma } from '../generated/client';
@@ -88,7 +89,8 @@ export class OnboardingService {
   ): Promise<void> {
     const { id: applicationId, candidateId, candidate, requisition } = application;
     const active = await db.member.findMany({ where: { active: true }, select: { id: true } });
-    const roles = { recruiter: requisition.recruiterId, hiring_manager: requisition.hiringManagerId };
+    const [recruiter] = await stillRecruiting(db, requisition.recruiterId);
+    const roles = { recruiter, hiring_manager: requisition.hiringManagerId };
     const today = dayIn(new Date(), caller.company.timeZone);
 
     const tasks = (await readChecklist(db)).map(({ title, owner, dueDays }) => {

@@ -9,6 +9,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
 import { lockCandidate } from '../candidates/access';
+import { stillRecruiting } from '../candidates/still-recruiting';
 import { Database } from '../database/database';
 import type { Company, QuestionnaireSend } from '../generated/client';
 import { NotifierService } from '../notifications/notifier.service';
@@ -47,7 +48,7 @@ export class AnswersService {
       await addToTimeline(db, { candidateId, applicationId, type: 'system', body: `Answered “${title}”.` });
       await this.notifier.notify(db, {
         topic: 'applicant',
-        to: [send.senderId],
+        to: await stillRecruiting(db, send.senderId),
         title: `${candidate.name} answered your questions`,
         body: title,
         path: `/candidates/${candidateId}?tab=questionnaires`,
