@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, field, out } from '../api';
-import { SOURCES } from '../candidates';
+import { SOURCES, STAGE_KINDS } from '../candidates';
 
 export const analyticsQuery = z
   .object({ from: field.day.optional(), to: field.day.optional(), requisitionId: field.id.optional() })
@@ -16,7 +16,7 @@ export const analyticsSchema = z.object({
     z.object({
       stageId: out.id,
       name: z.string(),
-      kind: z.enum(['active', 'hired', 'rejected']),
+      kind: z.enum(STAGE_KINDS),
       /** Applications that are in the stage now. */
       count: z.int(),
       /** Applications that have ever been in it. */

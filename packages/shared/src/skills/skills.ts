@@ -35,11 +35,6 @@ export function skillKey(skill: string): string {
   return known(skill)?.key ?? spellingKey(skill);
 }
 
-/** The usual spelling of a known skill; any other stays as it was typed. */
-export function skillName(skill: string): string {
-  return known(skill)?.name ?? skill.trim();
-}
-
 /** Keeps the first spelling of each skill. */
 export function uniqueSkills(skills: readonly string[]): string[] {
   const seen = new Set<string>();

@@ -1,4 +1,4 @@
-import { found, invalid, notFound } from '@hiring/shared/api';
+import { invalid, notFound } from '@hiring/shared/api';
 import type { Move } from '@hiring/shared/candidates';
 import { Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
@@ -9,7 +9,7 @@ import { Events } from '../events/events';
 import type { Stage } from '../generated/client';
 import { ACCEPTED } from '../offers/live';
 import { SeatsService } from '../requisitions/seats.service';
-import { allStages, firstStage } from '../stages/pipeline';
+import { allStages, firstStage, stageIn } from '../stages/pipeline';
 import { RejectionEmailsService, type Applicant } from './rejection-emails.service';
 
 interface Standing extends Applicant {
@@ -112,16 +112,11 @@ export class StageMovesService {
 
   private async apply(db: Db, actorId: string, applications: Standing[], move: Move): Promise<number> {
     const stages = await allStages(db);
-    const stageOf = (id: string): Stage =>
-      found(
-        stages.find((stage) => stage.id === id),
-        'stage',
-      );
-    const to = stageOf(move.stageId);
+    const to = stageIn(stages, move.stageId);
     if (to.kind !== 'rejected') refuseEmail(move.email);
     const moving = applications
       .filter(({ stageId }) => stageId !== to.id)
-      .map((application) => ({ ...application, from: stageOf(application.stageId) }));
+      .map((application) => ({ ...application, from: stageIn(stages, application.stageId) }));
     if (moving.length === 0) return 0;
 
     const changesKind = ({ from }: Moving): boolean => from.kind !== to.kind;

@@ -28,6 +28,6 @@ import { SearchService } from './search/search.service';
     StageMovesService,
     TimelineService,
   ],
-  exports: [IntakeService, StageMovesService, ProfileService],
+  exports: [IntakeService, ProfileService],
 })
 export class CandidatesModule {}

@@ -61,7 +61,7 @@ export class CvReadingService {
       const current = await db.document.findFirst({ where, select: { candidateId: true } });
       if (!current) return;
       await lockCandidate(db, current.candidateId);
-      const select = { candidateId: true, applicationId: true };
+      const select = { candidateId: true };
       const [saved] = await db.document.updateManyAndReturn({ where, data: result, select });
       if (saved) await this.events.emit(db, 'cvRead', { documentId: id, ...saved });
     });

@@ -15,7 +15,7 @@ export interface DomainEvents {
   /** `emailed` says whether the candidates were sent a rejection. */
   applicationsRejected: { applicationIds: string[]; actorId: string | null; emailed: boolean };
   /** A CV's text and facts are now on its document, or it failed. */
-  cvRead: { documentId: string; candidateId: string; applicationId: string | null };
+  cvRead: { documentId: string; candidateId: string };
 
   /** Sent before `fromId` is deleted. Each feature moves its rows to `intoId`. */
   applicationsMerged: { fromId: string; intoId: string };

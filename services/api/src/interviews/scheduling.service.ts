@@ -12,7 +12,8 @@ import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
 import { lockCandidate, refuseErased, visibleApplication, type FullApplication } from '../candidates/access';
 import { Database } from '../database/database';
-import { COMPANY, type Db } from '../database/scope';
+import { takeTurns } from '../database/locks';
+import type { Db } from '../database/scope';
 import type { Member } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { requireActiveMembers } from '../members/directory';
@@ -145,7 +146,7 @@ export class SchedulingService {
 
   private async lock(db: Db, caller: Caller, applicationId: string): Promise<FullApplication> {
     // A company's bookings take turns, so two that race for one interviewer see each other.
-    await db.sql`SELECT pg_advisory_xact_lock(hashtextextended('interviews ' || ${COMPANY}, 0))::text`;
+    await takeTurns(db, 'interviews');
     const { requisitionId, candidateId } = await visibleApplication(db, caller, applicationId);
     await this.seats.lock(db, requisitionId);
     refuseErased(await lockCandidate(db, candidateId));

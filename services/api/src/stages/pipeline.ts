@@ -13,3 +13,10 @@ export async function firstStage(db: Db, kind: Stage['kind'] = 'active'): Promis
     'stage',
   );
 }
+
+export function stageIn(stages: Stage[], id: string): Stage {
+  return found(
+    stages.find((stage) => stage.id === id),
+    'stage',
+  );
+}

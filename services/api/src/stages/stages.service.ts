@@ -1,4 +1,4 @@
-import { conflict, found, invalid } from '@hiring/shared/api';
+import { conflict, invalid } from '@hiring/shared/api';
 import { DEFAULT_STAGES, MAX_STAGES, replacementsFor } from '@hiring/shared/candidates';
 import { fold } from '@hiring/shared/format';
 import { Injectable } from '@nestjs/common';
@@ -8,14 +8,7 @@ import { COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
 import type { Stage } from '../generated/client';
 import type { Caller } from '../http/caller';
-import { allStages } from './pipeline';
-
-function stageIn(stages: Stage[], id: string): Stage {
-  return found(
-    stages.find((stage) => stage.id === id),
-    'stage',
-  );
-}
+import { allStages, stageIn } from './pipeline';
 
 function refuseTakenName(others: Stage[], name: string): void {
   if (!others.some((stage) => fold(stage.name) === fold(name))) return;

@@ -1,4 +1,4 @@
-import { PERIODS_A_YEAR, type PayPeriod } from '../../terms';
+import { PERIODS_A_YEAR } from '../../terms';
 import type { JobFacts } from '../facts';
 import { PHRASES } from '../phrases';
 import { payInWords } from '../posting';
