@@ -143,7 +143,14 @@ test('a CV fills only empty fields, and a known email offers a merge', async ({ 
   await button(dialog(page), 'Merge').click();
 
   await expect(page.getByRole('img', { name: 'Score 58 of 100' })).toBeVisible();
-  expect((await company.recruiter.get('/candidates')).items).toHaveLength(1);
+  const { items } = await company.recruiter.get('/candidates');
+  expect(items).toHaveLength(1);
+
+  // What the first CV filled in does not count as a correction, so a newer CV is scored on its own facts.
+  const candidate = await company.recruiter.get(`/candidates/${items[0].id}`);
+  const [application] = candidate.applications;
+  await company.readCv({ candidate, application }, await docxCv(cvLines({ years: 4 })), 'cv.docx');
+  expect((await company.recruiter.get(`/applications/${application.id}`)).score).toBe(70);
 });
 
 test('several candidates are rejected at once, each with an email of their own', async ({

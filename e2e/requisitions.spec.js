@@ -186,6 +186,22 @@ test('a description with the wrong pay is not submitted or approved unnoticed', 
   await expect(text(page, /The description says “€90,000/)).toBeVisible();
 });
 
+test('a description that runs ahead of a change request is not published unnoticed', async ({
+  page,
+  company,
+  open,
+}) => {
+  const job = await company.openRequisition({
+    descriptionHtml: '<p>The salary is up to €90,000 a year.</p>',
+  });
+  await open(company.recruiter, `${at(job)}/edit`);
+  await field(page, 'Pay to').fill('90000');
+  await button(page, 'Request change').click();
+  await expect(text(dialog(page), /keep to the terms that are approved/)).toBeVisible();
+  await button(dialog(page), 'Save anyway').click();
+  await expect(button(page, 'Send for approval')).toBeVisible();
+});
+
 test('a copy that backfills a hire takes over their seat in a full budget', async ({
   page,
   company,

@@ -32,7 +32,8 @@ export function NewCandidateForm({ requisitionId }: { requisitionId?: string }):
   const upload = useAction(documentApi.upload);
   const [saved, setSaved] = useState(false);
 
-  async function save(body: NewCandidate): Promise<void> {
+  async function save(values: NewCandidate): Promise<void> {
+    const body = cv.typedOnly(values);
     const { id, applications } = await create
       .run({ body })
       .catch(async (error: unknown) => addDetails.run({ params: { id: await agreeToMerge(error) }, body }));

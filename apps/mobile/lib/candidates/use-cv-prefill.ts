@@ -1,5 +1,5 @@
 import { isRefusal } from '@hiring/shared/api';
-import { MAX_SKILLS, type NewCandidate } from '@hiring/shared/candidates';
+import { MAX_SKILLS, SCORED_FACTS, type NewCandidate } from '@hiring/shared/candidates';
 import { documentApi, type CvFacts } from '@hiring/shared/documents';
 import { useRef, useState } from 'react';
 import { pickDocument, type PickedDocument } from '../documents/pick-document';
@@ -12,10 +12,15 @@ interface CvChoice {
   problem?: string;
 }
 
+interface CvPrefill extends CvChoice {
+  reading: boolean;
+  choose: () => Promise<void>;
+  /** Leaves out the facts that are still the CV's. Sent as the member's own, they would outrank every later CV. */
+  typedOnly: (values: NewCandidate) => NewCandidate;
+}
+
 /** A chosen CV fills the form's empty fields, and those that an earlier choice filled. What was typed stays. */
-export function useCvPrefill(
-  form: Form<NewCandidate, NewCandidate>,
-): CvChoice & { reading: boolean; choose: () => Promise<void> } {
+export function useCvPrefill(form: Form<NewCandidate, NewCandidate>): CvPrefill {
   const { run, busy } = useAction(documentApi.readCv, { refresh: false });
   const [choice, setChoice] = useState<CvChoice>({});
   const filled = useRef<Partial<Record<keyof CvFacts, string>>>({});
@@ -49,5 +54,10 @@ export function useCvPrefill(
       else setChoice({ ...choice, problem: messageOf(error) });
     }
   }
-  return { ...choice, reading: busy, choose };
+
+  function typedOnly(values: NewCandidate): NewCandidate {
+    const untouched = SCORED_FACTS.filter((name) => String(values[name] ?? '') === filled.current[name]);
+    return { ...values, ...Object.fromEntries(untouched.map((name) => [name, undefined])) };
+  }
+  return { ...choice, reading: busy, choose, typedOnly };
 }

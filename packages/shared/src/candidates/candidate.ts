@@ -6,6 +6,9 @@ import { applicationSchema } from './application';
 import { SOURCES } from './source';
 
 export const MAX_SKILLS = 200;
+
+/** What a CV tells, and staff can overrule. */
+export const SCORED_FACTS = ['skills', 'yearsExperience', 'educationLevel'] as const;
 export const ERASED_NAME = 'Deleted candidate';
 
 const YEARS = 'Enter a number of years from 0 to 70.';

@@ -45,6 +45,8 @@ model Candidate {
   statedFacts     String[]        @default([])
   /// Keys of the skills that staff took off the record, which no CV brings back.
   removedSkills   String[]        @default([])
+  /// The addresses of the records that this one was merged from.
+  mergedEmails    String[]        @default([])
   /// The highest score of their applications, or -1, for the list's index.
   bestScore       Int             @default(-1)
   createdAt       DateTime        @default(now()) @db.Timestamptz(3)

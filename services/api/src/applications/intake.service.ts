@@ -2,6 +2,7 @@ import { conflict, found } from '@hiring/shared/api';
 import type { Source } from '@hiring/shared/candidates';
 import { Injectable } from '@nestjs/common';
 import { lockCandidate, refuseErased } from '../candidates/access';
+import { differences } from '../candidates/combine';
 import { ProfileService } from '../candidates/profile.service';
 import { takeTurns } from '../database/locks';
 import { COMPANY, type Db } from '../database/scope';
@@ -61,12 +62,16 @@ export class IntakeService {
           data: { companyId: db.companyId, name, email, phone: phone || null, source },
         });
     const attached = await this.attach(db, candidate, job, { source, actorId: null });
-    if (attached.isRepeat) {
+    const news = differences(candidate, { ...applicant, source: candidate.source });
+    if (attached.isRepeat || news.length > 0) {
+      const lead = attached.isRepeat
+        ? `Applied again for ${job.title}.`
+        : 'Applied with other details than the record has.';
       await addToTimeline(db, {
         candidateId: candidate.id,
         applicationId: attached.application.id,
         type: 'system',
-        body: `Applied again for ${job.title}.`,
+        body: [lead, ...news].join('\n'),
       });
     }
     return { candidate, ...attached };

@@ -1,5 +1,5 @@
 import { conflict } from '@hiring/shared/api';
-import { candidateActions } from '@hiring/shared/candidates';
+import { candidateActions, SCORED_FACTS } from '@hiring/shared/candidates';
 import type { CandidateFields, candidateSchema, NewCandidate } from '@hiring/shared/candidates';
 import { listed } from '@hiring/shared/format';
 import { skillKey } from '@hiring/shared/skills';
@@ -14,7 +14,7 @@ import type { Caller } from '../http/caller';
 import { addToTimeline } from '../timeline/add-to-timeline';
 import { lockCandidate, refuseErased, visibleCandidate } from './access';
 import { combine } from './combine';
-import { distinctSkills, FACTS, givenFacts } from './facts';
+import { distinctSkills, givenFacts } from './facts';
 import { ProfileService } from './profile.service';
 
 export type CandidateReply = z.input<typeof candidateSchema>;
@@ -105,7 +105,7 @@ export class CandidatesService {
       const before = await lockCandidate(db, id);
       refuseErased(before);
 
-      const cleared: string[] = FACTS.filter((fact) => fields[fact] === null);
+      const cleared: string[] = SCORED_FACTS.filter((fact) => fields[fact] === null);
       const statedFacts = [...new Set([...before.statedFacts, ...givenFacts(fields)])].filter(
         (fact) => !cleared.includes(fact),
       );

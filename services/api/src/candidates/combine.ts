@@ -26,9 +26,14 @@ function described({
   ].filter((line) => typeof line === 'string' && line !== '') as string[];
 }
 
+/** For the timeline: what the other account said differently. */
+export function differences(kept: CandidateFields, other: CandidateFields): string[] {
+  const known = described(kept);
+  return described(other).filter((line) => !known.includes(line));
+}
+
 interface Combined {
   data: Required<Details> & Pick<Candidate, 'statedFacts' | 'removedSkills'>;
-  /** For the timeline: what the other account said differently. */
   differences: string[];
 }
 
@@ -45,6 +50,5 @@ export function combine(kept: Candidate, other: Account): Combined {
       (key) => !held.includes(key),
     ),
   };
-  const now = described({ ...kept, ...data });
-  return { data, differences: described(other).filter((line) => !now.includes(line)) };
+  return { data, differences: differences({ ...kept, ...data }, other) };
 }

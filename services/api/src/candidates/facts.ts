@@ -1,13 +1,12 @@
 // What is known of a candidate, from staff and from their CVs.
-import { MAX_SKILLS } from '@hiring/shared/candidates';
+import { MAX_SKILLS, SCORED_FACTS } from '@hiring/shared/candidates';
 import type { Qualifications } from '@hiring/shared/score';
 import { matchSkills, skillKey, uniqueSkills } from '@hiring/shared/skills';
 import type { EducationLevel } from '@hiring/shared/terms';
 import type { Db } from '../database/scope';
 import type { Candidate } from '../generated/client';
 
-export const FACTS = ['skills', 'yearsExperience', 'educationLevel'] as const;
-type Fact = (typeof FACTS)[number];
+type Fact = (typeof SCORED_FACTS)[number];
 
 export interface Details {
   phone?: string | null;
@@ -39,7 +38,7 @@ export function distinctSkills(skills: string[]): string[] {
 }
 
 export function givenFacts(details: Details): Fact[] {
-  return FACTS.filter((fact) =>
+  return SCORED_FACTS.filter((fact) =>
     fact === 'skills' ? Boolean(details.skills?.length) : (details[fact] ?? null) !== null,
   );
 }
@@ -53,6 +52,15 @@ export function withGapsFilled(candidate: Candidate, from: Details): Required<De
     yearsExperience: candidate.yearsExperience ?? from.yearsExperience ?? null,
     educationLevel: candidate.educationLevel ?? from.educationLevel ?? null,
   };
+}
+
+/** The candidate's details as they would be had only these CVs been read. */
+export function withFactsOf(candidate: Candidate, cvs: ReadCv[]): Required<Details> {
+  const stated = Object.fromEntries(candidate.statedFacts.map((fact) => [fact, candidate[fact as Fact]]));
+  return cvs.reduceRight<Required<Details>>(
+    (details, cv) => withGapsFilled({ ...candidate, ...details }, { ...cv, phone: null }),
+    { phone: candidate.phone, skills: [], yearsExperience: null, educationLevel: null, ...stated },
+  );
 }
 
 /** An application's newest CV, or else the newest that belongs to no application. */

@@ -50,7 +50,11 @@ export class MergeService {
 
     const { data, differences } = combine(kept, duplicate);
     const createdAt = min([kept.createdAt, duplicate.createdAt]);
-    await db.candidate.update({ where: { id: intoId }, data: { ...data, createdAt } });
+    // The kept address too, since staff often go on to replace it with the other.
+    const mergedEmails = [
+      ...new Set([kept, duplicate].flatMap((each) => [each.email, ...each.mergedEmails])),
+    ];
+    await db.candidate.update({ where: { id: intoId }, data: { ...data, createdAt, mergedEmails } });
     const body = ['Merged with a second record.', ...differences].join('\n');
     await addToTimeline(db, { candidateId: intoId, type: 'system', body, authorId: actorId });
     await this.profiles.refresh(db, intoId);

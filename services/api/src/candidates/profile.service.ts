@@ -3,10 +3,11 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import type { Db } from '../database/scope';
 import { Events } from '../events/events';
+import type { Candidate } from '../generated/client';
 import { defineJob, enqueue } from '../jobs/job';
 import { Jobs } from '../jobs/jobs';
 import { lockCandidate, lockCandidates } from './access';
-import { readCvs, withGapsFilled } from './facts';
+import { readCvs, withFactsOf, withGapsFilled } from './facts';
 import { rescore } from './rescore';
 import { dropWords, indexWords } from './search/index-words';
 
@@ -46,6 +47,13 @@ export class ProfileService {
     await indexWords(db, candidate, cvs);
   }
 
+  /** A deleted CV may have been someone else's, so its facts go with it. */
+  async forgetDeletedCv(db: Db, candidate: Candidate): Promise<void> {
+    const { id } = candidate;
+    await db.candidate.update({ where: { id }, data: withFactsOf(candidate, await readCvs(db, [id])) });
+    await this.refresh(db, id);
+  }
+
   private async rescoreBatch(db: Db, batch: Batch): Promise<void> {
     const { requisitionId, after } = batch;
     const applications = await db.application.findMany({
@@ -75,6 +83,7 @@ export class ProfileService {
         educationLevel: null,
         statedFacts: [],
         removedSkills: [],
+        mergedEmails: [],
         deletedAt: new Date(),
       },
     });

@@ -54,6 +54,20 @@ test('a known email gets the same answer, adds its CV and overwrites nothing', a
     source: 'referral',
   });
   expect((await recruiter.get(`/candidates/${candidate.id}/documents`)).items).toHaveLength(1);
+  const { items } = await recruiter.get(`/candidates/${candidate.id}/timeline`);
+  expect(items.map(({ body }) => body)).toContain(
+    'Applied again for Data Analyst.\nName: Someone Else\nPhone: 0123456789',
+  );
+});
+
+test("a job's recruiter hears of no applicant once they are only a hiring manager", async () => {
+  const former = await company.invite('recruiter');
+  const own = await company.openRequisition({ recruiterId: former.id });
+  await apply(own, { name: 'Ann Early' });
+  await company.admin.patch(`/members/${former.id}`, { role: 'hiring_manager' });
+  await apply(own, { name: 'Lou Late' });
+  const { items } = await former.get('/notifications');
+  expect(items.filter(({ topic }) => topic === 'applicant')).toMatchObject([{ title: 'Ann Early applied' }]);
 });
 
 test('five applications at once from one person make one application, and the eleventh is refused', async () => {

@@ -6,7 +6,7 @@ import { addHours } from 'date-fns/addHours';
 import { lockCandidate } from '../candidates/access';
 import { Config } from '../config/config';
 import { Database } from '../database/database';
-import type { Db } from '../database/scope';
+import { COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
 import type { Company, DeletionLink } from '../generated/client';
 import { defineJob, enqueue } from '../jobs/job';
@@ -54,7 +54,10 @@ export class ApplicantRequestsService {
     await this.limits.spend(BY_NETWORK, network);
     await this.limits.spend(BY_ADDRESS, `${companyId} ${email}`);
     const db = this.database.of({ companyId });
-    const candidate = await db.candidate.findFirst({ where: { email }, select: { id: true } });
+    const [candidate] = await db.sql<{ id: string }>`
+      SELECT id FROM "Candidate" WHERE "companyId" = ${COMPANY}
+        AND (email = ${email} OR "mergedEmails" <> '{}' AND "mergedEmails" @> ARRAY[${email}::text])
+      ORDER BY email <> ${email}`;
     await enqueue(db, mailLink, { companyId, candidateId: candidate?.id ?? null });
   }
 

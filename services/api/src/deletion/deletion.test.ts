@@ -35,6 +35,19 @@ test("an applicant's request counts once they press the emailed link's button, a
   expect(await server.mailsTo(stranger)).toEqual([]);
 });
 
+test('an applicant can ask by the address of a record that was merged away', async () => {
+  const [{ candidate: kept }, { candidate: merged }] = [
+    await company.applicant(requisition),
+    await company.applicant(requisition),
+  ];
+  await company.recruiter.post(`/candidates/${kept.id}/merge`, { duplicateId: merged.id });
+  await ask(merged.email);
+  const { token } = await server.mailedLink(kept.email, 'erase');
+  await server.anyone.post(`/public/deletions/${token}/confirm`);
+  await company.admin.post(`/deletion-requests/${(await requestFor(kept)).id}/complete`);
+  expect((await server.db.candidate.findUnique({ where: { id: kept.id } })).mergedEmails).toEqual([]);
+});
+
 test('recruiters ask and can take a mistake back; only an admin of that company completes', async () => {
   const { recruiter, manager } = company;
   const body = { candidateId: (await company.applicant(requisition)).candidate.id };

@@ -194,6 +194,17 @@ test('deleting a CV removes its file, and the score follows the CV before it', a
   await until('the file to go', async () => (await fetch(url)).status === 404);
 });
 
+test("deleting the only CV takes its facts off the record, and leaves staff's own", async () => {
+  const person = await company.applicant(job, { yearsExperience: 9 });
+  await recruiter.delete(`/documents/${(await company.readCv(person, CV)).id}`);
+  expect(await recruiter.get(`/candidates/${person.candidate.id}`)).toMatchObject({
+    skills: [],
+    yearsExperience: 9,
+    educationLevel: null,
+  });
+  expect(await scoreOf(person)).toBe(25);
+});
+
 test('a merge keeps the files of both records, and an erasure removes them all', async () => {
   const [kept, merged] = [await company.applicant(job), await company.applicant(job)];
   await company.readCv(kept, CV);

@@ -80,7 +80,7 @@ export class RecordFilesService {
     const { candidateId, applicationId, kind, fileName } = await this.find(caller, id);
     if (kind === 'offer_signed') throw conflict('signed_offer', 'A signed offer stays on the record.');
     await this.database.transaction(caller, async (db) => {
-      await lockCandidate(db, candidateId);
+      const candidate = await lockCandidate(db, candidateId);
       if ((await this.erase(db, { id })) === 0) return;
       await addToTimeline(db, {
         candidateId,
@@ -89,7 +89,7 @@ export class RecordFilesService {
         authorId: caller.id,
         body: `Deleted the file ${fileName}.`,
       });
-      if (kind === 'cv') await this.profiles.refresh(db, candidateId);
+      if (kind === 'cv') await this.profiles.forgetDeletedCv(db, candidate);
     });
   }
 

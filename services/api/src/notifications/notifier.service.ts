@@ -27,8 +27,12 @@ export class NotifierService {
     private readonly mail: Mail,
     events: Events,
   ) {
-    events.on('candidatesMerged', (db, { fromId, intoId }) =>
-      db.notification.updateMany({ where: { candidateId: fromId }, data: { candidateId: intoId } }),
+    events.on(
+      'candidatesMerged',
+      (db, { fromId, intoId }) =>
+        db.sql`
+        UPDATE "Notification" SET "candidateId" = ${intoId}::uuid, path = replace(path, ${fromId}, ${intoId})
+        WHERE "companyId" = ${COMPANY} AND "candidateId" = ${fromId}::uuid`,
     );
     events.on('candidateErased', (db, { candidateId }) =>
       db.notification.deleteMany({ where: { candidateId } }),

@@ -87,7 +87,12 @@ export class SeatsService {
   async closeIfFull(db: Db, row: Requisition, hiredId?: string): Promise<Requisition> {
     if (row.filled < row.headcount) return row;
     const others = await db.application.count({
-      where: { requisitionId: row.id, stage: { kind: 'active' }, ...(hiredId && { id: { not: hiredId } }) },
+      where: {
+        requisitionId: row.id,
+        stage: { kind: 'active' },
+        candidate: { deletedAt: null },
+        ...(hiredId && { id: { not: hiredId } }),
+      },
     });
     const closeReason = 'Every seat is filled';
     const closed = await recordMove(
