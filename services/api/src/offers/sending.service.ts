@@ -18,6 +18,7 @@ import type { Invitation } from './offer-emails';
 import type { Happening, Origin } from './offer-log';
 import { OfferPostService } from './offer-post.service';
 import { refuseObstacle, requireDraft, requirePreviewed, requireStep, wrongStatus } from './readiness';
+import { addressedTo, eventsOfRecipient } from './recipient';
 import { lockOffer, readOffer, stateOf, visibleOffer, type OfferRow } from './rows';
 import { SealService } from './seal/seal.service';
 import { letterOf } from './stored-letter';
@@ -63,7 +64,7 @@ export class SendingService {
       await this.post.invite(db, offer, {
         kind: 'sent',
         actorId: caller.id,
-        note: `To ${offer.sentTo}`,
+        note: addressedTo(offer.sentTo),
         ...origin,
       });
       await this.setTimers(db, offer);
@@ -78,7 +79,7 @@ export class SendingService {
       await this.post.invite(db, offer, {
         kind: 'resent',
         actorId: caller.id,
-        note: `To ${offer.sentTo}`,
+        note: addressedTo(offer.sentTo),
         ...origin,
       });
     });
@@ -97,7 +98,7 @@ export class SendingService {
         refuseObstacle(before.application);
         await this.requireSeat(db, before);
       }
-      const wasViewed = await db.offerEvent.count({ where: { offerId: id, kind: 'viewed' } });
+      const wasViewed = (await eventsOfRecipient(db, before)).some(({ kind }) => kind === 'viewed');
       const offer = await this.change(db, before, {
         status: wasViewed ? 'viewed' : 'sent',
         expiresAt: until,
@@ -120,7 +121,9 @@ export class SendingService {
   ): Promise<OfferRow> {
     await this.post.recall(db, offer);
     await db.offerLink.updateMany({ where: { offerId: offer.id }, data: { retired: true } });
-    return this.change(db, offer, { ...data, sentTo: offer.application.candidate.email, codeHash: null });
+    const sentTo = offer.application.candidate.email;
+    const status = sentTo === offer.sentTo ? offer.status : 'sent';
+    return this.change(db, offer, { ...data, sentTo, status, codeHash: null });
   }
 
   /** Emails one more link. An address that has since been corrected may be a stranger's. */
@@ -131,7 +134,7 @@ export class SendingService {
   ): Promise<void> {
     const { email } = offer.application.candidate;
     if (offer.sentTo === email) return this.post.invite(db, offer, happening);
-    const note = dotted(happening.note, `To ${email}`);
+    const note = dotted(happening.note, addressedTo(email));
     await this.post.invite(db, await this.readdress(db, offer), { ...happening, note });
   }
 

@@ -8,6 +8,7 @@ import {
 import type { Db } from '../../database/scope';
 import { memberNames } from '../../members/directory';
 import type { Happening } from '../offer-log';
+import { eventsOfRecipient } from '../recipient';
 import type { CertificateFacts } from '../seal/sealing';
 import { letterOf } from '../stored-letter';
 import type { Opened } from './links.service';
@@ -38,13 +39,11 @@ export async function certificateFacts(
   { signerName, at, happenings }: Signing,
 ): Promise<CertificateFacts> {
   const { candidateName, jobTitle, timeZone } = letterOf(offer);
-  const standingCountersignature = offer.countersignedAt
-    ? [{ kind: 'countersigned', at: offer.countersignedAt }]
-    : [];
-  const logged = await db.offerEvent.findMany({
-    where: { offerId: offer.id, OR: [{ kind: { in: CERTIFIED } }, ...standingCountersignature] },
-    orderBy: { position: 'asc' },
-  });
+  const logged = (await eventsOfRecipient(db, offer)).filter((event) =>
+    event.kind === 'countersigned'
+      ? event.at.getTime() === offer.countersignedAt?.getTime()
+      : CERTIFIED.includes(event.kind as OfferEventKind),
+  );
   const nameOf = await memberNames(
     db,
     logged.map(({ actorId }) => actorId),

@@ -205,3 +205,21 @@ describe('races', () => {
     expect(await signedDocuments(person)).toEqual([]);
   });
 });
+
+test("a view from a mistyped address is not certified as the candidate's", async () => {
+  const { person, offer, token } = await sent();
+  const view = (link, browser) =>
+    fetch(`${server.origin}/api/v1/public/offers/${link}/view`, {
+      method: 'POST',
+      headers: { 'user-agent': browser },
+    });
+  await view(token, 'StrangersBrowser');
+  await recruiter.patch(`/candidates/${person.candidate.id}`, { email: 'right@example.com' });
+  await recruiter.post(`/offers/${offer.id}/resend`, {});
+  const next = await server.mailedLink('right@example.com', 'sign');
+  await view(next.token, 'CandidatesBrowser');
+  await press(next.token, 'sign');
+  const [{ id }] = await signedDocuments(person);
+  const text = await textOfPdf(await download(await recruiter.get(`/documents/${id}/url`)));
+  expect(text.match(/(Strangers|Candidates)Browser/g)).toEqual(['CandidatesBrowser']);
+});
