@@ -5,6 +5,7 @@ import { INK, lineHeight, type Sheet, type TextStyle } from './sheet';
 const MARGIN = { side: 64, top: 64, bottom: 72 };
 const INDENT = 18;
 const CELL = { x: 12, y: 4.5 };
+const BELOW_TABLE = 4;
 
 const BLOCK_STYLES = {
   paragraph: { above: 7 },
@@ -74,8 +75,8 @@ export class Flow {
     });
   }
 
-  /** On one page if it is short, and otherwise broken between rows. */
-  table(rows: TermRow[], accent: string): void {
+  /** On one page if it is short, and otherwise broken between rows. `keepWith` is as for `blocks`. */
+  table(rows: TermRow[], accent: string, keepWith = 0): void {
     const { sheet } = this;
     const split = this.width * 0.36;
     const label: TextStyle = { width: split - 2 * CELL.x, size: 9.5, color: INK.quiet };
@@ -84,11 +85,14 @@ export class Flow {
       ([name, text]) => Math.max(sheet.heightOf(name, label), sheet.heightOf(text, value)) + 2 * CELL.y,
     );
     this.y += 14;
-    this.need(heights.slice(0, 12).reduce((sum, height) => sum + height, 0));
+    const needs = heights.map(
+      (height, index) => height + (index === rows.length - 1 ? BELOW_TABLE + keepWith : 0),
+    );
+    this.need(needs.slice(0, 12).reduce((sum, height) => sum + height, 0));
 
     rows.forEach(([name, text], index) => {
       const height = heights[index] ?? 0;
-      this.need(height);
+      this.need(needs[index] ?? 0);
       sheet.doc.rect(this.x, this.y, this.width, height).fill(INK.tint);
       sheet.doc.rect(this.x, this.y, 2, height).fill(accent);
       if (index > 0) sheet.rule(this.x + CELL.x, this.y, this.width - 2 * CELL.x);
@@ -96,7 +100,7 @@ export class Flow {
       sheet.write(text, { ...value, x: this.x + split, y: this.y + CELL.y });
       this.y += height;
     });
-    this.y += 4;
+    this.y += BELOW_TABLE;
   }
 
   private turn(): void {

@@ -123,3 +123,11 @@ test('wherever pages break, no heading ends a page and the signatures are never 
     expect(signatureBox.y + signatureBox.height).toBeLessThan(842 - 64);
   }
 });
+
+test('a table of terms that comes last stays with the signatures', async () => {
+  for (let paragraphs = 2; paragraphs < 26; paragraphs += 2) {
+    const bodyHtml = '<p>A short paragraph.</p>'.repeat(paragraphs);
+    const { texts, signatureBox } = await print({ ...STANDARD_LETTERS[0], bodyHtml });
+    expect(texts[signatureBox.page]).toContain('Start date');
+  }
+});

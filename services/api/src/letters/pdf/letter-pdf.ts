@@ -123,7 +123,7 @@ export async function printLetter(letter: Letter): Promise<PrintedLetter> {
   flow.y = sheet.write(letter.date, { x, y: flow.y + 2, width, size: 9.5, color: INK.quiet }) + 8;
   const signing = signatures(flow, letter);
   flow.blocks(letter.opening);
-  flow.table(letter.terms, letterhead.color);
+  flow.table(letter.terms, letterhead.color, letter.closing.length > 0 ? 0 : signing.height);
   flow.blocks(letter.closing, signing.height);
   const signatureBox = signing.draw();
   drawFooters(flow, letter);
