@@ -8,3 +8,9 @@ test('a reused description takes the new title as text, and keeps its links', ()
   );
   expect(retitled(html('Cook'), 'Cook', 'Chef')).toContain('https://example.com/Cook');
 });
+
+test('a word that only contains the earlier title stays', () => {
+  expect(retitled('<p>An Engineer in Engineering.</p>', 'Engineer', 'Analyst')).toBe(
+    '<p>An Analyst in Engineering.</p>',
+  );
+});

@@ -11,10 +11,15 @@ export interface Section {
 }
 
 const WRITTEN_BY_CODE = new Set(
-  Object.values(PHRASES).flatMap(({ headings }) => [headings.terms, headings.benefits, headings.equal]),
+  Object.values(PHRASES).flatMap(({ headings }) => [
+    headings.about,
+    headings.terms,
+    headings.benefits,
+    headings.equal,
+  ]),
 );
 
-/** The sections that a model may rewrite: not pay, benefits or the equal-opportunity statement. */
+/** The sections that a model may rewrite: not the terms, or the company's own texts. */
 export function proseSections(html: string): Section[] {
   const blocks = readBlocks(html);
   const starts = [0, ...blocks.flatMap((block, index) => (block.kind === 'heading' ? [index + 1] : []))];
