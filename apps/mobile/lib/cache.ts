@@ -4,6 +4,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { storedForm } from './cache-contents';
 import { CACHE_PREFIX, cacheStorage } from './cache-storage';
+import { removeAllCopies } from './documents/file-copies';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 
@@ -34,5 +35,6 @@ export const queryClient = new QueryClient({
 
 export async function clearCache(): Promise<void> {
   queryClient.getQueryCache().clear();
+  removeAllCopies();
   await cacheStorage.clear();
 }

@@ -2,6 +2,7 @@ import type { Identity, Session } from '@hiring/shared/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { clearCache } from './cache';
+import { removeAllCopies } from './documents/file-copies';
 import { tokenStore } from './token-store';
 
 const ORIGIN_KEY = 'hiring.origin';
@@ -29,6 +30,8 @@ export const useSession = create<SessionState>(() => ({
 }));
 
 export async function restoreSession(): Promise<void> {
+  // The app may have been closed with a file open.
+  removeAllCopies();
   try {
     const [token, origin, identity] = await Promise.all([
       tokenStore.read(),

@@ -25,6 +25,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+// The preset's folders list `undefined`.
+jest.requireActual('expo-file-system').Directory.prototype.list = () => [];
 // It needs its native module as soon as it is imported.
 jest.mock('expo/fetch', () => ({ fetch: jest.fn(() => Promise.reject(new Error('No network'))) }));
 // FlashList measures real views, and there are none.

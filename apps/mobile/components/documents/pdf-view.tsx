@@ -1,7 +1,9 @@
 import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { openBrowserAsync } from 'expo-web-browser';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { lazy, Suspense, useEffect, useState, type ReactElement } from 'react';
 import { Column, Prompt, Spinner } from '@/components/ui';
+import { COPIES, removeCopies } from '@/lib/documents/file-copies';
 import { space, useColors } from '@/lib/theme';
 import { PdfProblem } from './pdf-problem';
 
@@ -9,9 +11,26 @@ import { PdfProblem } from './pdf-problem';
 const hasViewer = Constants.executionEnvironment !== ExecutionEnvironment.StoreClient;
 const Pdf = lazy(() => import('react-native-pdf'));
 
+function Viewer({ url, onError }: { url: string; onError: () => void }): ReactElement {
+  const { page } = useColors();
+  // The library writes a file even with `cache: false`, and leaves it there.
+  const [cacheFileName] = useState(() => `${COPIES.viewed}${randomUUID()}.pdf`);
+  useEffect(() => () => removeCopies(cacheFileName), [cacheFileName]);
+  return (
+    <Pdf
+      source={{ uri: url, cache: false, cacheFileName }}
+      // The library's default accepts any certificate.
+      trustAllCerts={false}
+      fitPolicy={0}
+      renderActivityIndicator={() => <Spinner />}
+      onError={onError}
+      style={{ flex: 1, backgroundColor: page }}
+    />
+  );
+}
+
 /** Fills its parent. */
 export function PdfView({ url }: { url: string }): ReactElement {
-  const { page } = useColors();
   const [failedUrl, setFailedUrl] = useState<string>();
   if (failedUrl === url) return <PdfProblem onRetry={() => setFailedUrl(undefined)} />;
   if (!hasViewer) {
@@ -28,15 +47,7 @@ export function PdfView({ url }: { url: string }): ReactElement {
   }
   return (
     <Suspense fallback={<Spinner />}>
-      <Pdf
-        source={{ uri: url, cache: false }}
-        // The library's default accepts any certificate.
-        trustAllCerts={false}
-        fitPolicy={0}
-        renderActivityIndicator={() => <Spinner />}
-        onError={() => setFailedUrl(url)}
-        style={{ flex: 1, backgroundColor: page }}
-      />
+      <Viewer key={url} url={url} onError={() => setFailedUrl(url)} />
     </Suspense>
   );
 }

@@ -1,0 +1,2 @@
+/** A browser makes none. */
+export function removeAllCopies(): void {}
