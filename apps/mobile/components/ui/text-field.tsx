@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useOptimistic, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { space, useColors } from '@/lib/theme';
 import { IconButton } from './button';
@@ -40,13 +40,19 @@ function Input({
 }: InputProps & { error?: string }): ReactElement {
   const [focused, setFocused] = useState(false);
   const { box, text } = useFieldLook(error, focused);
+  const [shown, hold] = useOptimistic(value ?? '');
+  function type(typed: string): void {
+    // Each portal passes `value` on one commit late, and a phone would undo the keystroke in between.
+    if (Platform.OS !== 'web') startTransition(() => hold(typed));
+    onChange(typed);
+  }
   return (
     <View style={[box, { gap: space.sm }]}>
       {before}
       <TextInput
         {...(kind && KINDS[kind])}
-        value={value ?? ''}
-        onChangeText={onChange}
+        value={shown}
+        onChangeText={type}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);
