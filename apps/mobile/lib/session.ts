@@ -1,5 +1,6 @@
 import type { Identity, Session } from '@hiring/shared/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { clearCache } from './cache';
 import { removeAllCopies } from './documents/file-copies';
@@ -38,11 +39,10 @@ export async function restoreSession(): Promise<void> {
       AsyncStorage.getItem(ORIGIN_KEY),
       AsyncStorage.getItem(IDENTITY_KEY),
     ]);
-    useSession.setState({
-      token,
-      ...(origin && { origin }),
-      identity: token && identity ? JSON.parse(identity) : null,
-    });
+    if (origin) useSession.setState({ origin });
+    // An iPhone's Keychain outlives the app, so a token alone is from an earlier install.
+    if (token && !identity && Platform.OS !== 'web') await tokenStore.clear();
+    else useSession.setState({ token, identity: token && identity ? JSON.parse(identity) : null });
   } finally {
     useSession.setState({ restored: true });
   }

@@ -2,6 +2,7 @@ import { homeApi } from '@hiring/shared/home';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import HomeRoute from '@/app/(tabs)/index';
 import { refreshAll } from '@/lib/queries';
+import { useSession } from '@/lib/session';
 import { tokenStore } from '@/lib/token-store';
 import { act, fireEvent, openApp, PASSWORD, reopenApp, screen, StandIn, waitFor } from '@/testing/open-app';
 
@@ -75,4 +76,25 @@ test('after a restart with no server, cached data shows under the Offline banner
   reopenApp({ routes });
   expect(await screen.findByText('18')).toBeOnTheScreen();
   expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+});
+
+test('a token that outlived a reinstall signs nobody in', async () => {
+  const server = newServer();
+  await openApp(server, { as: server.admin, routes });
+  await screen.findByText('18');
+  screen.unmount();
+  await AsyncStorage.clear();
+  useSession.setState({ restored: false, token: null, identity: null });
+  reopenApp({ routes });
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  expect(await tokenStore.read()).toBeNull();
+});
+
+test('a session whose member cannot be read can be signed out of', async () => {
+  const server = Object.assign(newServer(), { reachable: false });
+  await openApp(server, { as: server.admin, routes });
+  await screen.findByText(/^Offline/);
+  act(() => useSession.setState({ identity: null }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });
