@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, Column, FieldScroller, Icon, InsidePage, Row, Txt } from '@/components/ui';
+import { AboveKeyboard, Card, Column, FieldScroller, Icon, InsidePage, Row, Txt } from '@/components/ui';
 import { BRAND, radius, space, useColors, useIsWide } from '@/lib/theme';
 
 /** Above the card on a phone, and beside it on a wide screen. */
@@ -53,7 +53,7 @@ export function AuthFrame({ title, lead, isLong, below, children }: AuthFramePro
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { backgroundColor: useColors().page }]}>
+    <AboveKeyboard style={[styles.screen, { backgroundColor: useColors().page }]}>
       <StatusBar style="light" />
       {isWide && <Banner hasPitch />}
       <FieldScroller
@@ -75,7 +75,7 @@ export function AuthFrame({ title, lead, isLong, below, children }: AuthFramePro
           </Column>
         </InsidePage>
       </FieldScroller>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

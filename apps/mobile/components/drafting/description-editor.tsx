@@ -6,7 +6,7 @@ import { Badge, Button, MoreMenu, Row, Sheet } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import type { ProposalSource } from '@/lib/drafting/use-description';
 import type { Drafting } from '@/lib/drafting/use-drafting';
-import { useKeyboardIsOpen } from '@/lib/drafting/use-keyboard';
+import { useKeyboardIsOpen } from '@/lib/keyboard';
 import { BriefFields } from './brief-fields';
 import { DraftFailure } from './draft-failure';
 import { DraftProgress } from './draft-progress';

@@ -1,3 +1,4 @@
+export * from './above-keyboard';
 export * from './avatar';
 export * from './button';
 export * from './card';

@@ -1,9 +1,10 @@
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
 import { refreshAll } from '@/lib/queries';
 import { CONTENT_WIDTH, radius, space, useColors, useIsWide } from '@/lib/theme';
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
 import { FieldScroller } from './field-scroller';
 import { Column, Row } from './layout';
@@ -55,8 +56,7 @@ export function Page({ title, actions, footer, floating, scroll = true, children
   const isTab = title === undefined;
   const bar = { backgroundColor: colors.card, borderColor: colors.line };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
       style={[
         pageStyles.fill,
         { backgroundColor: colors.page, paddingLeft: insets.left, paddingRight: insets.right },
@@ -110,7 +110,7 @@ export function Page({ title, actions, footer, floating, scroll = true, children
           </View>
         )}
       </InsidePage>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

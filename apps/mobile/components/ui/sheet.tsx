@@ -1,19 +1,11 @@
 import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  BackHandler,
-  Easing,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, BackHandler, Easing, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useQuestion } from '@/lib/confirm';
 import { IdentityContext } from '@/lib/me';
 import { radius, space, useColors, useIsWide } from '@/lib/theme';
+import { AboveKeyboard } from './above-keyboard';
 import { Button, IconButton } from './button';
 import { FieldScroller } from './field-scroller';
 import { Row } from './layout';
@@ -74,8 +66,7 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
   }, []);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
       style={[
         styles.screen,
         wide && styles.centred,
@@ -106,7 +97,7 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
         <FieldScroller contentContainerStyle={styles.body}>{children}</FieldScroller>
         {footer && <Row style={styles.footer}>{footer}</Row>}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
