@@ -3,6 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import RootLayout from '@/app/_layout';
 import { backend } from '@/lib/api';
 import { queryClient } from '@/lib/cache';
+import { useQuestion } from '@/lib/confirm';
 import { useReach } from '@/lib/online';
 import { beginSession, endSession, setOrigin } from '@/lib/session';
 
@@ -16,6 +17,7 @@ export { onePage, PASSWORD, StandIn } from './stand-in';
 export async function openApp(server, { as: member, at = '/', routes }) {
   backend.connect = server.connect;
   useReach.setState({ connected: true, answering: true });
+  useQuestion.setState({ asked: undefined });
   await endSession();
   await AsyncStorage.clear();
   await setOrigin('https://hiring.example.com');

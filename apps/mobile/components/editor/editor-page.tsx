@@ -1,9 +1,7 @@
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, IconButton, Page, Row, Txt } from '@/components/ui';
-import { IdentityContext } from '@/lib/me';
+import { Column, IconButton, Overlay, Page, Row, Txt } from '@/components/ui';
 import { space, useColors } from '@/lib/theme';
 
 interface EditorPageProps {
@@ -20,7 +18,6 @@ function takeFocus(view: View | null): void {
 
 /** A whole page over a form. It is no route, so the form stays mounted and no text passes through navigation state. */
 export function EditorPage({ title, actions, footer, onClose, children }: EditorPageProps): ReactElement {
-  const identity = use(IdentityContext);
   const look = { backgroundColor: useColors().card, paddingBottom: useSafeAreaInsets().bottom };
   const close = useRef(onClose);
   useEffect(() => {
@@ -33,30 +30,28 @@ export function EditorPage({ title, actions, footer, onClose, children }: Editor
     return () => back.remove();
   }, []);
   return (
-    <Portal>
-      <IdentityContext value={identity}>
-        <View
-          ref={takeFocus}
-          tabIndex={-1}
-          role="dialog"
-          aria-modal
-          aria-label={`${title} editor`}
-          style={[StyleSheet.absoluteFill, look, { outlineWidth: 0, outlineStyle: 'solid' }]}
-        >
-          <Page scroll={false} footer={footer}>
-            <Row gap={0} style={{ minHeight: 56, paddingHorizontal: space.xs }}>
-              <IconButton icon="chevron-back" label="Back to the form" onPress={onClose} />
-              <Txt kind="heading" role="heading" grow>
-                {title}
-              </Txt>
-              {actions}
-            </Row>
-            <Column grow gap="sm" style={{ paddingHorizontal: space.md, paddingBottom: space.gap }}>
-              {children}
-            </Column>
-          </Page>
-        </View>
-      </IdentityContext>
-    </Portal>
+    <Overlay>
+      <View
+        ref={takeFocus}
+        tabIndex={-1}
+        role="dialog"
+        aria-modal
+        aria-label={`${title} editor`}
+        style={[StyleSheet.absoluteFill, look, { outlineWidth: 0, outlineStyle: 'solid' }]}
+      >
+        <Page scroll={false} footer={footer}>
+          <Row gap={0} style={{ minHeight: 56, paddingHorizontal: space.xs }}>
+            <IconButton icon="chevron-back" label="Back to the form" onPress={onClose} />
+            <Txt kind="heading" role="heading" grow>
+              {title}
+            </Txt>
+            {actions}
+          </Row>
+          <Column grow gap="sm" style={{ paddingHorizontal: space.md, paddingBottom: space.gap }}>
+            {children}
+          </Column>
+        </Page>
+      </View>
+    </Overlay>
   );
 }

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
-import { QuestionSheet } from '@/components/ui';
+import { Layer, QuestionSheet } from '@/components/ui';
 import { Toasts } from '@/components/ui/toasts';
 import { queryClient } from '@/lib/cache';
 import { PAPER_THEMES, useColors, useIsDark } from '@/lib/theme';
@@ -20,7 +20,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
         }}
       >
         <PaperProvider theme={PAPER_THEMES[isDark ? 'dark' : 'light']}>
-          {children}
+          <Layer>{children}</Layer>
           <QuestionSheet />
         </PaperProvider>
         <Toasts />

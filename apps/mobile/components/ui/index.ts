@@ -19,6 +19,7 @@ export * from './more-menu';
 export * from './notice';
 export * from './number-fields';
 export * from './option-sheet';
+export * from './overlay';
 export * from './page';
 export * from './paged-list';
 export * from './pill';

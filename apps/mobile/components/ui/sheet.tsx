@@ -1,14 +1,13 @@
-import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, BackHandler, Easing, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useQuestion } from '@/lib/confirm';
-import { IdentityContext } from '@/lib/me';
 import { radius, space, useColors, useIsWide } from '@/lib/theme';
 import { AboveKeyboard } from './above-keyboard';
 import { Button, IconButton } from './button';
 import { FieldScroller } from './field-scroller';
 import { Row } from './layout';
+import { Overlay } from './overlay';
 import { InsidePage } from './page';
 import { Txt } from './txt';
 
@@ -103,16 +102,12 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
 
 /** A dialog from the bottom of the screen. Render it only while it is open. */
 export function Sheet(props: SheetProps): ReactElement {
-  const identity = use(IdentityContext);
-  // A portal's content leaves its contexts behind.
   return (
-    <Portal>
-      <IdentityContext value={identity}>
-        <InsidePage value>
-          <Panel {...props} />
-        </InsidePage>
-      </IdentityContext>
-    </Portal>
+    <Overlay>
+      <InsidePage value>
+        <Panel {...props} />
+      </InsidePage>
+    </Overlay>
   );
 }
 
