@@ -84,3 +84,11 @@ test('the demo opens with one tap, and axe finds nothing serious on its screens'
     await demo.stop();
   }
 });
+
+test('a sheet takes the focus, and gives it back to its opener', async ({ page, company, open }) => {
+  await open(company.admin, '/settings/stages');
+  await button(page, 'Add stage').press('Enter');
+  await expect(page.getByRole('dialog')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Add stage')).toBeFocused();
+});

@@ -23,6 +23,8 @@ export interface EditorProps {
   placeholder?: string;
   colors: EditorColors;
   highlights?: Highlight[];
+  /** A sheet lies over the editor. */
+  covered: boolean;
   dom?: DOMProps;
 }
 
@@ -60,6 +62,7 @@ export function EditorCore(props: CoreProps): ReactElement {
     placeholder,
     colors,
     highlights,
+    covered,
     extensions = [],
     onEditor,
     tools,
@@ -89,6 +92,10 @@ export function EditorCore(props: CoreProps): ReactElement {
   }, [editor, html, revision]);
   useEffect(() => showHighlights(editor, highlights ?? []), [editor, highlights, revision]);
   useEffect(() => void onEditor?.(editor), [editor, onEditor]);
+  // `Keyboard.dismiss` does not reach into a web view.
+  useEffect(() => {
+    if (covered) (document.activeElement as HTMLElement | null)?.blur();
+  }, [covered]);
 
   return (
     <div className="writing">

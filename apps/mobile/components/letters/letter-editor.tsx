@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EDITOR_DOM, useEditorColors } from '@/components/editor/editor-colors';
 import { LetterEditorDom } from '@/components/shell/on-demand';
+import { useIsCovered } from '@/components/ui';
 
 interface LetterEditorProps {
   value: string;
@@ -13,6 +14,7 @@ interface LetterEditorProps {
 /** Fills its parent. It reads `value` and `fields` once; give it a new `key` to load others. */
 export function LetterEditor({ value, onChange, fields }: LetterEditorProps): ReactElement {
   const colors = useEditorColors();
+  const covered = useIsCovered();
   return (
     <View style={{ flex: 1 }}>
       <LetterEditorDom
@@ -23,6 +25,7 @@ export function LetterEditor({ value, onChange, fields }: LetterEditorProps): Re
         onChange={onChange}
         fields={fields}
         colors={colors}
+        covered={covered}
         dom={EDITOR_DOM}
       />
     </View>

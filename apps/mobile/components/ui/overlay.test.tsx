@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard, TextInput } from 'react-native';
 import { confirm } from '@/lib/confirm';
 import { fireEvent, openApp, screen, StandIn } from '@/testing/open-app';
 import { Button } from './button';
@@ -35,4 +36,11 @@ test('a screen reader reaches only what lies on top', async () => {
   expect(reachable()).toEqual(['Ask']);
   fireEvent.press(button('Close'));
   expect(reachable()).toEqual(['Open']);
+});
+
+test("the keyboard is put away before a sheet's own field appears", async () => {
+  const events = [];
+  jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => events.push('dismissed'));
+  await openSheet(<TextInput autoFocus ref={() => void events.push('field')} />);
+  expect(events).toEqual(['dismissed', 'field']);
 });

@@ -1,5 +1,5 @@
 import { createContext, use, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { IdentityContext } from '@/lib/me';
@@ -30,6 +30,8 @@ export function Overlay({ children }: { children: ReactNode }): ReactElement {
   const id = useId();
   useLayoutEffect(() => {
     if (Platform.OS === 'web') return;
+    // The portal's content mounts a commit later, so a field of its own can still take the focus.
+    Keyboard.dismiss();
     useStack.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useStack.setState(({ ids }) => ({ ids: ids.filter((each) => each !== id) }));
   }, [id]);
