@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -66,14 +67,20 @@ export function Section({
   );
 }
 
+interface TapProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  'aria-pressed'?: boolean;
+}
+
+/** Phones know no pressed state, and a browser allows no selected one on a button. */
+const CHOSEN = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
 /** Anything that can be pressed: a button to screen readers, which dims under the finger. */
-export function Tap({
-  style,
-  ...props
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
+export function Tap({ style, 'aria-pressed': chosen, ...props }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...{ [CHOSEN]: chosen }}
       {...props}
       style={({ pressed }) => [style, props.disabled ? { opacity: 0.5 } : pressed && { opacity: 0.65 }]}
     />
