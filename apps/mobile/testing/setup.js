@@ -25,6 +25,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+// The preset would pass for Expo Go.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 // The preset's folders list `undefined`.
 jest.requireActual('expo-file-system').Directory.prototype.list = () => [];
 // It needs its native module as soon as it is imported.

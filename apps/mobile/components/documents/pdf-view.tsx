@@ -1,4 +1,4 @@
-import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { isRunningInExpoGo } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { openBrowserAsync } from 'expo-web-browser';
 import { lazy, Suspense, useEffect, useState, type ReactElement } from 'react';
@@ -8,7 +8,7 @@ import { space, useColors } from '@/lib/theme';
 import { PdfProblem } from './pdf-problem';
 
 // Expo Go lacks the viewer's native code, and importing it there would crash the app.
-const hasViewer = Constants.executionEnvironment !== ExecutionEnvironment.StoreClient;
+const hasViewer = !isRunningInExpoGo();
 const Pdf = lazy(() => import('react-native-pdf'));
 
 function Viewer({ url, onError }: { url: string; onError: () => void }): ReactElement {

@@ -1,38 +1,47 @@
-import * as Notifications from 'expo-notifications';
+import { isRunningInExpoGo } from 'expo';
+import type * as Library from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { Permission, Reminder } from './plan';
 
 const CHANNEL = 'reminders';
 
-export const DEVICE_NOTE =
-  'Reminders are set on this phone, and brought up to date whenever you open Hiring.';
+/** Missing in Expo Go on Android, where importing it throws. */
+const Notifications =
+  Platform.OS === 'android' && isRunningInExpoGo()
+    ? undefined
+    : // eslint-disable-next-line @typescript-eslint/no-require-imports
+      (require('expo-notifications') as typeof Library);
+
+export const DEVICE_NOTE = Notifications
+  ? 'Reminders are set on this phone, and brought up to date whenever you open Hiring.'
+  : 'Expo Go on Android cannot set reminders.';
 
 /** A browser asks only after a press; a phone may ask when the first reminder is due to be set. */
 export const MAY_ASK_UNPROMPTED: boolean = true;
 
-const simplified = ({
-  granted,
-  canAskAgain,
-  status,
-}: Notifications.NotificationPermissionsStatus): Permission =>
+const simplified = ({ granted, canAskAgain, status }: Library.NotificationPermissionsStatus): Permission =>
   granted ? 'granted' : canAskAgain && `${status}` === 'undetermined' ? 'undetermined' : 'denied';
 
 /** Android asks for permission only once a channel exists. On iOS this does nothing. */
-const ensureChannel = (): Promise<unknown> =>
-  Notifications.setNotificationChannelAsync(CHANNEL, {
+const ensureChannel = async (): Promise<unknown> =>
+  Notifications?.setNotificationChannelAsync(CHANNEL, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
 
 export async function readPermission(): Promise<Permission> {
+  if (!Notifications) return 'denied';
   return simplified(await Notifications.getPermissionsAsync());
 }
 
 export async function requestPermission(): Promise<Permission> {
+  if (!Notifications) return 'denied';
   await ensureChannel();
   return simplified(await Notifications.requestPermissionsAsync());
 }
 
 export async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  if (!Notifications) return;
   await Notifications.cancelAllScheduledNotificationsAsync();
   if (reminders.length > 0) await ensureChannel();
   for (const { at, title, body, path } of reminders) {
@@ -45,6 +54,7 @@ export async function replaceReminders(reminders: Reminder[]): Promise<void> {
 
 /** Shows reminders while the app is open too, and reports a tap, including one that started the app. */
 export function onReminderOpened(open: (path: string) => void): () => void {
+  if (!Notifications) return () => undefined;
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
@@ -54,7 +64,7 @@ export function onReminderOpened(open: (path: string) => void): () => void {
         shouldSetBadge: false,
       }),
   });
-  const follow = (response: Notifications.NotificationResponse | null): void => {
+  const follow = (response: Library.NotificationResponse | null): void => {
     const path = response?.notification.request.content.data?.path;
     if (typeof path !== 'string') return;
     Notifications.clearLastNotificationResponse();

@@ -1,0 +1,18 @@
+function onAndroid({ inExpoGo = false } = {}) {
+  jest.resetModules();
+  jest.doMock('react-native', () => ({ Platform: { OS: 'android' } }));
+  jest.doMock('expo', () => ({ isRunningInExpoGo: () => inExpoGo }));
+  jest.doMock('expo-notifications', () => {
+    if (inExpoGo) throw new Error('Removed from Expo Go');
+    return {};
+  });
+  return jest.requireActual('./device');
+}
+
+test('Expo Go on Android does without the library that would crash it', async () => {
+  const device = onAndroid({ inExpoGo: true });
+  device.onReminderOpened(jest.fn())();
+  await device.replaceReminders([]);
+  expect(await device.readPermission()).toBe('denied');
+  expect(device.DEVICE_NOTE).toMatch(/Expo Go/);
+});
