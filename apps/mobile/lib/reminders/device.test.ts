@@ -1,6 +1,6 @@
-function onAndroid({ inExpoGo = false } = {}) {
+function onAndroid({ inExpoGo = false, Version = 34 }) {
   jest.resetModules();
-  jest.doMock('react-native', () => ({ Platform: { OS: 'android' } }));
+  jest.doMock('react-native', () => ({ Platform: { OS: 'android', Version } }));
   jest.doMock('expo', () => ({ isRunningInExpoGo: () => inExpoGo }));
   jest.doMock('expo-notifications', () => {
     if (inExpoGo) throw new Error('Removed from Expo Go');
@@ -15,4 +15,9 @@ test('Expo Go on Android does without the library that would crash it', async ()
   await device.replaceReminders([]);
   expect(await device.readPermission()).toBe('denied');
   expect(device.DEVICE_NOTE).toMatch(/Expo Go/);
+});
+
+test('the note names the setting for exact alarms from Android 14 on', () => {
+  expect(onAndroid({ Version: 34 }).DEVICE_NOTE).toMatch(/Alarms & reminders/);
+  expect(onAndroid({ Version: 33 }).DEVICE_NOTE).not.toMatch(/Alarms & reminders/);
 });

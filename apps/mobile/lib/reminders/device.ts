@@ -12,8 +12,14 @@ const Notifications =
     : // eslint-disable-next-line @typescript-eslint/no-require-imports
       (require('expo-notifications') as typeof Library);
 
+/** From Android 14, exact alarms are off until the person allows them. */
+const ALARM_NOTE =
+  Platform.OS === 'android' && Platform.Version >= 34
+    ? ' They can come late until you allow “Alarms & reminders” for Hiring in the phone’s settings, and restart Hiring.'
+    : '';
+
 export const DEVICE_NOTE = Notifications
-  ? 'Reminders are set on this phone, and brought up to date whenever you open Hiring.'
+  ? `Reminders are set on this phone, and brought up to date whenever you open Hiring.${ALARM_NOTE}`
   : 'Expo Go on Android cannot set reminders.';
 
 /** A browser asks only after a press; a phone may ask when the first reminder is due to be set. */
