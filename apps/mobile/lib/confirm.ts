@@ -22,3 +22,7 @@ export function confirm(question: Question): Promise<boolean> {
     useQuestion.setState({ asked: { ...question, answer } });
   });
 }
+
+export function confirmDiscard(title = 'Discard your changes?'): Promise<boolean> {
+  return confirm({ title, yes: 'Discard', no: 'Keep editing', danger: true });
+}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { confirm } from './confirm';
+import { confirmDiscard } from './confirm';
 
 /** Back, or to Home from a screen that a link opened. */
 export function goBack(): void {
@@ -19,8 +19,7 @@ export function goHome(): void {
 export function useLeaveGuard(unsaved: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(unsaved, ({ data }) => {
-    const question = { title: 'Discard your changes?', yes: 'Discard', no: 'Keep editing', danger: true };
-    void confirm(question).then((yes) => yes && navigation.dispatch(data.action));
+    void confirmDiscard().then((yes) => yes && navigation.dispatch(data.action));
   });
   useEffect(() => {
     if (!unsaved || Platform.OS !== 'web') return;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { EditorPage } from '@/components/editor/editor-page';
 import { TextEditor } from '@/components/editor/text-editor';
 import { Badge, Button, MoreMenu, Row, Sheet } from '@/components/ui';
-import { confirm } from '@/lib/confirm';
+import { confirmDiscard } from '@/lib/confirm';
 import type { ProposalSource } from '@/lib/drafting/use-description';
 import type { Drafting } from '@/lib/drafting/use-drafting';
 import { useKeyboardIsOpen } from '@/lib/keyboard';
@@ -56,13 +56,7 @@ export function DescriptionEditor({ drafting, onCriteria, onClose }: Description
 
   /** The person's changes to a proposal are not lost without a question. */
   const droppingProposal = (next: () => void) => async (): Promise<void> => {
-    const question = {
-      title: 'Discard your changes to this draft?',
-      yes: 'Discard',
-      no: 'Keep editing',
-      danger: true,
-    };
-    if (!proposal?.isEdited || (await confirm(question))) next();
+    if (!proposal?.isEdited || (await confirmDiscard('Discard your changes to this draft?'))) next();
   };
   const close = droppingProposal(() => {
     writing.stop();

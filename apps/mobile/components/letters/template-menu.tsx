@@ -3,7 +3,7 @@ import { templateApi, type OfferTemplate } from '@hiring/shared/letters';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Badge, Column, ListRow, Loaded, MoreMenu, Sheet, Txt } from '@/components/ui';
-import { confirm } from '@/lib/confirm';
+import { confirmDiscard } from '@/lib/confirm';
 import { useMe } from '@/lib/me';
 import { useAction, useAll } from '@/lib/queries';
 import { showDone } from '@/lib/toast';
@@ -50,8 +50,7 @@ export function TemplateMenu({ template, unsaved, onLoad }: MenuProps): ReactEle
   const duplicate = useAction(templateApi.duplicate, { done: 'This is the copy' });
   const archive = useAction(templateApi.archive, { done: 'Template archived' });
   const params = { id: template.id };
-  const mayDiscard = async (): Promise<boolean> =>
-    !unsaved || confirm({ title: 'Discard your changes?', yes: 'Discard', no: 'Keep editing', danger: true });
+  const mayDiscard = async (): Promise<boolean> => !unsaved || confirmDiscard();
 
   async function openVersion(version: number): Promise<void> {
     setShowsVersions(false);

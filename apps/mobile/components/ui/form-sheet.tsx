@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { confirm } from '@/lib/confirm';
+import { confirmDiscard } from '@/lib/confirm';
 import { Button, type ButtonProps } from './button';
 import { Sheet } from './sheet';
 import { Txt } from './txt';
@@ -27,8 +27,7 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactElement {
   async function close(): Promise<void> {
-    const question = { title: 'Discard what you typed?', yes: 'Discard', no: 'Keep editing', danger: true };
-    if (!form.unsaved || (await confirm(question))) onClose();
+    if (!form.unsaved || (await confirmDiscard('Discard what you typed?'))) onClose();
   }
   const footer = (
     <>
