@@ -1,10 +1,9 @@
 import { scheduleApi } from '@hiring/shared/calendar';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { Badge, Button, Card, Notice, Txt } from '@/components/ui';
+import { copyText } from '@/lib/clipboard';
 import { confirm } from '@/lib/confirm';
 import { useAction } from '@/lib/queries';
-import { showDone } from '@/lib/toast';
 
 export function FeedCard({ hasFeed }: { hasFeed: boolean }): ReactElement {
   const [url, setUrl] = useState<string>();
@@ -27,11 +26,7 @@ export function FeedCard({ hasFeed }: { hasFeed: boolean }): ReactElement {
           <Txt kind="quiet" selectable>
             {url}
           </Txt>
-          <Button
-            label="Copy address"
-            small
-            onPress={() => setStringAsync(url).then((copied) => copied && showDone('Copied'))}
-          />
+          <Button label="Copy address" small onPress={() => copyText(url)} />
         </Notice>
       )}
       {hasFeed ? (

@@ -1,10 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Badge, Button, Card, Notice, Row, Txt } from '@/components/ui';
+import { copyText } from '@/lib/clipboard';
 import { confirm } from '@/lib/confirm';
 import { discardNote, requeueNote, type QueuedNote } from '@/lib/notes/note-queue';
 import { useUnsentNotes } from '@/lib/notes/use-notes';
-import { showDone } from '@/lib/toast';
 
 function UnsentNote({ note }: { note: QueuedNote }): ReactElement {
   const { refusal, body, candidateName } = note;
@@ -29,12 +28,7 @@ function UnsentNote({ note }: { note: QueuedNote }): ReactElement {
           <Notice tone="bad" message={refusal} />
           <Row wrap>
             <Button label="Send again" look="plain" small onPress={() => requeueNote(note)} />
-            <Button
-              label="Copy"
-              look="plain"
-              small
-              onPress={() => setStringAsync(body).then(() => showDone('Copied'))}
-            />
+            <Button label="Copy" look="plain" small onPress={() => copyText(body)} />
             <Button label="Discard" look="danger" small onPress={discard} />
           </Row>
         </>

@@ -1,13 +1,12 @@
 import type { ReplyOf } from '@hiring/shared/api';
 import { careersApi, careersSettingsSchema } from '@hiring/shared/careers';
-import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { Button, Card, FormPage, Row, TextField, Txt } from '@/components/ui';
+import { copyText } from '@/lib/clipboard';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
 import { useAction } from '@/lib/queries';
-import { showDone, showFailure } from '@/lib/toast';
 
 export function CareersForm({ settings }: { settings: ReplyOf<typeof careersApi.settings> }): ReactElement {
   const { url, intro, privacyNotice, standardNotice } = settings;
@@ -37,7 +36,7 @@ export function CareersForm({ settings }: { settings: ReplyOf<typeof careersApi.
             icon="copy-outline"
             small
             grow
-            onPress={() => setStringAsync(url).then(() => showDone('Link copied'), showFailure)}
+            onPress={() => copyText(url, 'Link copied')}
           />
           <Button
             label="Open"

@@ -1,13 +1,12 @@
 import { offerApi, type Offer } from '@hiring/shared/offers';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PdfView } from '@/components/documents/pdf-view';
 import { Column, IconButton, Loaded, MoreMenu, Page } from '@/components/ui';
+import { copyText } from '@/lib/clipboard';
 import { saveOfferFile, type OfferFile } from '@/lib/offers/open-files';
 import { useRead } from '@/lib/queries';
 import { space } from '@/lib/theme';
-import { showDone, showFailure } from '@/lib/toast';
 import { OfferNotices } from './offer-notices';
 import { useOfferButtons } from './use-offer-buttons';
 
@@ -28,7 +27,7 @@ export function OfferLetter({ offer, file }: { offer: Offer; file: OfferFile }):
     label: 'Copy its SHA-256',
     detail: sha256,
     icon: 'finger-print' as const,
-    onPress: () => setStringAsync(sha256).then(() => showDone('Copied'), showFailure),
+    onPress: () => copyText(sha256),
   };
   return (
     <Page

@@ -1,14 +1,13 @@
 import { careersApi } from '@hiring/shared/careers';
 import { counted } from '@hiring/shared/format';
 import type { Requisition } from '@hiring/shared/requisitions';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, Card, Row, Tap, Txt } from '@/components/ui';
+import { copyText } from '@/lib/clipboard';
 import { useMe } from '@/lib/me';
 import { useRead } from '@/lib/queries';
 import { radius, space, useColors } from '@/lib/theme';
-import { showDone, showFailure } from '@/lib/toast';
 import { FilledMeter } from './requisition-card';
 
 /** The ways to get candidates for an open job. */
@@ -32,7 +31,7 @@ function Sourcing({ job: { id, listed } }: { job: Requisition }): ReactElement |
           label="Copy job link"
           icon="link-outline"
           look="link"
-          onPress={() => setStringAsync(`${page.url}/${id}`).then(() => showDone('Link copied'), showFailure)}
+          onPress={() => copyText(`${page.url}/${id}`, 'Link copied')}
         />
       )}
     </Row>
