@@ -4,18 +4,14 @@ import { counted, formatIn } from '@hiring/shared/format';
 import { EDUCATION_LABELS } from '@hiring/shared/terms';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { OnboardingCard } from '@/components/onboarding/onboarding-card';
 import { Badge, Button, Card, Column, Facts, Later, ListRow, Notice, Row, RowsCard } from '@/components/ui';
 import { useDocuments } from '@/lib/documents/use-documents';
 import { useMe } from '@/lib/me';
+import { openLink } from '@/lib/open-link';
 import { refreshAll } from '@/lib/queries';
-import { showFailure } from '@/lib/toast';
 import { ApplicationCard } from './application-card';
 import { ScoreCard } from './score-card';
-
-const reach = (url: string): Promise<unknown> =>
-  Linking.openURL(url).catch(() => showFailure('This device has no app for that.'));
 
 /** The CV that an application is scored on. */
 function useNewestCv(candidateId: string, applicationId: string | undefined): CandidateDocument | undefined {
@@ -55,7 +51,7 @@ export function OverviewTab({
   const writeEmail = (): unknown =>
     actions.includes('email')
       ? router.push({ pathname: '/emails/new', params: { candidateId: id, applicationId: application?.id } })
-      : reach(`mailto:${encodeURIComponent(email)}`);
+      : openLink(`mailto:${encodeURIComponent(email)}`);
   return (
     <Column>
       {application && <ApplicationCard application={application} />}
@@ -68,7 +64,7 @@ export function OverviewTab({
                 icon="call-outline"
                 title="Call"
                 detail={phone}
-                onPress={() => reach(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+                onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
               />
             ) : null}
             {cv && (

@@ -1,14 +1,15 @@
 import { readBlocks, type Block, type Span } from '@hiring/shared/rich-text';
 import { useMemo, type ReactElement } from 'react';
-import { Linking, Text } from 'react-native';
+import { Text } from 'react-native';
 import { Column, Row, Txt } from '@/components/ui';
+import { openLink } from '@/lib/open-link';
 import { font, space, useColors } from '@/lib/theme';
 
 function Run({ span: { text, bold, italic, href } }: { span: Span }): ReactElement {
   const colors = useColors();
   return (
     <Text
-      {...(href && { role: 'link', onPress: () => void Linking.openURL(href) })}
+      {...(href && { role: 'link', onPress: () => void openLink(href) })}
       style={[
         bold && { fontFamily: font.bold, color: colors.title },
         italic && { fontStyle: 'italic' },

@@ -2,10 +2,10 @@ import { formatIn, listed, zoneName } from '@hiring/shared/format';
 import { endOf, formatHours, interviewApi, linkIn, type Interview } from '@hiring/shared/interviews';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Button, Card, Headline, ListRow, MoreMenu, Page, RowsCard, Section, Txt } from '@/components/ui';
 import { confirm } from '@/lib/confirm';
 import { useMe } from '@/lib/me';
+import { openLink } from '@/lib/open-link';
 import { useAction } from '@/lib/queries';
 import { InterviewBadge } from './interview-badge';
 import { RatingBadge } from './rating';
@@ -104,7 +104,7 @@ export function InterviewScreen({ interview }: { interview: Interview }): ReactE
             icon={link ? 'videocam-outline' : 'location-outline'}
             title={link ? 'Join the call' : location}
             detail={link && location}
-            onPress={link ? () => Linking.openURL(link) : undefined}
+            onPress={link ? () => openLink(link) : undefined}
           />
         )}
         <ListRow
