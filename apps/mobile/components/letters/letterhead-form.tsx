@@ -6,7 +6,6 @@ import {
   PAPER_LABELS,
   type Letterhead,
 } from '@hiring/shared/letters';
-import { getDocumentAsync } from 'expo-document-picker';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import {
@@ -21,6 +20,7 @@ import {
   TextField,
   Txt,
 } from '@/components/ui';
+import { pickFile } from '@/lib/documents/pick-document';
 import { useSchemaForm } from '@/lib/form';
 import { useMe } from '@/lib/me';
 import { useAction } from '@/lib/queries';
@@ -55,12 +55,8 @@ function LogoButtons({ hasLogo }: { hasLogo: boolean }): ReactElement {
   const remove = useAction(letterheadApi.removeLogo, { done: 'Logo removed' });
 
   async function pick(): Promise<void> {
-    const [asset] =
-      (await getDocumentAsync({ type: ['image/png', 'image/jpeg'], base64: false })).assets ?? [];
-    if (asset)
-      await set.press({
-        file: asset.file ?? { uri: asset.uri, name: asset.name, type: asset.mimeType ?? 'image/png' },
-      });
+    const picked = await pickFile(['image/png', 'image/jpeg']);
+    if (picked) await set.press({ file: picked.file });
   }
 
   return (
