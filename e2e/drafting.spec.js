@@ -184,3 +184,15 @@ test('the toolbar formats, links and undoes, and refuses a script address', asyn
   await button(page, 'Undo typing').click();
   await expect(editorOf(page).locator('a')).toHaveCount(0);
 });
+
+test("choosing a colleague's description loads it into the open editor", async ({ page, company, open }) => {
+  const { id, version } = await company.draftRequisition();
+  await open(company.recruiter, `/requisitions/${id}/edit`);
+  await button(page, 'Edit description').click();
+  await editorOf(page).click();
+  await company.admin.patch(`/requisitions/${id}`, { version, descriptionHtml: '<p>Written by Ada.</p>' });
+  await page.keyboard.type(' And more.');
+  await button(page, /Written by Ada/).click();
+  await button(page, 'Continue').click();
+  await expect(editorOf(page)).toHaveText('Written by Ada.');
+});

@@ -100,7 +100,7 @@ export function DescriptionEditor({ drafting, onCriteria, onClose }: Description
       ) : (
         <>
           {writing.failure && !isTyping && (
-            <DraftFailure failure={writing.failure} onRetry={drafting.draft} onOutline={outline} />
+            <DraftFailure failure={writing.failure} onRetry={redraft} onOutline={outline} />
           )}
           <Row spread wrap style={{ rowGap: 0 }}>
             {proposal && (

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { RichTextView } from '@/components/editor/rich-text-view';
 import { Button, Column, Notice, Row, Txt } from '@/components/ui';
 import { useDrafting } from '@/lib/drafting/use-drafting';
+import { useLeaveGuard } from '@/lib/navigation';
 import { BriefFields } from './brief-fields';
 import { DescriptionEditor } from './description-editor';
 import { ReuseSheet } from './reuse-sheet';
@@ -27,6 +28,7 @@ export function DescriptionField({
 }: DescriptionFieldProps): ReactElement {
   const drafting = useDrafting(value ?? '', onChange, facts);
   const { description, review } = drafting;
+  useLeaveGuard(Boolean(description.proposal?.isEdited));
   const [open, setOpen] = useState<'editor' | 'reuse'>();
   const [askedEarly, setAskedEarly] = useState(false);
   const findings = description.proposal ? [] : (review.findings ?? []);

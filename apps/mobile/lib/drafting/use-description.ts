@@ -1,5 +1,5 @@
 import { isBlank } from '@hiring/shared/rich-text';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 export type ProposalSource = 'ai' | 'outline' | 'reused';
 
@@ -40,6 +40,17 @@ export function useDescription(value: string, onChange: (html: string) => void):
   const isAdopted = useRef(false);
   const hasOwnText = !isBlank(value);
 
+  // A value that did not come from here is a colleague's. Left unloaded, the next keystroke would overwrite it.
+  const given = useRef(new Set([value]));
+  useEffect(() => {
+    if (!given.current.delete(value)) setRevision((count) => count + 1);
+  }, [value]);
+
+  function give(html: string): void {
+    given.current.add(html);
+    onChange(html);
+  }
+
   function show(next: Proposal | undefined): void {
     isAdopted.current = false;
     setProposal(next);
@@ -51,7 +62,7 @@ export function useDescription(value: string, onChange: (html: string) => void):
       return setProposal({ ...proposal, html, isEdited: true });
     isAdopted.current = true;
     setProposal(undefined);
-    onChange(html);
+    give(html);
   }
 
   return {
@@ -67,7 +78,7 @@ export function useDescription(value: string, onChange: (html: string) => void):
       if (!proposal) return;
       setEarlier({ value, proposal });
       show(undefined);
-      onChange(proposal.html);
+      give(proposal.html);
     },
     discard() {
       setEarlier(undefined);
@@ -87,7 +98,7 @@ export function useDescription(value: string, onChange: (html: string) => void):
       (() => {
         setEarlier(undefined);
         show(earlier.proposal);
-        if (earlier.value !== value) onChange(earlier.value);
+        if (earlier.value !== value) give(earlier.value);
       }),
   };
 }

@@ -10,6 +10,7 @@ function setUp({ saved = true, yielded = [] } = {}) {
       if (method === 'GET') return server.record;
       if (method === 'PATCH' && version !== server.record.version) throw conflict('stale_version', 'Stale');
       server.writes.push(method);
+      edit.title &&= edit.title.trim();
       return (server.record = { ...server.record, ...edit, version: server.record.version + 1 });
     },
   };
@@ -61,4 +62,15 @@ test('where both changed a field, the person chooses', async () => {
   await saver.save();
   expect(form.onClash.mock.calls[0][0].names).toEqual(['title', 'headcount']);
   expect([server.record, typed]).toMatchObject([{ title: 'Theirs', headcount: 3 }, { title: 'Theirs' }]);
+});
+
+test("text that the server tidied is not taken for someone else's edit", async () => {
+  const { server, typed, form, saver } = setUp();
+  typed.title = 'Data ';
+  await saver.save();
+  server.record = { ...server.record, headcount: 2, version: 3 };
+  typed.title = 'Data Analyst';
+  await saver.save();
+  expect(form.onClash).not.toHaveBeenCalled();
+  expect(server.record).toMatchObject({ title: 'Data Analyst', headcount: 2 });
 });

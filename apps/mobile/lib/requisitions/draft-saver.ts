@@ -18,6 +18,8 @@ export interface Base {
   id?: string;
   version: number;
   terms: Terms;
+  /** The server's own form of those that it tidied. */
+  tidied?: Partial<Terms>;
 }
 
 export interface Clash {
@@ -35,8 +37,13 @@ export interface DraftForm {
 
 export type SaveExtras = Overriding & { changeNote?: string };
 
-export function baseOf(requisition: Requisition): Base {
-  return { id: requisition.id, version: requisition.version, terms: pickTerms(requisition, TERMS) };
+export function baseOf(saved: Requisition, terms: Terms = pickTerms(saved, TERMS)): Base {
+  return {
+    id: saved.id,
+    version: saved.version,
+    terms,
+    tidied: pickTerms(saved, changedTerms(terms, saved)),
+  };
 }
 
 /** Sends a form's edits to the server one save at a time, and joins them with other people's. */
@@ -92,7 +99,7 @@ export class DraftSaver {
         ? this.api.call(requisitionApi.update, { params: { id }, body: { ...edit, ...extras, version } })
         : this.api.call(requisitionApi.create, { body: { ...terms, ...edit } }));
       // The server tidies text. Keeping it as typed leaves the cursor alone, and the form clean.
-      this.base = { id: saved.id, version: saved.version, terms: { ...terms, ...edit } };
+      this.base = baseOf(saved, { ...terms, ...edit });
       return this.base;
     } catch (error) {
       if (!isRefusal(error, 'stale_version')) throw error;
@@ -102,11 +109,13 @@ export class DraftSaver {
   }
 
   private async join(): Promise<Base> {
-    const { id, version } = this.base;
+    const { id, version, terms, tidied } = this.base;
     const latest = id && (await this.api.call(requisitionApi.read, { params: { id } }));
     if (!latest || latest.version === version) return this.base;
-    const [mine, theirs] = [this.form.read(), baseOf(latest)];
-    const { merged, clashes } = mergeEdits(this.base.terms, mine, theirs.terms);
+    const mine = this.form.read();
+    const theirEdit = pickTerms(latest, changedTerms({ ...terms, ...tidied }, latest));
+    const theirs = baseOf(latest, { ...terms, ...theirEdit });
+    const { merged, clashes } = mergeEdits(terms, mine, theirs.terms);
     const yielded =
       clashes.length > 0 ? await this.form.onClash({ names: clashes, mine, theirs: theirs.terms }) : [];
     const joined = { ...merged, ...pickTerms(theirs.terms, yielded) };
