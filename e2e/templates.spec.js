@@ -122,3 +122,20 @@ test("a task added to the checklist reaches its owner's Home, and is ticked from
   await page.getByRole('checkbox', { name: 'Book a desk' }).click();
   await expect(page.getByRole('checkbox', { name: 'Book a desk' })).toBeChecked();
 });
+
+test('what is typed during a save is still to be saved', async ({ page, company, open }) => {
+  const [standard] = (await company.recruiter.get('/offer-templates')).items;
+  await open(company.recruiter, `/settings/templates/${standard.id}`);
+  await tab(page, 'Options');
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await name.fill('First');
+  await page.route(
+    `**/offer-templates/${standard.id}`,
+    (route) => name.fill('Second').then(() => route.continue()),
+    { times: 1 },
+  );
+  await button(page, 'Save as a new version').click();
+  await expect(page.getByRole('heading', { name: 'First' })).toBeVisible();
+  await button(page, 'Save as a new version').click();
+  await expect(page.getByRole('heading', { name: 'Second' })).toBeVisible();
+});

@@ -53,6 +53,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const values = form.watch();
   const shown = useRef(new Set<string>());
   const saving = useRef(false);
+  const edits = useRef(0);
 
   /** There is a message too, in full if no field shows the cause. */
   function report(problems: Record<string, string | undefined>, otherwise?: unknown): void {
@@ -64,9 +65,11 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   }
 
   async function trySave(save: (values: Output) => Promise<unknown>, parsed: Output): Promise<void> {
+    const editsSent = edits.current;
     try {
       await save(parsed);
-      form.reset(form.getValues());
+      // What was typed meanwhile is still unsaved.
+      if (edits.current === editsSent) form.reset(form.getValues());
     } catch (error) {
       const fields = isRefusal(error) ? error.fields : {};
       for (const [name, message] of Object.entries(fields)) form.setError(name as Path<Input>, { message });
@@ -83,7 +86,10 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       shown.current.add(name);
       return {
         value: get(values, name),
-        onChange: (value) => form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted }),
+        onChange(value) {
+          edits.current++;
+          form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
+        },
         error: messageIn(get(errors, name)),
       };
     },

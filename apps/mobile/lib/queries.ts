@@ -53,7 +53,8 @@ function useQueryOptions<Data>(
   const memberId = useSession(({ identity }) => identity?.member.id);
   const { enabled, fresh, keepPrevious } = options;
   return {
-    queryKey: [memberId, kind, endpoint.path, input ?? {}],
+    // Apart from cached reads of the same record, or a form would start from an old copy and save it back.
+    queryKey: [memberId, fresh ? `fresh ${kind}` : kind, endpoint.path, input ?? {}],
     ...{ enabled, placeholderData: keepPrevious ? keepPreviousData : undefined },
     ...(fresh ? { gcTime: 0 } : memberId && isStorable(endpoint) && { persister: persister.persisterFn }),
   };
