@@ -13,7 +13,7 @@ export async function heed(error: unknown, token: string | null): Promise<void> 
   // A late answer to an earlier session says nothing about this one.
   if (token !== useSession.getState().token) return;
   if (error.code === 'signed_out' && token)
-    await endSession({ notice: 'Your session has ended. Sign in again.' });
+    await endSession({ notice: 'Your session has ended. Sign in again.', keepsDrafts: true });
   if (error.code === 'company_suspended') await endSession({ notice: error.message });
   if (error.code === 'no_active_membership') await endSession({ withoutCompany: true });
 }

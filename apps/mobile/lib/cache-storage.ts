@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const CACHE_PREFIX = 'hiring.cache';
 const INDEX_KEY = `${CACHE_PREFIX}-index`;
+/** Typed text that the server lacks. It is outside the index, and so never evicted. */
+export const DRAFT_PREFIX = `${CACHE_PREFIX}-draft`;
 
 // Android allows about 2 MB in a row and 6 MB in all, and a character takes up to three bytes.
 const MAX_ENTRY_CHARS = 400_000;
@@ -34,10 +36,12 @@ export const cacheStorage = {
   getItem: (key: string): Promise<string | null> => AsyncStorage.getItem(key),
   setItem: (key: string, value: string): Promise<unknown> => inTurn(() => write(key, value)),
   removeItem: async (key: string): Promise<void> => void (await inTurn(() => write(key, null))),
-  clear: (): Promise<unknown> =>
+  clear: (keepsDrafts = false): Promise<unknown> =>
     inTurn(async () => {
       await AsyncStorage.multiRemove(
-        (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_PREFIX)),
+        (await AsyncStorage.getAllKeys()).filter(
+          (key) => key.startsWith(CACHE_PREFIX) && !(keepsDrafts && key.startsWith(DRAFT_PREFIX)),
+        ),
       );
     }),
 };

@@ -33,8 +33,8 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
 });
 
-export async function clearCache(): Promise<void> {
+export async function clearCache({ keepsDrafts = false }): Promise<void> {
   queryClient.getQueryCache().clear();
   removeAllCopies();
-  await cacheStorage.clear();
+  await cacheStorage.clear(keepsDrafts);
 }

@@ -59,15 +59,16 @@ export async function setIdentity(identity: Identity): Promise<void> {
 }
 
 export async function beginSession({ token, ...identity }: Session): Promise<void> {
-  await clearCache();
+  await clearCache({ keepsDrafts: true });
   await Promise.all([tokenStore.save(token), AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify(identity))]);
   useSession.setState({ token, identity, withoutCompany: false, notice: null });
 }
 
-/** Forgets the session and everything cached under it. */
-export async function endSession(
-  why: Partial<Pick<SessionState, 'notice' | 'withoutCompany'>> = {},
-): Promise<void> {
+/** Forgets the session and everything cached under it. One that merely ran out keeps its member's drafts. */
+export async function endSession({
+  keepsDrafts,
+  ...why
+}: { notice?: string; withoutCompany?: boolean; keepsDrafts?: boolean } = {}): Promise<void> {
   useSession.setState({ token: null, identity: null, withoutCompany: false, notice: null, ...why });
-  await Promise.all([tokenStore.clear(), AsyncStorage.removeItem(IDENTITY_KEY), clearCache()]);
+  await Promise.all([tokenStore.clear(), AsyncStorage.removeItem(IDENTITY_KEY), clearCache({ keepsDrafts })]);
 }

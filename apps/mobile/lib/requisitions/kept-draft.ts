@@ -1,7 +1,7 @@
 import type { Terms } from '@hiring/shared/requisitions';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { CACHE_PREFIX } from '../cache-storage';
+import { DRAFT_PREFIX } from '../cache-storage';
 import { useMe } from '../me';
 import type { Base } from './draft-saver';
 
@@ -11,8 +11,7 @@ export interface KeptDraft {
   terms: Terms;
 }
 
-// Under the cache's prefix it goes at sign-out; outside the cache's index it is never evicted.
-const keyOf = (memberId: string, id = 'new'): string => `${CACHE_PREFIX}-draft-${memberId}-${id}`;
+const keyOf = (memberId: string, id = 'new'): string => `${DRAFT_PREFIX}-${memberId}-${id}`;
 
 export async function keepDraft(
   memberId: string,
