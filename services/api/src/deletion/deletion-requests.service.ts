@@ -19,14 +19,16 @@ import { describeRequest, describeRequests, requestActions, type RequestView } f
 const visibleTo = (caller: Caller): Prisma.DeletionRequestWhereInput =>
   can(caller, 'administer') ? {} : { OR: [{ requestedBy: caller.id }, { memberId: caller.id }] };
 
-/** Two records of one person keep the request that is due first. */
+/** Two records of one person keep the request that is due first. If the applicant made either, it is theirs. */
 async function mergeRequests(db: Db, fromId: string, intoId: string): Promise<void> {
   const [first, second] = await db.deletionRequest.findMany({
     where: { candidateId: { in: [fromId, intoId] } },
     orderBy: { dueAt: 'asc' },
   });
+  if (!first) return;
   if (second) await db.deletionRequest.delete({ where: { id: second.id } });
-  if (first) await db.deletionRequest.update({ where: { id: first.id }, data: { candidateId: intoId } });
+  const requestedBy = second?.requestedBy === null ? null : first.requestedBy;
+  await db.deletionRequest.update({ where: { id: first.id }, data: { candidateId: intoId, requestedBy } });
 }
 
 async function refuseMemberRequest(db: Db, caller: Caller, id: string): Promise<void> {

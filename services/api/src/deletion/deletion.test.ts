@@ -88,6 +88,20 @@ test('a request follows its candidate through a merge', async () => {
   expect((await requestFor(kept.candidate)).id).toBe(id);
 });
 
+test("an applicant's own request stays theirs when it is merged with an earlier one by staff", async () => {
+  const { recruiter } = company;
+  const [kept, duplicate] = [await company.applicant(requisition), await company.applicant(requisition)];
+  const { id, dueAt } = await recruiter.post('/deletion-requests', { candidateId: kept.candidate.id });
+  await ask(duplicate.candidate.email);
+  const { token } = await server.mailedLink(duplicate.candidate.email, 'erase');
+  await server.anyone.post(`/public/deletions/${token}/confirm`);
+  await recruiter.post(`/candidates/${kept.candidate.id}/merge`, { duplicateId: duplicate.candidate.id });
+
+  expect((await recruiter.try('DELETE', `/deletion-requests/${id}`)).status).toBe(404);
+  expect((await company.admin.try('DELETE', `/deletion-requests/${id}`)).status).toBe(403);
+  expect(await requestFor(kept.candidate)).toMatchObject({ requestedBy: null, dueAt: new Date(dueAt) });
+});
+
 test('the last admin cannot be deleted', async () => {
   const { admin } = company;
   expect((await admin.try('POST', '/deletion-requests', { memberId: admin.id })).body.code).toBe(
