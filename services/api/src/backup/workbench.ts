@@ -3,7 +3,7 @@ import path from 'node:path';
 import pg from 'pg';
 import type { Config } from '../config/config';
 import { OperatorError } from '../config/operator-error';
-import { isAlive } from '../postgres/postmaster';
+import { isAlive } from '../postgres/processes';
 
 /** An interrupted backup leaves an unpacked copy of everyone's data, which no deletion request would reach. */
 async function removeAbandoned(dataDir: string): Promise<void> {

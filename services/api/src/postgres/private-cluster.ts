@@ -7,7 +7,8 @@ import lockfile from 'proper-lockfile';
 import { keptSecret } from '../config/kept-secret';
 import { OperatorError } from '../config/operator-error';
 import { log } from '../logging/log';
-import { isAlive, Postmaster } from './postmaster';
+import { Postmaster } from './postmaster';
+import { isAlive } from './processes';
 
 const START_TIMEOUT_MS = 120_000;
 

@@ -9,7 +9,7 @@ import { installation, start } from '../../testing/installed.js';
 import { until } from '../../testing/product.js';
 import { newDatabase } from '../../testing/server.js';
 import { writeTinyGguf } from '../../testing/tiny-gguf.js';
-import { isAlive } from '../postgres/postmaster';
+import { isAlive } from '../postgres/processes';
 
 // Processes are found through /proc.
 const test = anywhere.skipIf(process.platform !== 'linux');
