@@ -1,8 +1,8 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { installation } from '../../testing/installed.js';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { installation, start } from '../../testing/installed.js';
 import { PrivateCluster } from './private-cluster';
 
 let installed, pidFile;
@@ -27,3 +27,29 @@ test("after a power cut, a program that got the database's process id neither bl
   await cluster.open().finally(() => cluster.close());
   expect([stranger.exitCode, stranger.signalCode]).toEqual([null, null]);
 }, 90_000);
+
+const UNSHARE = ['--pid', '--ipc', '--mount-proc', '--kill-child'];
+
+describe.skipIf(spawnSync('unshare', [...UNSHARE, 'true']).status !== 0)(
+  'in containers that share DATA_DIR',
+  () => {
+    let server;
+    const container = () =>
+      installation({ DATA_DIR: installed.env.DATA_DIR }, undefined, ['unshare', ...UNSHARE]);
+    beforeAll(async () => void (server = await start(await container())));
+    afterAll(() => server.stop('SIGKILL'));
+
+    test("a command is refused, and leaves the server's database alone", async () => {
+      const before = lockFile();
+      for (const beside of [await container(), installed])
+        await expect(beside.hiring(['company', 'list'])).rejects.toThrow(/in another container/);
+      expect(lockFile()).toBe(before);
+    }, 90_000);
+
+    test('a new one takes over from one that was killed', async () => {
+      await server.stop('SIGKILL');
+      server = await start(await container());
+      expect(await server.anyone.get('/health')).toEqual({ status: 'ok' });
+    }, 90_000);
+  },
+);

@@ -1,4 +1,3 @@
-import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
@@ -7,8 +6,8 @@ import lockfile from 'proper-lockfile';
 import { keptSecret } from '../config/kept-secret';
 import { OperatorError } from '../config/operator-error';
 import { log } from '../logging/log';
+import { Holders } from './holders';
 import { Postmaster } from './postmaster';
-import { isAlive } from './processes';
 
 const START_TIMEOUT_MS = 120_000;
 
@@ -19,7 +18,7 @@ const START_TIMEOUT_MS = 120_000;
 export class PrivateCluster {
   private readonly postmaster: Postmaster;
   private readonly password: string;
-  private readonly holders: string;
+  private readonly holders: Holders;
   private port = 0;
   private watch?: NodeJS.Timeout;
   private reviving?: Promise<void>;
@@ -27,8 +26,7 @@ export class PrivateCluster {
   constructor(dataDir: string) {
     this.postmaster = new Postmaster(path.join(dataDir, 'postgres'));
     this.password = keptSecret(path.join(dataDir, 'database-password'));
-    this.holders = path.join(dataDir, 'database-users');
-    fs.mkdirSync(this.holders, { recursive: true, mode: 0o700 });
+    this.holders = new Holders(path.join(dataDir, 'database-users'));
   }
 
   get url(): string {
@@ -37,7 +35,7 @@ export class PrivateCluster {
 
   async open(): Promise<void> {
     await this.alone(async () => {
-      fs.writeFileSync(path.join(this.holders, `${process.pid}`), '');
+      await this.holders.join();
       await this.postmaster.createIfMissing(this.password);
       await this.ensureRunning();
     });
@@ -48,10 +46,7 @@ export class PrivateCluster {
     clearInterval(this.watch);
     await this.reviving;
     await this.alone(async () => {
-      for (const pid of fs.readdirSync(this.holders)) {
-        if (Number(pid) === process.pid || !isAlive(Number(pid))) fs.rmSync(path.join(this.holders, pid));
-      }
-      if (fs.readdirSync(this.holders).length === 0) await this.postmaster.stop();
+      if (this.holders.leave()) await this.postmaster.stop();
     });
   }
 
@@ -92,7 +87,7 @@ export class PrivateCluster {
   }
 
   private async alone(work: () => Promise<void>): Promise<void> {
-    const release = await lockfile.lock(this.holders, {
+    const release = await lockfile.lock(this.holders.folder, {
       stale: 5000,
       retries: { retries: START_TIMEOUT_MS / 100, factor: 1, minTimeout: 100 },
       // PostgreSQL's own lock file still keeps a second server out.

@@ -39,3 +39,13 @@ export function servesCluster(pid: number, folder: string): boolean {
   const status = statusOf(pid);
   return !status || (/\(post(gres|master)\)/.test(status) && !worksOutside(pid, folder));
 }
+
+/** Names the processes that can see each other: those of one container, since one boot. */
+export function processSpace(): string {
+  try {
+    const boot = fs.readFileSync('/proc/sys/kernel/random/boot_id', 'utf8').trim();
+    return `${boot}-${fs.statSync('/proc/self/ns/pid').ino}`;
+  } catch {
+    return process.platform;
+  }
+}
