@@ -56,6 +56,8 @@ export class MembersService {
       await db.accountToken.deleteMany({ where: { memberId: id } });
       await this.events.emit(db, 'memberDeactivated', { memberId: id, actorId });
     }
+    // Until now, the old sessions were needed to tell their holder why they are kept out.
+    if (!before.active && member.active) await db.session.deleteMany({ where: { memberId: id } });
     return member;
   }
 }

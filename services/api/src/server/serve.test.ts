@@ -52,9 +52,13 @@ test('commands work beside the server: the outbox lists links, and a company can
     .post('/members', { name: 'Noor', email: 'noor@example.com', role: 'recruiter' });
   const { link } = await server.mailedLink('noor@example.com', 'invite');
   expect(await installed.hiring(['outbox'])).toContain(link);
-  await installed.hiring(['company', 'suspend', session.company.id]);
+  const statusAfter = async (command) => {
+    await installed.hiring(['company', command, session.company.id]);
+    return (await server.signedIn(session).try('GET', '/me')).status;
+  };
+  expect([await statusAfter('activate'), await statusAfter('suspend')]).toEqual([200, 403]);
   expect((await login()).body.reason).toBe('company_suspended');
-  await installed.hiring(['company', 'activate', session.company.id]);
+  expect(await statusAfter('activate')).toBe(401);
   expect((await login()).status).toBe(200);
 }, 90_000);
 
