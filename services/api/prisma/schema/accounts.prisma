@@ -46,6 +46,8 @@ model Member {
   email             String
   role              Role
   active            Boolean   @default(true)
+  /// False if the account's password was chosen through another company's invitation, after this one's was sent.
+  trustsPassword    Boolean   @default(true)
   timeZone          String?
   locale            String?
   notifications     Json      @default("{}")
@@ -63,6 +65,8 @@ model Session {
   id        String   @id @default(uuid()) @db.Uuid
   userId    String   @db.Uuid
   memberId  String   @db.Uuid
+  /// Its holder has shown a right to this membership, and not to the whole account.
+  confined  Boolean  @default(false)
   expiresAt DateTime @db.Timestamptz(3)
   user      User     @relation(fields: [userId], references: [id], onDelete: Cascade)
 

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { address, PASSWORD, startServer } from '../../testing/server.js';
 
 let server, company, anyone;
@@ -145,12 +145,67 @@ test('an invitation to a second company keeps the password, and sign-in opens th
   const second = await server.newCompany({ name: 'Second Works' });
   await second.admin.post('/members', { name: 'Twice Invited', email, role: 'hiring_manager' });
   const { token } = await server.mailedLink(email, 'invite', 2);
-  const there = server.signedIn(
-    await anyone.post('/auth/accept-invite', { token, password: 'a replacement password' }),
-  );
+  await anyone.post('/auth/accept-invite', { token, password: 'a replacement password' });
 
   expect((await login(email, 'a replacement password')).status).toBe(401);
-  expect((await login(email)).body.company.id).toBe(second.id);
-  await there.post('/me/company', { companyId: company.id });
+  const { body: session } = await login(email);
+  expect(session.company.id).toBe(second.id);
+  await server.signedIn(session).post('/me/company', { companyId: company.id });
   expect((await login(email)).body.company.id).toBe(company.id);
+});
+
+describe("an invitation's link, which others may have held,", () => {
+  let second;
+  beforeAll(async () => void (second = await server.newCompany()));
+
+  async function invite({ admin }, email, nth) {
+    const { id } = await admin.post('/members', { name: 'Twice Invited', email, role: 'recruiter' });
+    const { token } = await server.mailedLink(email, 'invite', nth);
+    const accept = async (password) =>
+      server.signedIn(await anyone.post('/auth/accept-invite', { token, password }));
+    return { id, accept };
+  }
+  const enterFirst = (member) => member.try('POST', '/me/company', { companyId: company.id });
+
+  test.each([undefined, 'not their password'])(
+    'opens only the inviting company (password: %s)',
+    async (password) => {
+      const { email } = await company.invite('recruiter');
+      const holder = await (await invite(second, email, 2)).accept(password);
+      expect(await enterFirst(holder)).toMatchObject({ status: 403, body: { code: 'session_confined' } });
+      expect((await holder.get('/me/companies')).items).toMatchObject([{ id: second.id }]);
+    },
+  );
+
+  test('opens the whole account together with its password', async () => {
+    const { email } = await company.invite('recruiter');
+    const owner = await (await invite(second, email, 2)).accept(PASSWORD);
+    expect((await enterFirst(owner)).status).toBe(200);
+  });
+
+  test("sets a first password that opens the account's other companies only after a reset", async () => {
+    const email = address('twice');
+    await invite(company, email, 1);
+    const { id, accept } = await invite(second, email, 2);
+    for (const holder of [await accept(PASSWORD), server.signedIn((await login(email)).body)]) {
+      expect((await enterFirst(holder)).status).toBe(403);
+      const change = { current: PASSWORD, password: 'another long password' };
+      expect((await holder.try('POST', '/me/password', change)).status).toBe(403);
+    }
+    await second.admin.patch(`/members/${id}`, { active: false });
+    expect((await login(email)).body.reason).toBe('no_active_membership');
+
+    await anyone.post('/auth/forgot-password', { email });
+    const { token } = await server.mailedLink(email, 'reset');
+    await anyone.post('/auth/reset-password', { token, password: PASSWORD });
+    expect((await login(email)).body.company.id).toBe(company.id);
+  });
+
+  test("sets a first password that opens another company with that company's own invitation", async () => {
+    const email = address('twice');
+    const { accept } = await invite(company, email, 1);
+    await (await invite(second, email, 2)).accept(PASSWORD);
+    await accept(PASSWORD);
+    expect((await enterFirst(server.signedIn((await login(email)).body))).status).toBe(200);
+  });
 });

@@ -1,4 +1,4 @@
-import { notFound } from '@hiring/shared/api';
+import { notFound, Refusal } from '@hiring/shared/api';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { addDays } from 'date-fns/addDays';
@@ -48,7 +48,11 @@ export class SessionsService {
   }
 
   /** Opens the active membership that the user used last, or the one named. */
-  async open(userId: string, only: { id?: string; companyId?: string } = {}): Promise<OpenedSession> {
+  async open(
+    userId: string,
+    only: Partial<Pick<Member, 'id' | 'companyId' | 'trustsPassword'>> = {},
+    { confined = false } = {},
+  ): Promise<OpenedSession> {
     const memberships = await this.memberships(userId, only);
     const chosen = memberships.find(({ company }) => company.status === 'active');
     if (!chosen) throw lockedOut(memberships.length ? 'company_suspended' : 'no_active_membership');
@@ -60,9 +64,27 @@ export class SessionsService {
         where: { id: chosen.id },
         data: { lastUsedAt: now, joinedAt: chosen.joinedAt ?? now },
       }),
-      sessions.create({ data: { userId, memberId: chosen.id, expiresAt: addDays(now, SESSION_DAYS) } }),
+      sessions.create({
+        data: { userId, memberId: chosen.id, confined, expiresAt: addDays(now, SESSION_DAYS) },
+      }),
     ]);
     return { token: this.jwt.sign({ jti: session.id }), member, company: chosen.company };
+  }
+
+  /** For someone who knows the password. That is the whole account's only if every membership trusts it. */
+  async openByPassword(userId: string, only: { id?: string } = {}): Promise<OpenedSession> {
+    const confined =
+      (await this.database.unscoped.member.count({ where: { userId, trustsPassword: false } })) > 0;
+    return this.open(userId, { ...only, trustsPassword: true }, { confined });
+  }
+
+  async requireWholeAccount(caller: Caller): Promise<void> {
+    if (!(await this.isConfined(caller))) return;
+    throw new Refusal(
+      403,
+      'session_confined',
+      'Your invitation opened this company only. Sign out and sign in again. If you still see this, use “Forgot password?” there.',
+    );
   }
 
   /** Role, membership and company status are read afresh, so a change takes effect at once. */
@@ -80,18 +102,24 @@ export class SessionsService {
     if (claims) await this.database.unscoped.session.deleteMany({ where: { id: claims.jti } });
   }
 
-  async companies({ userId }: Caller): Promise<{ id: string; name: string; role: Member['role'] }[]> {
-    const memberships = await this.memberships(userId, {});
+  async companies(caller: Caller): Promise<{ id: string; name: string; role: Member['role'] }[]> {
+    const only = (await this.isConfined(caller)) ? { id: caller.id } : {};
+    const memberships = await this.memberships(caller.userId, only);
     return memberships.flatMap(({ company, role }) =>
       company.status === 'active' ? { ...company, role } : [],
     );
   }
 
   async switchCompany(caller: Caller, companyId: string): Promise<OpenedSession> {
+    await this.requireWholeAccount(caller);
     if (!(await this.companies(caller)).some(({ id }) => id === companyId)) throw notFound('company');
     const session = await this.open(caller.userId, { companyId });
     await this.database.unscoped.session.deleteMany({ where: { id: caller.sessionId } });
     return session;
+  }
+
+  private async isConfined({ sessionId }: Caller): Promise<boolean> {
+    return (await this.database.unscoped.session.count({ where: { id: sessionId, confined: false } })) === 0;
   }
 
   private memberships(userId: string, only: object): Promise<(Member & { company: Company })[]> {

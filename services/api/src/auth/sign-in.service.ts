@@ -31,7 +31,7 @@ export class SignInService {
   async withPassword(email: string, password: string, network: string): Promise<OpenedSession> {
     const userId = await this.guessing(email, network, () => this.ownerOf(email, password));
     if (!userId) throw new Refusal(401, 'wrong_credentials', 'That email or password is wrong.');
-    return this.sessions.open(userId);
+    return this.sessions.openByPassword(userId);
   }
 
   async withLink(token: string): Promise<OpenedSession> {
@@ -64,11 +64,13 @@ export class SignInService {
     await this.database.unscoped.$transaction(async (db) => {
       await this.tokens.spend(db, stored);
       await this.replacePassword(db, stored.userId, passwordHash);
+      await db.member.updateMany({ where: { userId: stored.userId }, data: { trustsPassword: true } });
     });
     return this.sessions.open(stored.userId);
   }
 
   async changePassword(caller: Caller, current: string, password: string, network: string): Promise<void> {
+    await this.sessions.requireWholeAccount(caller);
     const userId = await this.guessing(caller.email, network, () => this.ownerOf(caller.email, current));
     if (userId !== caller.userId) throw invalid({ current: 'That is not your current password.' });
     const passwordHash = await hashPassword(password);

@@ -3,10 +3,10 @@ import { conflict, found, invalid } from '@hiring/shared/api';
 import { Injectable } from '@nestjs/common';
 import { invitationEmail } from '../auth/account-emails';
 import { AccountTokensService } from '../auth/account-tokens.service';
-import { hashPassword } from '../auth/passwords';
+import { hashPassword, isPassword } from '../auth/passwords';
 import { SessionsService, type OpenedSession } from '../auth/sessions.service';
 import { Config } from '../config/config';
-import { Database } from '../database/database';
+import { Database, type UnscopedDb } from '../database/database';
 import { takeTurns } from '../database/locks';
 import type { Db } from '../database/scope';
 import type { AccountToken, Member } from '../generated/client';
@@ -15,6 +15,22 @@ import { Mail } from '../mail/mail';
 import type { ListedMember } from './members.service';
 
 type Invitation = Member & { companyName: string; hasPassword: boolean };
+
+/** An invitation never replaces a password, and the one that it sets does not open the account's other companies. */
+async function setFirstPassword(
+  db: UnscopedDb,
+  userId: string,
+  memberId: string,
+  passwordHash: string,
+): Promise<boolean> {
+  const { count } = await db.user.updateMany({
+    where: { id: userId, passwordHash: null },
+    data: { passwordHash },
+  });
+  if (count === 0) return false;
+  await db.member.updateMany({ where: { userId, id: { not: memberId } }, data: { trustsPassword: false } });
+  return true;
+}
 
 @Injectable()
 export class InvitationsService {
@@ -57,21 +73,29 @@ export class InvitationsService {
     return this.invitationOf(await this.tokens.peek('invite', token));
   }
 
+  /** A link may have been passed on by hand, so without the password it opens only the company that sent it. */
   async accept(token: string, password: string | undefined): Promise<OpenedSession> {
     const stored = await this.tokens.peek('invite', token);
     const { id, hasPassword } = await this.invitationOf(stored);
     if (!hasPassword && !password) throw invalid({ password: 'Choose a password.' });
-    const passwordHash = password && (await hashPassword(password));
-    await this.database.unscoped.$transaction(async (db) => {
+    const { userId } = stored;
+    const firstHash = password && !hasPassword ? await hashPassword(password) : undefined;
+    const isSet = await this.database.unscoped.$transaction(async (db) => {
       await this.tokens.spend(db, stored);
-      // An invitation never replaces an existing password.
-      if (passwordHash)
-        await db.user.updateMany({
-          where: { id: stored.userId, passwordHash: null },
-          data: { passwordHash },
-        });
+      return firstHash !== undefined && setFirstPassword(db, userId, id, firstHash);
     });
-    return this.sessions.open(stored.userId, { id });
+    return isSet || (password && (await this.trustIfRight(userId, id, password)))
+      ? this.sessions.openByPassword(userId, { id })
+      : this.sessions.open(userId, { id }, { confined: true });
+  }
+
+  /** The invitation is spent by now, so it allows one guess. */
+  private async trustIfRight(userId: string, memberId: string, password: string): Promise<boolean> {
+    const { user, member } = this.database.unscoped;
+    const { passwordHash } = await user.findUniqueOrThrow({ where: { id: userId } });
+    if (!(await isPassword(password, passwordHash))) return false;
+    await member.update({ where: { id: memberId }, data: { trustsPassword: true } });
+    return true;
   }
 
   private async invitationOf({ memberId }: AccountToken): Promise<Invitation> {
