@@ -20,13 +20,10 @@ async function lockWithRequisitions(db: Db, candidateId: string): Promise<void> 
   await lockCandidate(db, candidateId);
 }
 
-/** Colleagues keep their notifications, without the name. */
-async function unnameInInboxes(db: Db, { name }: Member): Promise<void> {
+/** The same words may be a namesake or a month, so rewriting them would make a notice say something false. */
+async function removeNoticesNaming(db: Db, { name }: Member): Promise<void> {
   const wholeName = `(?<![[:alnum:]])${name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}(?![[:alnum:]])`;
-  await db.sql`
-    UPDATE "Notification" SET title = regexp_replace(title, ${wholeName}, ${FORMER_MEMBER}, 'g'),
-      body = regexp_replace(body, ${wholeName}, ${FORMER_MEMBER}, 'g')
-    WHERE "companyId" = ${COMPANY} AND title || ' ' || body ~ ${wholeName}`;
+  await db.sql`DELETE FROM "Notification" WHERE "companyId" = ${COMPANY} AND title || ' ' || body ~ ${wholeName}`;
 }
 
 /** Completes a request in one transaction. Each feature erases its own part when it hears the event. */
@@ -73,7 +70,7 @@ export class ErasureService {
   private async eraseMember(db: Db, memberId: string, actorId: string | null): Promise<void> {
     const member = await this.members.change(db, memberId, { active: false }, actorId);
     await this.events.emit(db, 'memberErased', { memberId });
-    await unnameInInboxes(db, member);
+    await removeNoticesNaming(db, member);
     await db.session.deleteMany({ where: { memberId } });
     await db.member.update({
       where: { id: memberId },
