@@ -7,9 +7,8 @@ import { COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
 import type { Member } from '../generated/client';
 import { Mail } from '../mail/mail';
+import { FORMER_MEMBER } from '../members/directory';
 import { MembersService } from '../members/members.service';
-
-const FORMER_MEMBER = 'Former member';
 
 /** Requisitions come before the candidate in every transaction's lock order. */
 async function lockWithRequisitions(db: Db, candidateId: string): Promise<void> {

@@ -1,6 +1,9 @@
 import { invalid, notFound } from '@hiring/shared/api';
 import { anyOf, COMPANY, type Db } from '../database/scope';
 
+/** What stands in place of an erased member's name. */
+export const FORMER_MEMBER = 'Former member';
+
 /** A look-up of these members' names, from one query. */
 export async function memberNames(
   db: Db,

@@ -1,8 +1,9 @@
 import { conflict } from '@hiring/shared/api';
 import { Injectable } from '@nestjs/common';
-import type { Db } from '../database/scope';
+import { COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
 import { Prisma } from '../generated/client';
+import { FORMER_MEMBER } from '../members/directory';
 import { Files } from '../storage/files';
 import { ClosingService } from './closing.service';
 import { liveOffers } from './live';
@@ -21,9 +22,15 @@ export class OfferUpkeepService {
   ) {
     events.on('applicationsMerged', (db, { fromId, intoId }) => this.merge(db, fromId, intoId));
     events.on('candidateErased', (db, { applicationIds }) => this.erase(db, applicationIds));
-    events.on('memberErased', (db, { memberId }) =>
-      db.offerEvent.updateMany({ where: { actorId: memberId }, data: NO_ORIGIN }),
-    );
+    events.on('memberErased', (db, { memberId }) => this.eraseMember(db, memberId));
+  }
+
+  private async eraseMember(db: Db, memberId: string): Promise<void> {
+    await db.sql`
+      UPDATE "Offer" o SET "countersignerName" = ${FORMER_MEMBER} FROM "OfferEvent" e
+      WHERE o."companyId" = ${COMPANY} AND e."offerId" = o.id AND e."actorId" = ${memberId}::uuid
+        AND e.kind = 'countersigned' AND e.at = o."countersignedAt"`;
+    await db.offerEvent.updateMany({ where: { actorId: memberId }, data: NO_ORIGIN });
   }
 
   private async merge(db: Db, fromId: string, intoId: string): Promise<void> {

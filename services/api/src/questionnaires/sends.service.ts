@@ -23,10 +23,12 @@ import { Config } from '../config/config';
 import { replyAddress } from '../correspondence/reply-address';
 import { Database } from '../database/database';
 import { pageById } from '../database/paging';
+import { COMPANY, type Db } from '../database/scope';
 import { Events } from '../events/events';
 import type { QuestionnaireSend } from '../generated/client';
 import type { Caller } from '../http/caller';
 import { Mail } from '../mail/mail';
+import { FORMER_MEMBER } from '../members/directory';
 import { newToken } from '../secrets/tokens';
 import { addToTimeline } from '../timeline/add-to-timeline';
 
@@ -35,6 +37,14 @@ type SendReply = z.input<typeof questionnaireSendSchema>;
 function described(row: QuestionnaireSend, delivery: Delivery | null): SendReply {
   const [questions, answers] = [row.questions as Question[], row.answers as Answer[]];
   return { ...row, questions, answers, status: sendStatus(row), delivery };
+}
+
+/** The timeline's copy of the email begins with the name that its sender had then. */
+async function unnameSender(db: Db, memberId: string): Promise<void> {
+  await db.sql`
+    UPDATE "TimelineEntry" SET body = regexp_replace(body, '^.*(?= has [0-9]+ questions? for you)', ${FORMER_MEMBER})
+    WHERE "companyId" = ${COMPANY}
+      AND "emailId" IN (SELECT "emailId" FROM "QuestionnaireSend" WHERE "senderId" = ${memberId}::uuid)`;
 }
 
 @Injectable()
@@ -51,6 +61,7 @@ export class SendsService {
     events.on('candidatesMerged', (db, { fromId, intoId }) =>
       db.questionnaireSend.updateMany({ where: { candidateId: fromId }, data: { candidateId: intoId } }),
     );
+    events.on('memberErased', (db, { memberId }) => unnameSender(db, memberId));
     events.on('candidateErased', (db, { candidateId }) =>
       db.questionnaireSend.deleteMany({ where: { candidateId } }),
     );
