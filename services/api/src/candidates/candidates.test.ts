@@ -174,13 +174,13 @@ test('erasing anonymises the record, takes it out of search and Home, and keeps 
   await note(recruiter, person, 'Spoke to Quirina');
   const newApplicants = async () => (await recruiter.get('/home')).counts.newApplicants;
   const before = await newApplicants();
-  const { id: candidateId, email } = person.candidate;
+  const { id: candidateId } = person.candidate;
   await server.app
     .get(Database)
     .transaction({ companyId: company.id }, (db) =>
       server.app
         .get(Events)
-        .emit(db, 'candidateErased', { candidateId, email, applicationIds: [person.application.id] }),
+        .emit(db, 'candidateErased', { candidateId, applicationIds: [person.application.id] }),
     );
 
   const erased = await recruiter.get(record(person));

@@ -54,12 +54,9 @@ export class ErasureService {
   }
 
   private async eraseCandidate(db: Db, candidateId: string): Promise<void> {
-    const { email, applications } = await db.candidate.findUniqueOrThrow({
-      where: { id: candidateId },
-      select: { email: true, applications: { select: { id: true } } },
-    });
+    const applications = await db.application.findMany({ where: { candidateId }, select: { id: true } });
     const applicationIds = applications.map(({ id }) => id);
-    await this.events.emit(db, 'candidateErased', { candidateId, email, applicationIds });
+    await this.events.emit(db, 'candidateErased', { candidateId, applicationIds });
     await db.deletionLink.deleteMany({ where: { candidateId } });
     // A feature that cancelled something may have told people of it, by name, after these were cleared.
     await db.notification.deleteMany({ where: { candidateId } });

@@ -21,5 +21,5 @@ export interface DomainEvents {
   applicationsMerged: { fromId: string; intoId: string };
   candidatesMerged: { fromId: string; intoId: string };
   /** Each feature removes what it holds about the person, and keeps its counts. */
-  candidateErased: { candidateId: string; email: string; applicationIds: string[] };
+  candidateErased: { candidateId: string; applicationIds: string[] };
 }
