@@ -67,3 +67,13 @@ export async function lockCandidate(db: Db, id: string): Promise<Candidate> {
   await lockCandidates(db, [id]);
   return found(await db.candidate.findUnique({ where: { id } }), 'candidate');
 }
+
+/** Requisitions come before candidates in every transaction's lock order. */
+export async function lockWithRequisitions(db: Db, candidateIds: string[]): Promise<Candidate[]> {
+  await db.sql`
+    SELECT 1 FROM "Requisition" WHERE "companyId" = ${COMPANY}
+      AND id IN (SELECT "requisitionId" FROM "Application" WHERE "candidateId" = ANY(${candidateIds}::uuid[]))
+    ORDER BY id FOR NO KEY UPDATE`;
+  await lockCandidates(db, candidateIds);
+  return Promise.all(candidateIds.map((id) => lockCandidate(db, id)));
+}

@@ -2,12 +2,12 @@ import { invalid } from '@hiring/shared/api';
 import { isFurtherAlong } from '@hiring/shared/candidates';
 import { Injectable } from '@nestjs/common';
 import { min } from 'date-fns/min';
-import { COMPANY, type Db } from '../database/scope';
+import type { Db } from '../database/scope';
 import { Events } from '../events/events';
-import type { Application, Stage } from '../generated/client';
+import type { Application, Candidate, Stage } from '../generated/client';
 import { SeatsService } from '../requisitions/seats.service';
 import { addToTimeline } from '../timeline/add-to-timeline';
-import { lockCandidate, lockCandidates, refuseErased } from './access';
+import { lockWithRequisitions, refuseErased } from './access';
 import { combine } from './combine';
 import { ProfileService } from './profile.service';
 
@@ -24,12 +24,7 @@ export class MergeService {
   async merge(db: Db, actorId: string, intoId: string, fromId: string): Promise<void> {
     if (intoId === fromId) throw invalid({ duplicateId: 'Choose another record.' });
     const both = [intoId, fromId];
-    await db.sql`
-      SELECT 1 FROM "Requisition" WHERE "companyId" = ${COMPANY}
-        AND id IN (SELECT "requisitionId" FROM "Application" WHERE "candidateId" = ANY(${both}::uuid[]))
-      ORDER BY id FOR NO KEY UPDATE`;
-    await lockCandidates(db, both);
-    const [kept, duplicate] = [await lockCandidate(db, intoId), await lockCandidate(db, fromId)];
+    const [kept, duplicate] = (await lockWithRequisitions(db, both)) as [Candidate, Candidate];
     [kept, duplicate].forEach(refuseErased);
 
     const applications = await db.application.findMany({

@@ -1,6 +1,6 @@
 import { found } from '@hiring/shared/api';
 import { Injectable } from '@nestjs/common';
-import { lockCandidate } from '../candidates/access';
+import { lockWithRequisitions } from '../candidates/access';
 import { Database, type InCompany } from '../database/database';
 import { takeTurns } from '../database/locks';
 import { COMPANY, type Db } from '../database/scope';
@@ -9,15 +9,6 @@ import type { Member } from '../generated/client';
 import { Mail } from '../mail/mail';
 import { FORMER_MEMBER } from '../members/directory';
 import { MembersService } from '../members/members.service';
-
-/** Requisitions come before the candidate in every transaction's lock order. */
-async function lockWithRequisitions(db: Db, candidateId: string): Promise<void> {
-  await db.sql`
-    SELECT id FROM "Requisition" WHERE "companyId" = ${COMPANY}
-      AND id IN (SELECT "requisitionId" FROM "Application" WHERE "candidateId" = ${candidateId}::uuid)
-    ORDER BY id FOR NO KEY UPDATE`;
-  await lockCandidate(db, candidateId);
-}
 
 /** The same words may be a namesake or a month, so rewriting them would make a notice say something false. */
 async function removeNoticesNaming(db: Db, { name }: Member): Promise<void> {
@@ -42,7 +33,7 @@ export class ErasureService {
         await db.deletionRequest.findUnique({ where: { id: request.id } }),
         'deletion request',
       );
-      await (candidateId ? lockWithRequisitions(db, candidateId) : takeTurns(db, 'admins'));
+      await (candidateId ? lockWithRequisitions(db, [candidateId]) : takeTurns(db, 'admins'));
       const { count } = await db.deletionRequest.updateMany({
         where: { id, candidateId, status: 'open' },
         data: { status: 'done', doneAt: new Date(), completedById: actorId },
