@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { ImapFlow, ImapFlowOptions } from 'imapflow';
+import { bareHost } from '../config/bare-host';
 import { Config } from '../config/config';
 import { isLoopback } from '../config/loopback';
 import { Database } from '../database/database';
@@ -14,7 +15,7 @@ export function imapOptions(imapUrl: string): ImapFlowOptions {
   const url = new URL(imapUrl);
   const secure = url.protocol === 'imaps:';
   return {
-    host: url.hostname.replace(/^\[|\]$/g, ''),
+    host: bareHost(url.hostname),
     port: Number(url.port) || (secure ? 993 : 143),
     secure,
     // True refuses a server that offers no STARTTLS, before the password is sent.

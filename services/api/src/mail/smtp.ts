@@ -1,4 +1,5 @@
 import nodemailer, { type SendMailOptions } from 'nodemailer';
+import { bareHost } from '../config/bare-host';
 import { isLoopback } from '../config/loopback';
 
 /** SMTP's answer from a server that is shutting down. */
@@ -9,7 +10,7 @@ export function smtpOptions(smtpUrl: string): object {
   const secure = url.protocol === 'smtps:';
   const local = isLoopback(url.hostname);
   return {
-    host: url.hostname.replace(/^\[|\]$/g, ''),
+    host: bareHost(url.hostname),
     port: Number(url.port) || (secure ? 465 : 587),
     secure,
     requireTLS: !local,

@@ -2,6 +2,7 @@ import { lookup } from 'node:dns';
 import type { LookupFunction } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import type { Dispatcher } from 'undici';
+import { bareHost } from '../../config/bare-host';
 import { FEED_LIMITS, FeedProblem, TOO_LARGE } from './feed-problem';
 
 const MOST_REDIRECTS = 5;
@@ -30,7 +31,7 @@ export function guardedLookup(allows: AddressRule, resolve = lookup): LookupFunc
 /** An address written as a number is never looked up, so it is checked here. */
 export function checkTarget({ protocol, hostname }: URL, allows: AddressRule): void {
   if (!/^https?:$/.test(protocol)) throw new FeedProblem('The address does not lead to a web server.');
-  const host = hostname.replace(/^\[|\]$/g, '');
+  const host = bareHost(hostname);
   if (ipaddr.isValid(host) && !allows(host)) throw new FeedProblem(PRIVATE);
 }
 
