@@ -11,7 +11,8 @@ interface Patience<Payload> {
 
 /**
  * How a job waits out an outage. The queue's own retries would use up its attempts and grow to hours apart,
- * so it is queued afresh, behind other work, and runs within half a minute of the service's return.
+ * so it is queued afresh, behind other work unless it is urgent, and runs within half a minute of the
+ * service's return.
  */
 export function patienceOf<Payload>(stored: unknown, helpers: JobHelpers): Patience<Payload> {
   const { waitingSince = Date.now(), ...payload } = stored as { waitingSince?: number };
@@ -22,7 +23,8 @@ export function patienceOf<Payload>(stored: unknown, helpers: JobHelpers): Patie
     async putOff() {
       const runAt = new Date(Date.now() + Math.min(SOONEST_MS + waited / 4, LATEST_MS));
       const { task_identifier: name, max_attempts: maxAttempts } = helpers.job;
-      await helpers.addJob(name, { ...payload, waitingSince }, { runAt, maxAttempts, priority: 1 });
+      const priority = helpers.job.priority < 0 ? helpers.job.priority : 1;
+      await helpers.addJob(name, { ...payload, waitingSince }, { runAt, maxAttempts, priority });
     },
   };
 }

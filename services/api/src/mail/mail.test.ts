@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { gateTo } from '../../testing/gate.js';
 import { startMailServer } from '../../testing/mail-server.js';
 import { PASSWORD, startServer, until } from '../../testing/server.js';
@@ -79,6 +79,21 @@ test('a sign-in code overtakes a large mailing', async () => {
   });
   await until('every email', () => smtp.received.length === before + 41);
   expect(smtp.received.slice(before, before + 20).map(({ subject }) => subject)).toContain('Your code');
+});
+
+test('a sign-in code keeps its place in front while the mail server is away', async () => {
+  gate.refuse();
+  onTestFinished(gate.reopen);
+  await invite('later@example.com');
+  await server.anyone.post('/auth/magic-link', { email: admin.email });
+  const putOff = await until('both emails to wait', async () => {
+    const jobs = await server.sql(
+      `SELECT DISTINCT payload->>'emailId', priority FROM graphile_worker._private_jobs
+       WHERE payload->>'waitingSince' IS NOT NULL ORDER BY 1`,
+    );
+    return jobs.length === 2 && jobs;
+  });
+  expect(putOff.map(({ priority }) => priority)).toEqual([1, -1]);
 });
 
 test('a mail server on another machine must offer TLS', () => {
