@@ -22,6 +22,10 @@ import { patienceOf } from './patience';
 const CONCURRENCY = 6;
 const RELAUNCH_MS = 2000;
 
+// The queue would keep them for ever, and it is the log that says why they failed.
+const PRUNE_FAILED = `SELECT FROM graphile_worker.complete_jobs(
+  ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts AND locked_at IS NULL))`;
+
 export interface Attempt {
   /** Counts from 1. Tries that a crash ended count, and those that met an outage do not. */
   number: number;
@@ -37,7 +41,9 @@ export class Jobs implements BeforeApplicationShutdown {
   private heartbeat?: Heartbeat;
   private runner?: Runner;
 
-  constructor(private readonly config: Config) {}
+  constructor(private readonly config: Config) {
+    this.every('29 * * * *', 'prune-failed-jobs', async () => this.pool?.query(PRUNE_FAILED));
+  }
 
   handle<Payload>(
     job: Job<Payload>,
