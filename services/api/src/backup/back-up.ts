@@ -6,9 +6,10 @@ import copy from 'pg-copy-streams';
 import { create } from 'tar';
 import type { Config } from '../config/config';
 import { OperatorError } from '../config/operator-error';
+import { column } from '../database/connection';
 import { openFileStore, type FileStore } from '../storage/file-store';
 import { MANIFEST_FILE, type Manifest } from './manifest';
-import { column, withWorkbench } from './workbench';
+import { withWorkbench } from './workbench';
 
 const ROUNDS = 10;
 

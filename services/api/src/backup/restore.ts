@@ -6,11 +6,12 @@ import copy from 'pg-copy-streams';
 import { extract } from 'tar';
 import type { Config } from '../config/config';
 import { OperatorError } from '../config/operator-error';
+import { column } from '../database/connection';
 import { migrate } from '../database/migrate';
 import { MIGRATIONS_DIR } from '../paths';
 import { openFileStore } from '../storage/file-store';
 import { MANIFEST_FILE, manifestSchema, type Manifest } from './manifest';
-import { column, withWorkbench } from './workbench';
+import { withWorkbench } from './workbench';
 
 function unpack(source: string, folder: string): Manifest {
   try {

@@ -1,8 +1,8 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Config } from '../config/config';
-import { OperatorError } from '../config/operator-error';
+import { withConnection } from '../database/connection';
 import { isAlive } from '../postgres/processes';
 
 /** An interrupted backup leaves an unpacked copy of everyone's data, which no deletion request would reach. */
@@ -20,20 +20,9 @@ export async function withWorkbench<Result>(
 ): Promise<Result> {
   await removeAbandoned(settings.DATA_DIR);
   const folder = await fs.mkdtemp(path.join(settings.DATA_DIR, `workbench-${process.pid}-`));
-  const client = new pg.Client(settings.DATABASE_URL);
   try {
-    await client.connect().catch((error: NodeJS.ErrnoException) => {
-      throw new OperatorError(`The database at DATABASE_URL cannot be used: ${error.message || error.code}.`);
-    });
-    return await work(client, folder);
+    return await withConnection(settings.DATABASE_URL, (client) => work(client, folder));
   } finally {
-    await client.end();
     await fs.rm(folder, { recursive: true, force: true });
   }
-}
-
-export async function column(client: pg.Client, query: string, values?: unknown[]): Promise<string[]> {
-  return (await client.query<[string]>({ text: query, values, rowMode: 'array' })).rows.map(
-    ([value]) => value,
-  );
 }

@@ -1,18 +1,13 @@
 import { Logger, runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import pg from 'pg';
-import { OperatorError } from '../config/operator-error';
 import { MIGRATIONS_DIR } from '../paths';
+import { withConnection } from './connection';
 
 const silent = (): void => undefined;
 
 /** Applies the migrations that the database lacks: all, or those up to the one named. */
 export async function migrate(databaseUrl: string, upTo?: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`The database at DATABASE_URL cannot be used: ${error.message || error.code}.`);
-  });
-  try {
+  await withConnection(databaseUrl, async (client) => {
     // Servers that start together take turns; the lock ends with the connection.
     await client.query(`SELECT pg_advisory_lock(hashtext('hiring migrations'))`);
     await runner({
@@ -26,7 +21,5 @@ export async function migrate(databaseUrl: string, upTo?: string): Promise<void>
       logger: { info: silent, warn: silent, error: silent },
     });
     await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => silent) });
-  } finally {
-    await client.end();
-  }
+  });
 }
