@@ -6,7 +6,7 @@ import copy from 'pg-copy-streams';
 import { create } from 'tar';
 import type { Config } from '../config/config';
 import { OperatorError } from '../config/operator-error';
-import { column } from '../database/connection';
+import { column, hasTable } from '../database/connection';
 import { openFileStore, type FileStore } from '../storage/file-store';
 import { MANIFEST_FILE, type Manifest } from './manifest';
 import { withWorkbench } from './workbench';
@@ -87,7 +87,7 @@ export function backUp(
     throw new OperatorError(`The folder ${path.dirname(target)} is missing, or cannot be written to.`);
   }
   return withWorkbench(config, async (client, folder) => {
-    if (!(await column(client, `SELECT to_regclass('migrations')`))[0])
+    if (!(await hasTable(client, 'migrations')))
       throw new OperatorError(
         'There is nothing to back up. Use the same DATA_DIR and DATABASE_URL as the server.',
       );

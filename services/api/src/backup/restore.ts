@@ -7,8 +7,7 @@ import { extract } from 'tar';
 import type { Config } from '../config/config';
 import { OperatorError } from '../config/operator-error';
 import { column } from '../database/connection';
-import { migrate } from '../database/migrate';
-import { MIGRATIONS_DIR } from '../paths';
+import { isFromLaterRelease, migrate } from '../database/migrate';
 import { openFileStore } from '../storage/file-store';
 import { MANIFEST_FILE, manifestSchema, type Manifest } from './manifest';
 import { withWorkbench } from './workbench';
@@ -64,7 +63,7 @@ export function restore(config: Config, source: string): Promise<Manifest> {
   const { DATABASE_URL, DATA_DIR, SECRET_KEY } = config.settings;
   return withWorkbench(config, async (client, folder) => {
     const manifest = unpack(source, folder);
-    if (!manifest.migrations.every((name) => fs.existsSync(path.join(MIGRATIONS_DIR, `${name}.sql`)))) {
+    if (isFromLaterRelease(manifest.migrations)) {
       throw new OperatorError('This backup is from a later release. Upgrade Hiring first.');
     }
     if (process.env.SECRET_KEY && SECRET_KEY !== manifest.secretKey) {

@@ -22,3 +22,7 @@ export async function column(client: pg.Client, query: string, values?: unknown[
     ([value]) => value,
   );
 }
+
+export async function hasTable(client: pg.Client, name: string): Promise<boolean> {
+  return Boolean((await column(client, 'SELECT to_regclass(quote_ident($1))', [name]))[0]);
+}
