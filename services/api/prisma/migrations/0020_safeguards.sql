@@ -12,3 +12,9 @@ WHERE m."userId" IS NULL AND e."offerId" = o.id AND e.kind = 'countersigned' AND
 UPDATE "TimelineEntry" t SET body = regexp_replace(t.body, '^.*(?= has [0-9]+ questions? for you)', m.name)
 FROM "QuestionnaireSend" s JOIN "Member" m ON m.id = s."senderId"
 WHERE m."userId" IS NULL AND s."emailId" = t."emailId";
+
+-- One row, which tells the SECRET_KEY that the server last started with from any other.
+CREATE TABLE "KeyInUse" (
+  one boolean PRIMARY KEY DEFAULT true CHECK (one),
+  digest text NOT NULL
+);

@@ -7,6 +7,7 @@ import { create } from 'tar';
 import type { Config } from '../config/config';
 import { OperatorError } from '../config/operator-error';
 import { column, hasTable } from '../database/connection';
+import { isOtherKeyInUse } from '../secrets/key-in-use';
 import { openFileStore, type FileStore } from '../storage/file-store';
 import { MANIFEST_FILE, type Manifest } from './manifest';
 import { withWorkbench } from './workbench';
@@ -90,6 +91,10 @@ export function backUp(
     if (!(await hasTable(client, 'migrations')))
       throw new OperatorError(
         'There is nothing to back up. Use the same DATA_DIR and DATABASE_URL as the server.',
+      );
+    if (await isOtherKeyInUse(client, config))
+      throw new OperatorError(
+        'The server uses another SECRET_KEY, and a backup must hold that one. Give this command the same settings as the server.',
       );
     const manifest = await gather(client, folder, store, config.settings.SECRET_KEY);
     fs.writeFileSync(path.join(folder, MANIFEST_FILE), JSON.stringify(manifest));

@@ -4,7 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 import { installation, start } from '../../testing/installed.js';
 import { download, hasPoppler, pdfsig, VALID_SEAL } from '../../testing/pdf-tools.js';
 import { clientOf } from '../../testing/product.js';
-import { startServer } from '../../testing/server.js';
+import { newDatabase, startServer } from '../../testing/server.js';
 import { Config } from '../config/config';
 import { Database } from '../database/database';
 import { Files } from '../storage/files';
@@ -15,8 +15,8 @@ afterAll(async () => {
   for (const step of undo.reverse()) await step();
 });
 
-async function newInstallation() {
-  const installed = await installation();
+async function newInstallation(settings) {
+  const installed = await installation(settings);
   undo.push(installed.remove);
   return installed;
 }
@@ -41,6 +41,8 @@ test('a backup of a running server restores into an empty folder, signed offer a
   await expect(first.hiring(['restore', archive])).rejects.toThrow(/already in use/);
   fs.writeFileSync(`${archive}.cut`, fs.readFileSync(archive).subarray(0, 2000));
   await expect(second.hiring(['restore', `${archive}.cut`])).rejects.toThrow(/cannot be read/);
+  // A first look at the new server leaves it empty, under a key of its own.
+  await (await start(second)).stop();
   await second.hiring(['restore', archive]);
 
   const restored = await start(second);
@@ -81,3 +83,19 @@ test('a file deleted during a backup is left out with its record, and a lost one
   const manifest = await backUp(server.app.get(Config), path.join(server.dataDir, 'backup.tgz'), { read });
   expect(manifest).toMatchObject({ files: [kept], lost: [lost] });
 });
+
+test("a backup or a start that lacks the server's SECRET_KEY is refused, and a start that names a new one changes it", async () => {
+  const [first, second] = ['1', '2'].map((digit) => digit.repeat(32));
+  const without = await newInstallation({ DATABASE_URL: await newDatabase() });
+  const under = (SECRET_KEY) => installation({ ...without.env, SECRET_KEY });
+  const backUpBy = ({ hiring }) => hiring(['backup', path.join(without.env.DATA_DIR, 'backup.tgz')]);
+  const startAndStop = async (installed) => (await start(installed)).stop();
+
+  await startAndStop(await under(first));
+  await expect(backUpBy(without)).rejects.toThrow(/another SECRET_KEY/);
+  await expect(startAndStop(without)).rejects.toThrow(/another SECRET_KEY/);
+
+  await startAndStop(await under(second));
+  await expect(backUpBy(await under(first))).rejects.toThrow(/another SECRET_KEY/);
+  expect(await backUpBy(await under(second))).toMatch(/^Backed up/);
+}, 120_000);

@@ -49,6 +49,13 @@ describe.each(RELEASES)('the stored data of release %s', (release) => {
     expect((await server.anyone.try('GET', '/public/seal-certificate')).text).toBe(seal);
   });
 
+  test('is backed up under its own key only', async () => {
+    const command = ['backup', path.join(installed.env.DATA_DIR, 'backup.tgz')];
+    const mistaken = await installation({ ...installed.env, SECRET_KEY: 'x'.repeat(32) });
+    await expect(mistaken.hiring(command)).rejects.toThrow(/another SECRET_KEY/);
+    expect(await installed.hiring(command)).toMatch(/^Backed up/);
+  });
+
   test.skipIf(!hasPoppler)('has a signed offer whose seal holds', async () => {
     const id = Object.keys(files).find((each) => files[each].kind === 'offer_signed');
     expect(pdfsig(await fileOf(id))).toMatch(VALID_SEAL);

@@ -36,7 +36,8 @@ async function loadTables(client: pg.Client, folder: string, { tables, jobs }: M
   await client.query((await foreignKeys('DROP CONSTRAINT %I')).join(';'));
   for (const [index, name] of tables.entries()) {
     const table = client.escapeIdentifier(name);
-    await client.query(`ALTER TABLE ${table} DISABLE TRIGGER USER`);
+    // A server that was started here, and never set up, has noted its own key.
+    await client.query(`ALTER TABLE ${table} DISABLE TRIGGER USER; DELETE FROM ${table}`);
     await pipeline(
       fs.createReadStream(path.join(folder, 'tables', `${index}`)),
       client.query(copy.from(`COPY ${table} FROM STDIN`)),
@@ -60,13 +61,13 @@ async function loadTables(client: pg.Client, folder: string, { tables, jobs }: M
 
 /** Fills a database that has no company from a backup of this release or an earlier one. */
 export function restore(config: Config, source: string): Promise<Manifest> {
-  const { DATABASE_URL, DATA_DIR, SECRET_KEY } = config.settings;
+  const { DATABASE_URL, DATA_DIR, SECRET_KEY, isKeyGiven } = config.settings;
   return withWorkbench(config, async (client, folder) => {
     const manifest = unpack(source, folder);
     if (isFromLaterRelease(manifest.migrations)) {
       throw new OperatorError('This backup is from a later release. Upgrade Hiring first.');
     }
-    if (process.env.SECRET_KEY && SECRET_KEY !== manifest.secretKey) {
+    if (isKeyGiven && SECRET_KEY !== manifest.secretKey) {
       throw new OperatorError(
         'This backup was made under another SECRET_KEY. Unset it, and the one in the backup is used.',
       );

@@ -84,7 +84,10 @@ const variables = z.object({
 
 type Variables = z.output<typeof variables>;
 export type Settings = Variables &
-  Required<Pick<Variables, 'PUBLIC_URL' | 'SECRET_KEY' | 'MAIL_FROM'>> & { demo: boolean };
+  Required<Pick<Variables, 'PUBLIC_URL' | 'SECRET_KEY' | 'MAIL_FROM'>> & {
+    demo: boolean;
+    isKeyGiven: boolean;
+  };
 
 /** The first of each pair is no use without the second. */
 const PARTNERS = [
@@ -127,6 +130,7 @@ export function readSettings(env: NodeJS.ProcessEnv, { demo = false } = {}): Set
     return {
       ...data,
       demo,
+      isKeyGiven: Boolean(data.SECRET_KEY),
       DATA_DIR,
       PUBLIC_URL: new URL(data.PUBLIC_URL ?? `${data.TLS_CERT ? 'https' : 'http'}://localhost:${data.PORT}`)
         .origin,

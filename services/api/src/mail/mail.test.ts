@@ -69,6 +69,16 @@ test('an address that no mail server could take is shown as not delivered, and i
   await expect.poll(() => deliveryOf(member), { timeout: 20_000 }).toBe('failed');
 });
 
+test('an email that cannot be read under this SECRET_KEY is shown as not delivered after its last try', async () => {
+  const { id } = await server.db.email.create({
+    data: { to: 'old@example.com', content: Buffer.alloc(64), delivery: 'waiting' },
+  });
+  await server.sql(`SELECT graphile_worker.add_job('send-email', $1, max_attempts => 1)`, { emailId: id });
+  await expect
+    .poll(() => server.db.email.findUnique({ where: { id } }), { timeout: 20_000 })
+    .toMatchObject({ delivery: 'failed', content: null });
+});
+
 test('a sign-in code overtakes a large mailing', async () => {
   smtp.refusal = undefined;
   const before = smtp.received.length;

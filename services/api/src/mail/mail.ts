@@ -91,17 +91,19 @@ export class Mail {
     await enqueue(db, dropFromOutbox, { emailIds });
   }
 
+  private async deliver(id: string, content: Uint8Array): Promise<Delivery> {
+    return this.courier.deliver(id, this.vault.decrypt('email', content));
+  }
+
   private async send(id: string, { isLast }: Attempt): Promise<void> {
     // Most changes send an email, so these two go straight to the driver.
     const { pool } = this.database;
     const [email] = (await pool.query<Email>('SELECT content FROM "Email" WHERE id = $1', [id])).rows;
     if (!email?.content) return;
-    const delivery = await this.courier
-      .deliver(id, this.vault.decrypt('email', email.content))
-      .catch((error: unknown) => {
-        if (!isLast) throw error;
-        return 'failed' as const;
-      });
+    const delivery = await this.deliver(id, email.content).catch((error: unknown) => {
+      if (!isLast) throw error;
+      return 'failed' as const;
+    });
     const { rowCount } = await pool.query('UPDATE "Email" SET delivery = $2, content = NULL WHERE id = $1', [
       id,
       delivery,

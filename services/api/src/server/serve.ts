@@ -2,6 +2,7 @@ import type { Config } from '../config/config';
 import type { Settings } from '../config/settings';
 import { openDatabase } from '../database/open-database';
 import { log } from '../logging/log';
+import { adoptKey } from '../secrets/key-in-use';
 import { Listener } from './listener';
 import { requireConnections } from './require-connections';
 import { requireEncryption } from './require-encryption';
@@ -44,8 +45,9 @@ export async function serve(settings: Settings): Promise<void> {
   await untilStopped(async (shutdown) => {
     const listener = await Listener.open(settings);
     console.error('Starting the database…');
-    const opening = openDatabase(settings).then(({ config, close }) => {
+    const opening = openDatabase(settings).then(async ({ config, close }) => {
       shutdown.add(close);
+      await adoptKey(config);
       return config;
     });
     const serving = settings.PROCESSES > 1 ? inWorkers : inThisProcess;

@@ -84,7 +84,7 @@ test('a process that dies is replaced, and the others answer meanwhile', async (
 }, 120_000);
 
 test('more processes than PostgreSQL has connections for are refused in one line', async () => {
-  const greedy = await installation({ PROCESSES: '10', DATABASE_URL: installed.env.DATABASE_URL });
+  const greedy = await installation({ PROCESSES: '10', DATABASE_URL: await newDatabase() });
   await expect(greedy.hiring(['start'])).rejects.toMatchObject({
     stderr: expect.stringMatching(/\nPROCESSES can be \d at most.*\n$/),
   });
