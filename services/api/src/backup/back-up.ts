@@ -42,9 +42,15 @@ async function snapshot(client: pg.Client, folder: string, secretKey: string): P
 }
 
 /** Copies the files that the folder lacks, and gives the keys of those that the store does not have. */
-async function copyFiles(store: FileStore, folder: string, keys: string[]): Promise<string[]> {
+async function copyFiles(
+  store: FileStore,
+  folder: string,
+  keys: string[],
+  signal: AbortSignal,
+): Promise<string[]> {
   const missing: string[] = [];
   for (const key of keys) {
+    signal.throwIfAborted();
     const copied = path.join(folder, 'files', key);
     if (fs.existsSync(copied)) continue;
     const bytes = await store.read(key);
@@ -61,10 +67,11 @@ async function gather(
   folder: string,
   store: FileStore,
   secretKey: string,
+  signal: AbortSignal,
 ): Promise<Manifest> {
   for (let round = 0; round < ROUNDS; round++) {
     const manifest = await snapshot(client, folder, secretKey);
-    const missing = await copyFiles(store, folder, manifest.files);
+    const missing = await copyFiles(store, folder, manifest.files, signal);
     // Those that a record still claims were lost from the store. That must not cost the backup of all the rest.
     const lost = await column(client, 'SELECT key FROM "StoredFile" WHERE claimed AND key = ANY($1)', [
       missing,
@@ -79,6 +86,7 @@ async function gather(
 export function backUp(
   config: Config,
   target: string,
+  signal: AbortSignal,
   store = openFileStore(config.settings),
 ): Promise<Manifest> {
   if (fs.existsSync(target)) throw new OperatorError(`${target} already exists. Choose another name.`);
@@ -87,7 +95,7 @@ export function backUp(
   } catch {
     throw new OperatorError(`The folder ${path.dirname(target)} is missing, or cannot be written to.`);
   }
-  return withWorkbench(config, async (client, folder) => {
+  return withWorkbench(config, signal, async (client, folder) => {
     if (!(await hasTable(client, 'migrations')))
       throw new OperatorError(
         'There is nothing to back up. Use the same DATA_DIR and DATABASE_URL as the server.',
@@ -96,13 +104,22 @@ export function backUp(
       throw new OperatorError(
         'The server uses another SECRET_KEY, and a backup must hold that one. Give this command the same settings as the server.',
       );
-    const manifest = await gather(client, folder, store, config.settings.SECRET_KEY);
+    const manifest = await gather(client, folder, store, config.settings.SECRET_KEY, signal);
     fs.writeFileSync(path.join(folder, MANIFEST_FILE), JSON.stringify(manifest));
     const entries = [MANIFEST_FILE, 'tables', ...manifest.files.map((key) => `files/${key}`)];
     const archive = create({ cwd: folder, gzip: true, portable: true }, entries);
     // Named only once it is whole.
-    await pipeline(archive, fs.createWriteStream(`${target}.part`, { mode: 0o600, flush: true }));
-    fs.renameSync(`${target}.part`, target);
+    const part = `${target}.part`;
+    try {
+      await pipeline(
+        archive,
+        fs.createWriteStream(part, { fd: fs.openSync(part, 'w', 0o600), flush: true }),
+        { signal },
+      );
+      fs.renameSync(part, target);
+    } finally {
+      fs.rmSync(part, { force: true });
+    }
     return manifest;
   });
 }

@@ -65,7 +65,9 @@ test('a backup of a running server restores into an empty folder, signed offer a
   });
 }, 240_000);
 
-test('a file deleted during a backup is left out with its record, and a lost one is named', async () => {
+test('a file deleted during a backup is left out with its record, and a lost one is named', async ({
+  signal,
+}) => {
   const server = await startServer();
   undo.push(server.stop);
   const owner = { companyId: (await server.newCompany()).id };
@@ -80,7 +82,9 @@ test('a file deleted during a backup is left out with its record, and a lost one
     await server.jobsDone();
     return files.store.read(key);
   };
-  const manifest = await backUp(server.app.get(Config), path.join(server.dataDir, 'backup.tgz'), { read });
+  const manifest = await backUp(server.app.get(Config), path.join(server.dataDir, 'backup.tgz'), signal, {
+    read,
+  });
   expect(manifest).toMatchObject({ files: [kept], lost: [lost] });
 });
 

@@ -12,9 +12,9 @@ import { openFileStore } from '../storage/file-store';
 import { MANIFEST_FILE, manifestSchema, type Manifest } from './manifest';
 import { withWorkbench } from './workbench';
 
-function unpack(source: string, folder: string): Manifest {
+async function unpack(source: string, folder: string): Promise<Manifest> {
   try {
-    extract({ file: source, sync: true, cwd: folder, strict: true, preserveOwner: false });
+    await extract({ file: source, cwd: folder, strict: true, preserveOwner: false });
     return manifestSchema.parse(JSON.parse(fs.readFileSync(path.join(folder, MANIFEST_FILE), 'utf8')));
   } catch {
     throw new OperatorError(
@@ -60,10 +60,10 @@ async function loadTables(client: pg.Client, folder: string, { tables, jobs }: M
 }
 
 /** Fills a database that has no company from a backup of this release or an earlier one. */
-export function restore(config: Config, source: string): Promise<Manifest> {
+export function restore(config: Config, source: string, signal: AbortSignal): Promise<Manifest> {
   const { DATABASE_URL, DATA_DIR, SECRET_KEY, isKeyGiven } = config.settings;
-  return withWorkbench(config, async (client, folder) => {
-    const manifest = unpack(source, folder);
+  return withWorkbench(config, signal, async (client, folder) => {
+    const manifest = await unpack(source, folder);
     if (isFromLaterRelease(manifest.migrations)) {
       throw new OperatorError('This backup is from a later release. Upgrade Hiring first.');
     }
@@ -83,8 +83,10 @@ export function restore(config: Config, source: string): Promise<Manifest> {
       );
 
     const store = openFileStore(config.settings);
-    for (const key of manifest.files)
+    for (const key of manifest.files) {
+      signal.throwIfAborted();
       await store.write(key, fs.readFileSync(path.join(folder, 'files', key)));
+    }
     fs.writeFileSync(path.join(DATA_DIR, 'secret-key'), manifest.secretKey, { mode: 0o600, flush: true });
     await loadTables(client, folder, manifest);
     await migrate(DATABASE_URL);

@@ -7,6 +7,8 @@ export async function withConnection<Result>(
   work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  // Unheard, a lost connection would end the process. It fails the next statement anyway.
+  client.on('error', () => undefined);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`The database at DATABASE_URL cannot be used: ${error.message || error.code}.`);
   });

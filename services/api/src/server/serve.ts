@@ -1,3 +1,4 @@
+import { sweepWorkbenches } from '../backup/workbench';
 import type { Config } from '../config/config';
 import type { Settings } from '../config/settings';
 import { openDatabase } from '../database/open-database';
@@ -44,6 +45,7 @@ export async function serve(settings: Settings): Promise<void> {
   log.level = settings.LOG_LEVEL;
   await untilStopped(async (shutdown) => {
     const listener = await Listener.open(settings);
+    await sweepWorkbenches(settings.DATA_DIR);
     console.error('Starting the database…');
     const opening = openDatabase(settings).then(async ({ config, close }) => {
       shutdown.add(close);
