@@ -10,6 +10,7 @@ import { column } from '../database/connection';
 import { isFromLaterRelease, migrate } from '../database/migrate';
 import { openFileStore } from '../storage/file-store';
 import { MANIFEST_FILE, manifestSchema, type Manifest } from './manifest';
+import { finishFiles, restoreFiles } from './restore-files';
 import { withWorkbench } from './workbench';
 
 async function unpack(source: string, folder: string): Promise<Manifest> {
@@ -30,7 +31,6 @@ async function loadTables(client: pg.Client, folder: string, { tables, jobs }: M
       `SELECT format('ALTER TABLE %s ${change}', conrelid::regclass, conname, pg_get_constraintdef(oid))
        FROM pg_constraint WHERE contype = 'f' AND connamespace = current_schema::regnamespace`,
     );
-  await client.query('BEGIN');
   // Tables refer to each other in circles, so the keys are checked once all are in.
   const addKeys = await foreignKeys('ADD CONSTRAINT %I %s');
   await client.query((await foreignKeys('DROP CONSTRAINT %I')).join(';'));
@@ -56,7 +56,6 @@ async function loadTables(client: pg.Client, folder: string, { tables, jobs }: M
      FROM json_to_recordset($1) AS job(name text, payload json, "runAt" timestamptz, "maxAttempts" int, key text)`,
     [JSON.stringify(jobs)],
   );
-  await client.query('COMMIT');
 }
 
 /** Fills a database that has no company from a backup of this release or an earlier one. */
@@ -83,12 +82,12 @@ export function restore(config: Config, source: string, signal: AbortSignal): Pr
       );
 
     const store = openFileStore(config.settings);
-    for (const key of manifest.files) {
-      signal.throwIfAborted();
-      await store.write(key, fs.readFileSync(path.join(folder, 'files', key)));
-    }
+    await restoreFiles(store, folder, manifest.files, signal);
     fs.writeFileSync(path.join(DATA_DIR, 'secret-key'), manifest.secretKey, { mode: 0o600, flush: true });
+    await client.query('BEGIN');
     await loadTables(client, folder, manifest);
+    await finishFiles(store);
+    await client.query('COMMIT');
     await migrate(DATABASE_URL);
     return manifest;
   });
