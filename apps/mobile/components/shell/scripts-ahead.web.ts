@@ -6,9 +6,12 @@ import { fetchOnDemandParts } from './on-demand';
 /** Lets the first screen have the network and the processor to itself. */
 const PAUSE_MS = 1000;
 
-/** Safari has no idle callback. */
-const whenIdle = (): Promise<unknown> =>
-  new Promise((resolve) => setTimeout(() => (window.requestIdleCallback ?? setTimeout)(resolve), PAUSE_MS));
+async function whenIdle(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+  // Safari has no idle callback, and without a timeout other browsers may never make the call.
+  if ('requestIdleCallback' in window)
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: PAUSE_MS }));
+}
 
 /** The server now serves another version of the app, so this page's other scripts are gone for good. */
 async function wasReplaced(): Promise<boolean> {
