@@ -139,3 +139,19 @@ test('what is typed during a save is still to be saved', async ({ page, company,
   await button(page, 'Save as a new version').click();
   await expect(page.getByRole('heading', { name: 'Second' })).toBeVisible();
 });
+
+test('a stored template that could not be saved today still opens, and can be copied', async ({
+  page,
+  product,
+  company,
+  open,
+}) => {
+  const [{ id }] = (await company.recruiter.get('/offer-templates')).items;
+  await product.sql(
+    `UPDATE "OfferTemplateVersion" SET "bodyHtml" = '<p>[Reserved]</p>' WHERE "templateId" = $1`,
+    id,
+  );
+  const copy = await company.recruiter.post(`/offer-templates/${id}/duplicate`);
+  await open(company.recruiter, `/settings/templates/${copy.id}`);
+  await expect(editorOf(page)).toHaveText('[Reserved]');
+});

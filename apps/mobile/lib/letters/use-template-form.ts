@@ -1,5 +1,5 @@
 import { isRefusal } from '@hiring/shared/api';
-import { chip, templateApi, templateContentSchema, TERMS_TABLE } from '@hiring/shared/letters';
+import { chip, contentOf, templateApi, templateContentSchema, TERMS_TABLE } from '@hiring/shared/letters';
 import type { OfferTemplate, TemplateContent } from '@hiring/shared/letters';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -30,8 +30,6 @@ interface TemplateEditing {
   /** Counts the loads, for the editor. */
   revision: number;
 }
-
-const contentOf = (template: OfferTemplate): TemplateContent => templateContentSchema.parse(template);
 
 export function useTemplateForm(template?: OfferTemplate): TemplateEditing {
   // The form always holds every part, so the schema's defaults never apply.

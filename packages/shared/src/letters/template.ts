@@ -41,6 +41,9 @@ export const templateContentSchema = content.superRefine(({ title, bodyHtml, fie
   }
 });
 
+/** Of a stored template, which must open even if it could not be saved as it is today. */
+export const contentOf = (template: TemplateContent): TemplateContent => content.parse(template);
+
 export const TEMPLATE_ACTIONS = ['edit', 'duplicate', 'archive', 'restore'] as const;
 export type TemplateAction = (typeof TEMPLATE_ACTIONS)[number];
 

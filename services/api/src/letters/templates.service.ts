@@ -1,6 +1,12 @@
 import { conflict, invalid, LIMITS, validated, type ParsedInputOf, type ReplyOf } from '@hiring/shared/api';
 import { fold } from '@hiring/shared/format';
-import { MAX_TEMPLATES, sampleFacts, templateChanges, templateContentSchema } from '@hiring/shared/letters';
+import {
+  contentOf,
+  MAX_TEMPLATES,
+  sampleFacts,
+  templateChanges,
+  templateContentSchema,
+} from '@hiring/shared/letters';
 import type { OfferTemplate, templateApi, TemplateContent, TemplateVersion } from '@hiring/shared/letters';
 import { Injectable } from '@nestjs/common';
 import { v7 as uuid } from 'uuid';
@@ -93,7 +99,7 @@ export class TemplatesService {
 
   duplicate(caller: Caller, id: string): Promise<OfferTemplate> {
     return this.change(caller, async (db, inUse) => {
-      const content = templateContentSchema.parse(await readTemplate(db, id));
+      const content = contentOf(await readTemplate(db, id));
       const stem = content.name.slice(0, 68).replace(/\p{Cs}$/u, '');
       let name = `${stem} (copy)`;
       for (let count = 2; isTaken(name, inUse); count++) name = `${stem} (copy ${count})`;
