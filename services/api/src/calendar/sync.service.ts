@@ -72,10 +72,7 @@ export class SyncService {
     if (!address) return false;
     const member = await members.findUniqueOrThrow({ where: { id: memberId }, include: { company: true } });
     if (member.company.status !== 'active') return true;
-    const times = await this.read(
-      this.vault.decrypt(SECRET, address),
-      member.timeZone ?? member.company.timeZone,
-    );
+    const times = await this.readStored(address, member.timeZone ?? member.company.timeZone);
 
     await this.database.transaction(company, async (db) => {
       const failed = times instanceof FeedProblem;
@@ -87,6 +84,16 @@ export class SyncService {
       if (count > 0 && !failed) await replaceBlocks(db, memberId, times);
     });
     return true;
+  }
+
+  private readStored(sealed: Uint8Array, zone: string): Promise<BusyTime[] | FeedProblem> {
+    try {
+      return this.read(this.vault.decrypt(SECRET, sealed), zone);
+    } catch {
+      return Promise.resolve(
+        new FeedProblem("The server's key has changed. Enter the calendar's address again."),
+      );
+    }
   }
 
   private async read(address: string, zone: string): Promise<BusyTime[] | FeedProblem> {

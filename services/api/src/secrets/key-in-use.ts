@@ -6,9 +6,7 @@ import { column, hasTable, withConnection } from '../database/connection';
 import { log } from '../logging/log';
 import { Vault } from './vault';
 
-/** The same digest names the key's seal certificate, which is all that an earlier release left to tell it by. */
-const digestOf = (config: Config): string => new Vault(config).digest('seal', 'name');
-
+/** A seal certificate bears its key's name, and is all that an earlier release left to tell the key by. */
 export async function isOtherKeyInUse(client: pg.Client, config: Config): Promise<boolean> {
   for (const [table, field] of [
     ['KeyInUse', 'digest'],
@@ -17,7 +15,7 @@ export async function isOtherKeyInUse(client: pg.Client, config: Config): Promis
     const digests = (await hasTable(client, table))
       ? await column(client, `SELECT ${field} FROM "${table}"`)
       : [];
-    if (digests.length > 0) return !digests.includes(digestOf(config));
+    if (digests.length > 0) return !digests.includes(new Vault(config).keyName);
   }
   return false;
 }
@@ -37,7 +35,7 @@ export function adoptKey(config: Config): Promise<void> {
     }
     await client.query(
       'INSERT INTO "KeyInUse" (digest) VALUES ($1) ON CONFLICT (one) DO UPDATE SET digest = $1',
-      [digestOf(config)],
+      [new Vault(config).keyName],
     );
   });
 }

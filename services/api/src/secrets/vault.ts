@@ -19,6 +19,11 @@ export class Vault {
     return createHmac('sha256', this.key(purpose)).update(value).digest('base64url');
   }
 
+  /** Tells this key from any other, without giving it away. */
+  get keyName(): string {
+    return this.digest('seal', 'name');
+  }
+
   encrypt(purpose: string, value: unknown): Buffer<ArrayBuffer> {
     const iv = randomBytes(IV_BYTES);
     const cipher = createCipheriv('aes-256-gcm', this.key(purpose), iv);

@@ -95,7 +95,7 @@ export class SealService implements OnApplicationShutdown {
   /** Of servers that make one at the same time, all use the first that was stored. */
   private async ownKey(): Promise<SealKey> {
     const certificates = this.database.unscoped.sealCertificate;
-    const where = { name: this.vault.digest('seal', 'name') };
+    const where = { name: this.vault.keyName };
     if ((await certificates.count({ where })) === 0) {
       const key = await this.run('newSealKey', new URL(this.config.settings.PUBLIC_URL).hostname);
       await certificates.createMany({
