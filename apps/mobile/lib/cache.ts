@@ -33,7 +33,7 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
 });
 
-export async function clearCache({ keepsDrafts = false }): Promise<void> {
+export async function clearCache({ keepsDrafts }: { keepsDrafts?: boolean }): Promise<void> {
   queryClient.getQueryCache().clear();
   removeAllCopies();
   await cacheStorage.clear(keepsDrafts);

@@ -33,7 +33,10 @@ export default function InviteRoute(): ReactElement {
             <>
               <Notice
                 tone={entry.failure ? 'bad' : 'action'}
-                message={entry.failure ?? 'You already have a password. It stays the same.'}
+                message={
+                  entry.failure ??
+                  'You already have a password. It stays the same. To switch to your other companies, sign in with it afterwards.'
+                }
               />
               <Button label="Join" busy={entry.busy} onPress={() => accept()} />
             </>
