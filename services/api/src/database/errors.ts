@@ -2,7 +2,7 @@ interface DatabaseError {
   code?: string;
   message?: string;
   meta?: { code?: string; driverAdapterError?: DatabaseError };
-  cause?: DatabaseError & { originalCode?: string };
+  cause?: DatabaseError & { originalCode?: string; kind?: string };
 }
 
 /** Prisma's, PostgreSQL's and the socket's codes, wherever the layers have put them. */
@@ -10,7 +10,7 @@ function hasCode(error: unknown, pattern: RegExp): boolean {
   if (!error || typeof error !== 'object') return false;
   const { code, meta, cause } = error as DatabaseError;
   return (
-    [code, meta?.code, cause?.originalCode].some((each) => each && pattern.test(each)) ||
+    [code, meta?.code, cause?.originalCode, cause?.kind].some((each) => each && pattern.test(each)) ||
     [meta?.driverAdapterError, cause].some((inner) => hasCode(inner, pattern))
   );
 }
@@ -40,6 +40,9 @@ export function isOutage(error: unknown): boolean {
     hasCode(
       error,
       /^(P100\d|P1017|P2028|P2037|08...|25006|53[13]00|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/,
-    ) || lost.test((error as DatabaseError | null)?.message ?? '')
+    ) ||
+    // At a commit and in raw SQL, Prisma keeps only its adapter's name for a socket's error.
+    hasCode(error, /^(ConnectionClosed|DatabaseNotReachable|SocketTimeout)$/) ||
+    lost.test((error as DatabaseError | null)?.message ?? '')
   );
 }
