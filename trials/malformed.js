@@ -66,7 +66,7 @@ await trial(async () => {
   let sent = 0;
   const walk = (route) =>
     check(route.name, async () => {
-      const count = await tryRoute(route, spoilsCompany(route.name) ? await newWorld() : shared);
+      const count = await tryRoute(route, spoilsCompany(route.name) ? newWorld : () => shared);
       emptyOutbox(server);
       sent += count;
     });

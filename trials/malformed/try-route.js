@@ -76,10 +76,10 @@ async function tryAs(role, route, { server, company, foreign, hidden, calendar }
 }
 
 /** Gives the number of requests. */
-export async function tryRoute(route, world) {
+export async function tryRoute(route, getWorld) {
   let [total, hasRun] = [0, false];
   for (const role of ['nobody', 'manager', 'recruiter', 'admin']) {
-    const { sent, ran } = await tryAs(role, route, world);
+    const { sent, ran } = await tryAs(role, route, await getWorld());
     total += sent;
     hasRun ||= ran;
   }
