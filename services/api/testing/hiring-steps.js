@@ -10,7 +10,7 @@ export function upload(bytes, fileName, fields = {}) {
 /** The steps of a hire, for tests that start somewhere along it. Each takes what the one before returns. */
 export function hiringSteps({ admin, recruiter, manager }, { anyone, mailedLink, address, inDays, until }) {
   const steps = {
-    department: (budgetHeadcount = 50, name = `Department ${randomUUID().slice(0, 6)}`) =>
+    department: (budgetHeadcount = 50, name = `Department ${randomUUID().slice(-12)}`) =>
       admin.post('/departments', { name, budgetHeadcount }),
 
     draftRequisition: async (fields = {}, by = recruiter) =>
