@@ -1,4 +1,5 @@
 import { found } from '@hiring/shared/api';
+import { escapePattern } from '@hiring/shared/format';
 import { Injectable } from '@nestjs/common';
 import { lockWithRequisitions } from '../candidates/access';
 import { Database, type InCompany } from '../database/database';
@@ -12,7 +13,7 @@ import { MembersService } from '../members/members.service';
 
 /** The same words may be a namesake or a month, so rewriting them would make a notice say something false. */
 async function removeNoticesNaming(db: Db, { name }: Member): Promise<void> {
-  const wholeName = `(?<![[:alnum:]])${name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}(?![[:alnum:]])`;
+  const wholeName = `(?<![[:alnum:]])${escapePattern(name)}(?![[:alnum:]])`;
   await db.sql`DELETE FROM "Notification" WHERE "companyId" = ${COMPANY} AND title || ' ' || body ~ ${wholeName}`;
 }
 
